@@ -1,0 +1,43 @@
+"""FastAPI dependencies that authenticate the bearer token."""
+
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from trato.auth.actor import Actor
+from trato.auth.service import load_actor
+from trato.auth.tokens import AccessClaims, decode_access_token
+from trato.core.dependencies import CurrentRuntime, DatabaseSession
+from trato.core.errors import ForbiddenError, UnauthorizedError
+
+_bearer_scheme = HTTPBearer(auto_error=False)
+
+
+async def _decode_bearer_token(
+    runtime: CurrentRuntime,
+    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(_bearer_scheme)],
+) -> AccessClaims:
+    if credentials is None:
+        raise UnauthorizedError("the Authorization header must hold a bearer token")
+    return decode_access_token(runtime.settings, credentials.credentials)
+
+
+BearerClaims = Annotated[AccessClaims, Depends(_decode_bearer_token)]
+
+
+def _load_signed_in_actor(claims: BearerClaims, session: DatabaseSession) -> Actor:
+    return load_actor(session, claims.sid)
+
+
+# A user who may lack a membership.
+SignedInActor = Annotated[Actor, Depends(_load_signed_in_actor)]
+
+
+async def _require_membership(actor: SignedInActor) -> Actor:
+    if not actor.is_active:
+        raise ForbiddenError("no_membership", f"user {actor.id} has no active membership")
+    return actor
+
+
+CurrentActor = Annotated[Actor, Depends(_require_membership)]

@@ -1,0 +1,75 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import Index, UniqueConstraint, text
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from trato.channels.models import ChannelType
+from trato.contacts.models import Contact
+from trato.core.orm import Base, TenantModel, build_tenant_foreign_key, build_tenant_key
+from trato.messages.models import Direction, MessageKind
+
+
+class ConversationStatus(StrEnum):
+    OPEN = "open"
+    PENDING = "pending"
+    CLOSED = "closed"
+
+
+def _build_inbox_index(name: str, predicate: str, *filter_columns: str) -> Index:
+    return Index(
+        f"ix_conversations_{name}",
+        "org_id",
+        *filter_columns,
+        "last_message_at",
+        "id",
+        postgresql_where=text(predicate),
+    )
+
+
+class Conversation(TenantModel):
+    __tablename__ = "conversations"
+    __table_args__ = (
+        build_tenant_key(),
+        build_tenant_foreign_key("channel_id", "channels"),
+        build_tenant_foreign_key("contact_id", "contacts", "CASCADE"),
+        build_tenant_foreign_key("assignee_id", "users"),
+        UniqueConstraint("contact_id", "channel_id"),
+        _build_inbox_index("active", "status <> 'closed'"),
+        _build_inbox_index("active_by_assignee", "status <> 'closed'", "assignee_id"),
+        _build_inbox_index("active_unassigned", "status <> 'closed' AND assignee_id IS NULL"),
+        _build_inbox_index("active_by_channel", "status <> 'closed'", "channel_id"),
+        _build_inbox_index("closed", "status = 'closed'"),
+    )
+
+    channel_id: Mapped[UUID]
+    channel_type: Mapped[ChannelType]
+    contact_id: Mapped[UUID]
+    assignee_id: Mapped[UUID | None]
+    status: Mapped[ConversationStatus] = mapped_column(default=ConversationStatus.OPEN)
+
+    # `summary.refresh_summary` derives these columns from the messages.
+    last_message_at: Mapped[datetime]
+    last_message_kind: Mapped[MessageKind | None]
+    last_message_direction: Mapped[Direction | None]
+    snippet: Mapped[str] = mapped_column(default="")
+    last_inbound_at: Mapped[datetime | None]
+    unanswered_since: Mapped[datetime | None]
+
+    contact: Mapped[Contact] = relationship(lazy="joined", innerjoin=True, viewonly=True)
+
+
+class UnreadCounter(Base):
+    """Exists only while the user has unread inbound messages in the conversation."""
+
+    __tablename__ = "unread_counters"
+    __table_args__ = (
+        build_tenant_foreign_key("user_id", "users", "CASCADE"),
+        build_tenant_foreign_key("conversation_id", "conversations", "CASCADE"),
+    )
+
+    user_id: Mapped[UUID] = mapped_column(primary_key=True)
+    conversation_id: Mapped[UUID] = mapped_column(primary_key=True, index=True)
+    org_id: Mapped[UUID]
+    unread_count: Mapped[int]

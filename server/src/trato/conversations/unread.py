@@ -1,0 +1,54 @@
+"""Per-user unread counts. Writers hold the conversation's row lock."""
+
+from uuid import UUID
+
+from sqlalchemy import func, literal, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session
+
+from trato.conversations.events import publish_conversation
+from trato.conversations.models import Conversation, UnreadCounter
+from trato.conversations.visibility import select_viewer_ids
+from trato.messages.models import Direction, Message
+
+
+def increment_unread_counts(session: Session, conversation_id: UUID) -> None:
+    viewers = select_viewer_ids(conversation_id).add_columns(
+        Conversation.id, Conversation.org_id, literal(1)
+    )
+    session.execute(
+        insert(UnreadCounter)
+        .from_select(["user_id", "conversation_id", "org_id", "unread_count"], viewers)
+        .on_conflict_do_update(
+            index_elements=["user_id", "conversation_id"],
+            set_={"unread_count": UnreadCounter.unread_count + 1},
+        )
+    )
+
+
+def get_unread_count(session: Session, user_id: UUID, conversation_id: UUID) -> int:
+    counter = session.get(UnreadCounter, (user_id, conversation_id))
+    return counter.unread_count if counter else 0
+
+
+def reset_unread_count(
+    session: Session, user_id: UUID, conversation: Conversation, through_sequence: int | None
+) -> None:
+    """Mark messages as read, except those after `through_sequence`, which the user has not seen."""
+    counter = session.get(UnreadCounter, (user_id, conversation.id))
+    if counter is None:
+        return
+    unseen_count = 0
+    if through_sequence is not None:
+        unseen_count = session.execute(
+            select(func.count()).where(
+                Message.conversation_id == conversation.id,
+                Message.direction == Direction.IN,
+                Message.sequence > through_sequence,
+            )
+        ).scalar_one()
+    if unseen_count:
+        counter.unread_count = min(counter.unread_count, unseen_count)
+    else:
+        session.delete(counter)
+    publish_conversation(session, conversation, user_id)

@@ -1,0 +1,29 @@
+from typing import Literal
+
+from sqlalchemy.orm import Session
+
+from trato.events.publishing import publish_event
+from trato.events.schemas import BaseEvent
+from trato.messages.models import Message
+from trato.messages.schemas import MessageOut
+
+MessageEventType = Literal["message.created", "message.status"]
+
+
+class MessageEvent(BaseEvent):
+    type: MessageEventType
+    record_type: Literal["message"] = "message"
+    data: MessageOut
+
+
+EVENT_TYPES = [MessageEvent]
+
+
+def publish_message(session: Session, message: Message, event_type: MessageEventType) -> None:
+    session.flush()
+    publish_event(
+        session,
+        message.org_id,
+        MessageEvent(type=event_type, data=MessageOut.model_validate(message)),
+        conversation_id=message.conversation_id,
+    )

@@ -1,0 +1,28 @@
+"""Server-rendered HTML pages."""
+
+from pathlib import Path
+
+from fastapi import Request, Response
+from fastapi.templating import Jinja2Templates
+
+STATIC_DIRECTORY = Path(__file__).parent / "static"
+
+_templates = Jinja2Templates(Path(__file__).parent / "templates")
+_SECURITY_HEADERS = {
+    "Content-Security-Policy": "default-src 'self'; base-uri 'none'; frame-ancestors 'none'",
+    "X-Content-Type-Options": "nosniff",
+    "Referrer-Policy": "same-origin",
+    "Cache-Control": "no-store",
+}
+
+
+def render_page(
+    request: Request, template_name: str, status_code: int = 200, /, **context: object
+) -> Response:
+    return _templates.TemplateResponse(
+        request, template_name, context, status_code, _SECURITY_HEADERS
+    )
+
+
+def get_client_address(request: Request) -> str:
+    return request.client.host if request.client else "unknown"

@@ -1,0 +1,89 @@
+"""Applies stored webhooks, in arrival order for each channel."""
+
+from datetime import datetime, timedelta
+from uuid import UUID
+
+import structlog
+from sqlalchemy import func, select
+from sqlalchemy.orm import Session
+
+from trato.channels.models import Channel
+from trato.core.clock import get_current_time
+from trato.core.runtime import Runtime
+from trato.core.task_queue import enqueue_task
+from trato.messages.inbound import store_inbound_message
+from trato.messages.statuses import apply_status_update
+from trato.providers.interface import InboundMessage, StatusUpdate, WebhookItem
+from trato.providers.payloads import parse_payload
+from trato.providers.registry import get_provider
+from trato.webhooks.models import Webhook
+
+PROCESSING_TASK = "webhooks.process"
+# With exponential backoff, the attempts span about three days.
+MAX_PROCESSING_ATTEMPTS = 18
+
+logger = structlog.get_logger()
+
+
+def enqueue_processing(session: Session, channel_id: UUID) -> None:
+    enqueue_task(session, PROCESSING_TASK, channel_id)
+
+
+def process_webhooks(runtime: Runtime, channel_id: UUID) -> None:
+    while _process_next_webhook(runtime, channel_id):
+        pass
+
+
+def enqueue_pending_webhooks(runtime: Runtime) -> None:
+    """Recover webhooks whose task was lost, and retry failed ones."""
+    with runtime.sessions.begin() as session:
+        for channel_id in session.scalars(
+            select(Webhook.channel_id).where(Webhook.next_attempt_at <= func.now()).distinct()
+        ):
+            enqueue_processing(session, channel_id)
+
+
+def _process_next_webhook(runtime: Runtime, channel_id: UUID) -> bool:
+    """Process the channel's oldest pending webhook; return False when there is none."""
+    with runtime.sessions.begin() as session:
+        # No SKIP LOCKED: a second worker waits here, which preserves the order of messages
+        # that share a timestamp.
+        webhook = session.scalar(
+            select(Webhook)
+            .where(Webhook.channel_id == channel_id, Webhook.next_attempt_at <= func.now())
+            .order_by(Webhook.sequence)
+            .limit(1)
+            .with_for_update()
+        )
+        if webhook is None:
+            return False
+        channel = session.get_one(Channel, channel_id)
+        items = get_provider(channel.type).parse_webhook(channel, parse_payload(webhook.body))
+        results = [_apply_item(runtime, channel, item, webhook.received_at) for item in items]
+        webhook.next_attempt_at = None
+        if not all(results):
+            _schedule_retry(webhook)
+        return True
+
+
+def _apply_item(
+    runtime: Runtime, channel: Channel, item: WebhookItem, received_at: datetime
+) -> bool:
+    """Apply `item` in its own transaction, so that its failure spares the rest of the batch."""
+    try:
+        with runtime.sessions.begin() as session:
+            match item:
+                case InboundMessage():
+                    store_inbound_message(session, channel, item, received_at)
+                case StatusUpdate():
+                    apply_status_update(session, channel, item)
+    except Exception:
+        logger.exception("webhook_item_failed", channel_id=str(channel.id))
+        return False
+    return True
+
+
+def _schedule_retry(webhook: Webhook) -> None:
+    webhook.failure_count += 1
+    if webhook.failure_count < MAX_PROCESSING_ATTEMPTS:
+        webhook.next_attempt_at = get_current_time() + timedelta(seconds=2**webhook.failure_count)
