@@ -1,0 +1,1 @@
+"""Development tooling: entry points, seed data, test logins and fakes. No release contains it."""

@@ -1,0 +1,1 @@
+"""Stand-ins for outside services, and endpoints for tests. Each module exports a `router`."""

@@ -1,0 +1,58 @@
+"""Readdresses webhook files to the seeded channels."""
+
+import hashlib
+import json
+from collections.abc import Iterator
+from pathlib import Path
+from typing import Any
+
+from dev.accounts import WHATSAPP_BUSINESS_ACCOUNT_ID, WHATSAPP_PHONE_NUMBER_ID
+from dev.webhook_payloads import Payload
+
+
+def load_envelopes(path: Path, graph_api_url: str) -> Iterator[tuple[str, Payload]]:
+    """Yield the name and readdressed content of each envelope in the file or directory `path`.
+
+    A file holds one envelope, or an object whose values are envelopes.
+    """
+    for file_path in sorted(path.rglob("*.json")) if path.is_dir() else [path]:
+        document = _rewrite_urls(json.loads(file_path.read_bytes()), graph_api_url)
+        for name, envelope in _find_envelopes(file_path.name, document):
+            if envelope.get("object") == "whatsapp_business_account":
+                _readdress_whatsapp_envelope(name, envelope)
+                yield name, envelope
+
+
+def _find_envelopes(name: str, document: object) -> Iterator[tuple[str, Payload]]:
+    if isinstance(document, dict) and "entry" in document:
+        yield name, document
+    elif isinstance(document, dict):
+        for key, value in document.items():
+            yield from _find_envelopes(f"{name}: {key}", value)
+
+
+def _rewrite_urls(value: Any, graph_api_url: str) -> Any:
+    if isinstance(value, dict):
+        return {key: _rewrite_urls(item, graph_api_url) for key, item in value.items()}
+    if isinstance(value, list):
+        return [_rewrite_urls(item, graph_api_url) for item in value]
+    if isinstance(value, str) and value.startswith(("http://", "https://")):
+        return f"{graph_api_url}/files/{_derive_id(value)}"
+    return value
+
+
+def _readdress_whatsapp_envelope(name: str, envelope: Payload) -> None:
+    messages: list[Payload] = []
+    for entry in envelope["entry"]:
+        entry["id"] = WHATSAPP_BUSINESS_ACCOUNT_ID
+        for change in entry["changes"]:
+            value = change["value"]
+            if "metadata" in value:
+                value["metadata"]["phone_number_id"] = WHATSAPP_PHONE_NUMBER_ID
+            messages += value.get("messages", [])
+    for index, message in enumerate(messages):
+        message["id"] = "wamid." + _derive_id(f"{name}:{index}")
+
+
+def _derive_id(source: str) -> str:
+    return hashlib.sha256(source.encode()).hexdigest()[:32]

@@ -1,0 +1,7 @@
+"""Development entry point of the worker."""
+
+from dev.settings import DevEnvironment
+from trato.core.runtime import create_runtime
+from trato.worker import create_worker
+
+app = create_worker(create_runtime(DevEnvironment().build_settings()))
