@@ -1,0 +1,6 @@
+module.exports = {
+  displayName: "shared",
+  transform: {
+    "\\.ts$": ["babel-jest", { presets: ["module:@react-native/babel-preset"] }]
+  }
+};
