@@ -1,0 +1,72 @@
+"""Writes, reads and deletes the objects of a Media row. These calls block and use no database."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager, suppress
+from io import SEEK_END
+from pathlib import PurePosixPath
+from tempfile import NamedTemporaryFile, TemporaryFile
+from typing import IO
+from uuid import UUID, uuid4
+
+from trato.core.settings import Settings
+from trato.media.images import inspect_image
+from trato.media.models import Media
+from trato.media.naming import normalize_file_name, normalize_mime
+from trato.media.object_store import get_object_store
+from trato.media.recordings import M4A_MIME, inspect_recording, transcode_to_m4a
+
+MAX_FILE_BYTES = 100 * 1024 * 1024
+READ_CHUNK_BYTES = 256 * 1024
+
+
+def store_file(
+    settings: Settings,
+    org_id: UUID,
+    source: IO[bytes],
+    *,
+    file_name: str | None,
+    mime: str | None,
+    uploader_id: UUID | None = None,
+) -> Media:
+    """Store the seekable `source` and return its row, which the caller adds to a session.
+
+    Call it outside a transaction: it can take seconds. An image gets a thumbnail, and audio that
+    iOS cannot play becomes M4A. Any other file, or an undecodable one, is stored unchanged.
+    """
+    store = get_object_store(settings)
+    media = Media(
+        id=uuid4(), org_id=org_id, uploader_id=uploader_id, object_key=f"{org_id}/{uuid4()}"
+    )
+    image = inspect_image(source)
+    media.mime = image.mime if image else normalize_mime(mime, file_name)
+    media.file_name = normalize_file_name(file_name, media.mime)
+    with NamedTemporaryFile() as transcoded:
+        if image:
+            media.width, media.height = image.width, image.height
+            media.thumbnail_key = f"{media.object_key}.thumbnail"
+            store.put(media.thumbnail_key, image.thumbnail)
+        elif recording := inspect_recording(source):
+            media.duration_s = recording.duration_s
+            if recording.needs_transcoding and transcode_to_m4a(source, transcoded.name):
+                source, media.mime = transcoded, M4A_MIME
+                media.file_name = f"{PurePosixPath(media.file_name).stem}.m4a"
+        media.size = source.seek(0, SEEK_END)
+        source.seek(0)
+        # Each concurrent part is a 5 MB buffer.
+        store.put(media.object_key, source, max_concurrency=1)
+    return media
+
+
+@contextmanager
+def open_file(settings: Settings, media: Media) -> Iterator[IO[bytes]]:
+    """Yield a seekable temporary copy of the stored file, such as httpx needs for an upload."""
+    with TemporaryFile() as copy:
+        copy.writelines(get_object_store(settings).get(media.object_key).stream(READ_CHUNK_BYTES))
+        copy.seek(0)
+        yield copy
+
+
+def delete_objects(settings: Settings, media: Media) -> None:
+    for key in filter(None, (media.object_key, media.thumbnail_key)):
+        with suppress(FileNotFoundError):
+            get_object_store(settings).delete(key)

@@ -1,0 +1,54 @@
+"""Image dimensions and thumbnails."""
+
+from dataclasses import dataclass
+from io import BytesIO
+from typing import IO
+
+from PIL import ExifTags, Image, ImageOps
+
+THUMBNAIL_MIME = "image/webp"
+THUMBNAIL_SIZE = (640, 640)
+# Bounds the memory of one decoded image. A JPEG is counted at its reduced decoding size.
+MAX_DECODED_PIXELS = 25_000_000
+
+_MIME_BY_FORMAT = {
+    "JPEG": "image/jpeg",
+    # A JPEG with extra frames, as phone cameras write for HDR.
+    "MPO": "image/jpeg",
+    "PNG": "image/png",
+    "WEBP": "image/webp",
+    "GIF": "image/gif",
+}
+_QUARTER_TURN_ORIENTATIONS = (5, 6, 7, 8)
+
+
+@dataclass(frozen=True)
+class ImageDetails:
+    mime: str
+    width: int
+    height: int
+    thumbnail: bytes
+
+
+def inspect_image(source: IO[bytes]) -> ImageDetails | None:
+    """Return None unless `source` is a decodable image within MAX_DECODED_PIXELS."""
+    try:
+        with Image.open(source, formats=("JPEG", "PNG", "WEBP", "GIF")) as image:
+            width, height = image.size
+            image.draft("RGB", THUMBNAIL_SIZE)
+            if image.width * image.height > MAX_DECODED_PIXELS:
+                return None
+            if image.getexif().get(ExifTags.Base.Orientation) in _QUARTER_TURN_ORIENTATIONS:
+                width, height = height, width
+            mime = _MIME_BY_FORMAT[str(image.format)]
+            return ImageDetails(mime, width, height, _render_thumbnail(image))
+    except (OSError, SyntaxError, ValueError, Image.DecompressionBombError):
+        return None
+
+
+def _render_thumbnail(image: Image.Image) -> bytes:
+    thumbnail = ImageOps.exif_transpose(image).convert("RGBA")
+    thumbnail.thumbnail(THUMBNAIL_SIZE)
+    output = BytesIO()
+    thumbnail.save(output, "WEBP", quality=75, method=2)
+    return output.getvalue()
