@@ -15,6 +15,7 @@ from trato.core.runtime import create_runtime
 from trato.core.settings import Settings
 from trato.events.feed import EventHub
 from trato.events.middleware import EVENT_SEQUENCE_HEADER, EventSequenceMiddleware
+from trato.web.errors import build_error_response
 from trato.web.pages import STATIC_DIRECTORY
 
 _PROBLEM_RESPONSE = {
@@ -46,7 +47,7 @@ def create_app(settings: Settings) -> FastAPI:
         docs_url=None,
         redoc_url=None,
     )
-    register_problem_handlers(app)
+    register_problem_handlers(app, build_error_response)
     app.add_middleware(EventSequenceMiddleware)
     app.add_middleware(
         CORSMiddleware,

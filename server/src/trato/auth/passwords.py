@@ -11,6 +11,7 @@ from trato.users.service import normalize_email
 
 ACCOUNT_ATTEMPT_LIMIT = "10 per 15 minutes"
 ADDRESS_ATTEMPT_LIMIT = "100 per 15 minutes"
+MAX_PASSWORD_LENGTH = 1024
 
 _hasher = PasswordHash.recommended()
 

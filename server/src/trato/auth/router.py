@@ -5,13 +5,12 @@ from fastapi import APIRouter, Form, Request, Response
 from pydantic import BaseModel
 
 from trato.auth.oauth import OAuthServer, ParameterRequest
-from trato.auth.passwords import verify_credentials
 from trato.auth.service import revoke_device_session
+from trato.auth.sign_in_page import SignInForm, authenticate_form, render_sign_in_page
 from trato.auth.tokens import TokenPair, decode_refresh_token
 from trato.core.dependencies import CurrentRuntime, DatabaseSession
-from trato.core.errors import RateLimitedError
 from trato.core.schemas import InputText
-from trato.web.pages import get_client_address, render_page
+from trato.web.pages import render_page
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 
@@ -39,7 +38,7 @@ def show_sign_in_page(
         server.get_consent_grant(ParameterRequest(request.query_params))
     except OAuth2Error as error:
         return _render_invalid_link(request, error)
-    return render_page(request, "auth/sign_in.html")
+    return render_sign_in_page(request)
 
 
 @router.post("/authorize", include_in_schema=False)
@@ -47,26 +46,17 @@ def submit_sign_in_page(
     request: Request,
     session: DatabaseSession,
     runtime: CurrentRuntime,
-    email: Annotated[InputText, Form(max_length=320)] = "",
-    password: Annotated[str, Form(max_length=1024)] = "",
+    form: Annotated[SignInForm, Form()],
 ) -> Response:
     server = OAuthServer(session, runtime.settings)
     oauth_request = ParameterRequest(request.query_params)
     try:
         grant = server.get_consent_grant(oauth_request)
-        user = verify_credentials(
-            session,
-            runtime.settings,
-            email=email,
-            password=password,
-            client_address=get_client_address(request),
-        )
     except OAuth2Error as error:
         return _render_invalid_link(request, error)
-    except RateLimitedError:
-        return render_page(request, "auth/sign_in.html", 429, email=email, error="rate_limited")
-    if user is None:
-        return render_page(request, "auth/sign_in.html", 400, email=email, error="credentials")
+    user = authenticate_form(request, session, form)
+    if isinstance(user, Response):
+        return user
     return server.create_authorization_response(oauth_request, grant_user=user, grant=grant)
 
 

@@ -39,9 +39,11 @@ _SELECT_ACTOR = (
 )
 
 
-def create_device_session(session: Session, user: User) -> DeviceSession:
+def create_device_session(
+    session: Session, user: User, lifetime: timedelta = SESSION_IDLE_TIMEOUT
+) -> DeviceSession:
     device_session = DeviceSession(
-        org_id=user.org_id, user_id=user.id, expires_at=get_current_time() + SESSION_IDLE_TIMEOUT
+        org_id=user.org_id, user_id=user.id, expires_at=get_current_time() + lifetime
     )
     session.add(device_session)
     session.flush()

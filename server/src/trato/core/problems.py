@@ -2,7 +2,7 @@
 
 from collections.abc import Mapping
 from http import HTTPStatus
-from typing import Any
+from typing import Any, Protocol
 
 import structlog
 from fastapi import FastAPI, Request, Response
@@ -37,21 +37,27 @@ def build_problem_response(problem: Problem, headers: Mapping[str, str] | None =
     return Response(problem.model_dump_json(), problem.status, headers, PROBLEM_MEDIA_TYPE)
 
 
-def register_problem_handlers(app: FastAPI) -> None:
+class ErrorResponseBuilder(Protocol):
+    def __call__(
+        self, request: Request, problem: Problem, headers: Mapping[str, str] | None = None
+    ) -> Response: ...
+
+
+def register_problem_handlers(app: FastAPI, build_response: ErrorResponseBuilder) -> None:
     @app.exception_handler(ApiError)
-    async def handle_api_error(_request: Request, error: ApiError) -> Response:
+    async def handle_api_error(request: Request, error: ApiError) -> Response:
         problem = Problem(status=error.status_code, code=error.code, detail=error.detail)
         if isinstance(error, InvalidFieldError):
             problem.errors = [FieldError(field=error.field, message=error.message)]
         if isinstance(error, ConflictError) and error.current:
             problem.current = error.current.model_dump(mode="json")
         is_unauthorized = error.status_code == HTTPStatus.UNAUTHORIZED
-        return build_problem_response(
-            problem, {"WWW-Authenticate": "Bearer"} if is_unauthorized else None
+        return build_response(
+            request, problem, {"WWW-Authenticate": "Bearer"} if is_unauthorized else None
         )
 
     @app.exception_handler(RequestValidationError)
-    async def handle_validation_error(_request: Request, error: RequestValidationError) -> Response:
+    async def handle_validation_error(request: Request, error: RequestValidationError) -> Response:
         errors = [
             FieldError(
                 field=sanitize_text(".".join(map(str, item["loc"][1:] or item["loc"]))),
@@ -60,21 +66,24 @@ def register_problem_handlers(app: FastAPI) -> None:
             for item in error.errors()
         ]
         detail = "; ".join(f"{item.field}: {item.message}" for item in errors)
-        return build_problem_response(
-            Problem(status=422, code="invalid_request", detail=detail, errors=errors)
+        return build_response(
+            request, Problem(status=422, code="invalid_request", detail=detail, errors=errors)
         )
 
     @app.exception_handler(HTTPException)
-    async def handle_http_error(_request: Request, error: HTTPException) -> Response:
+    async def handle_http_error(request: Request, error: HTTPException) -> Response:
         code = HTTPStatus(error.status_code).name.lower()
-        return build_problem_response(
-            Problem(status=error.status_code, code=code, detail=error.detail), error.headers
+        return build_response(
+            request,
+            Problem(status=error.status_code, code=code, detail=error.detail),
+            error.headers,
         )
 
     @app.exception_handler(OperationalError)
     @app.exception_handler(RedisError)
-    async def handle_storage_error(_request: Request, error: Exception) -> Response:
+    async def handle_storage_error(request: Request, error: Exception) -> Response:
         logger.error("storage_unavailable", error_type=type(error).__name__)
-        return build_problem_response(
-            Problem(status=503, code="service_unavailable", detail="storage is unavailable")
+        return build_response(
+            request,
+            Problem(status=503, code="service_unavailable", detail="storage is unavailable"),
         )

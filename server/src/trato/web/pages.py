@@ -5,9 +5,12 @@ from pathlib import Path
 from fastapi import Request, Response
 from fastapi.templating import Jinja2Templates
 
+from trato.web.formatting import FILTERS
+
 STATIC_DIRECTORY = Path(__file__).parent / "static"
 
 _templates = Jinja2Templates(Path(__file__).parent / "templates")
+_templates.env.filters.update(FILTERS)
 _SECURITY_HEADERS = {
     "Content-Security-Policy": "default-src 'self'; base-uri 'none'; frame-ancestors 'none'",
     "X-Content-Type-Options": "nosniff",

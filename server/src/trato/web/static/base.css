@@ -9,7 +9,10 @@
   --accent-tint: rgb(0 168 132 / 10%);
   --danger: #b91c1c;
   --danger-tint: rgb(239 68 68 / 15%);
+  --warning: #92400e;
+  --warning-tint: #fef3c7;
   --border: rgb(148 163 184 / 35%);
+  --control-height: 52px;
 }
 
 @media (prefers-color-scheme: dark) {
@@ -24,6 +27,8 @@
     --accent-tint: rgb(0 168 132 / 16%);
     --danger: #f87171;
     --danger-tint: rgb(239 68 68 / 20%);
+    --warning: #fbbf24;
+    --warning-tint: rgb(251 191 36 / 20%);
     --border: rgb(255 255 255 / 12%);
   }
 }
@@ -42,6 +47,8 @@ body {
     "Segoe UI",
     system-ui,
     sans-serif;
+  overflow-wrap: anywhere;
+  accent-color: var(--accent);
 }
 
 :focus-visible {
@@ -61,17 +68,26 @@ a {
   color: var(--accent);
 }
 
-label {
+[hidden] {
+  display: none !important;
+}
+
+label,
+legend,
+.label {
   display: block;
   margin: 16px 0 6px;
+  padding: 0;
   font-size: 14px;
   font-weight: 600;
 }
 
-input {
+input,
+select,
+textarea {
   width: 100%;
-  min-height: 52px;
-  padding: 0 16px;
+  min-height: max(48px, var(--control-height));
+  padding: 12px 16px;
   border: 1px solid var(--border);
   border-radius: 14px;
   background: var(--muted);
@@ -79,20 +95,109 @@ input {
   font: inherit;
 }
 
-button {
-  min-height: 52px;
-  padding: 0 24px;
+textarea {
+  display: block;
+  resize: vertical;
+}
+
+[aria-invalid] {
+  border-color: var(--danger);
+  outline-color: var(--danger);
+}
+
+.field {
+  min-width: 0;
+  margin: 16px 0 0;
+  padding: 0;
   border: 0;
-  border-radius: 20px;
+}
+
+.field > :first-child {
+  margin-top: 0;
+}
+
+.hint,
+.field-error {
+  margin: 6px 0 0;
+  color: var(--text-secondary);
+  font-size: 13px;
+}
+
+.field-error {
+  color: var(--danger);
+  font-weight: 600;
+}
+
+.choice {
+  display: flex;
+  gap: 12px;
+  align-items: center;
+  margin: 8px 0 0;
+  padding: 12px 14px;
+  border: 1px solid var(--border);
+  border-radius: 14px;
+  font-size: 15px;
+  cursor: pointer;
+}
+
+.choice:has(:checked) {
+  border-color: var(--accent);
+  background: var(--accent-tint);
+}
+
+.choice input {
+  flex: none;
+  width: 20px;
+  min-height: 20px;
+  margin: 0;
+}
+
+.choice small {
+  display: block;
+  color: var(--text-secondary);
+  font-size: 13px;
+  font-weight: 400;
+}
+
+button,
+.button {
+  display: inline-flex;
+  gap: 6px;
+  align-items: center;
+  justify-content: center;
+  min-height: var(--control-height);
+  padding: 0 18px;
+  border: 1px solid transparent;
+  border-radius: calc(var(--control-height) * 0.38);
   background: var(--accent);
   color: var(--on-accent);
   font: inherit;
   font-weight: 800;
+  text-decoration: none;
+  overflow-wrap: normal;
   cursor: pointer;
 }
 
-button:active {
+:is(button, .button):is(.outline, .danger) {
+  border-color: var(--border);
+  background: var(--surface);
+  color: var(--text);
+  font-size: 15px;
+  font-weight: 600;
+}
+
+:is(button, .button).danger {
+  color: var(--danger);
+}
+
+:is(button, .button):is(:hover, :active) {
   opacity: 0.88;
+}
+
+:is(button, .button):disabled,
+form[aria-busy] :is(button, .button) {
+  opacity: 0.4;
+  cursor: default;
 }
 
 .centered-page {
@@ -101,7 +206,7 @@ button:active {
   padding: 10vh 24px 32px;
 }
 
-.centered-page button {
+.centered-page :is(button, .button) {
   width: 100%;
   margin-top: 24px;
 }
@@ -128,4 +233,14 @@ button:active {
   color: var(--danger);
   font-size: 14px;
   font-weight: 600;
+}
+
+.alert.success {
+  background: var(--accent-tint);
+  color: var(--accent);
+}
+
+.alert.warning {
+  background: var(--warning-tint);
+  color: var(--warning);
 }

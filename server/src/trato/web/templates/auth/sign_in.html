@@ -1,13 +1,15 @@
 {% extends "base.html" %}
+{% set error_messages = {
+  "credentials": "E-mail ou senha incorretos. Confira e tente de novo.",
+  "rate_limited": "Muitas tentativas. Aguarde 15 minutos e tente de novo.",
+  "no_membership": "Nenhuma conta ativa para este login.",
+  "manager_required": "O painel é só para gerentes. Para atender clientes, use o aplicativo Trato.",
+} %}
 {% block title %}Entrar{% endblock %}
 {% block content %}
 <h1>Entre na sua conta</h1>
 <p class="secondary">Use o e-mail cadastrado pela sua empresa.</p>
-{% if error == "credentials" %}
-<p class="alert" role="alert">E-mail ou senha incorretos. Confira e tente de novo.</p>
-{% elif error == "rate_limited" %}
-<p class="alert" role="alert">Muitas tentativas. Aguarde 15 minutos e tente de novo.</p>
-{% endif %}
+{% if error %}<p class="alert" role="alert">{{ error_messages[error] }}</p>{% endif %}
 <form method="post">
   <label for="email">E-mail</label>
   <input id="email" name="email" type="email" value="{{ email }}" maxlength="320" required

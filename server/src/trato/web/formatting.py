@@ -1,0 +1,36 @@
+"""Template filters that format values for pt-BR."""
+
+from datetime import datetime
+from zoneinfo import ZoneInfo
+
+from trato.core.clock import get_current_time
+
+
+def format_datetime(value: datetime, timezone: str) -> str:
+    zone = ZoneInfo(timezone)
+    local_time = value.astimezone(zone)
+    elapsed_days = (get_current_time().astimezone(zone).date() - local_time.date()).days
+    day = {0: "hoje", 1: "ontem"}.get(elapsed_days, f"{local_time:%d/%m/%Y}")
+    return f"{day}, {local_time:%H:%M}"
+
+
+def format_number(value: float, decimal_places: int = 0) -> str:
+    return f"{value:,.{decimal_places}f}".translate(str.maketrans(",.", ".,"))
+
+
+def format_count(count: int, singular: str, plural: str) -> str:
+    return f"{format_number(count)} {singular if count == 1 else plural}"
+
+
+def format_file_size(byte_count: int) -> str:
+    if byte_count < 1024**2:
+        return f"{format_number(max(1, byte_count / 1024))} KB"
+    return f"{format_number(byte_count / 1024**2, 1)} MB"
+
+
+FILTERS = {
+    "format_datetime": format_datetime,
+    "format_number": format_number,
+    "format_count": format_count,
+    "format_file_size": format_file_size,
+}

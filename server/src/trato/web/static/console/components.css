@@ -1,0 +1,233 @@
+:root {
+  --control-height: 44px;
+}
+
+h2 {
+  margin: 0;
+  font-size: 18px;
+  font-weight: 700;
+}
+
+.section-title {
+  margin: 28px 4px 8px;
+  color: var(--text-secondary);
+  font-size: 13px;
+}
+
+.card,
+.list {
+  margin: 0 0 14px;
+  border: 1px solid var(--border);
+  border-radius: 24px;
+  background: var(--surface);
+}
+
+.card {
+  padding: clamp(16px, 4vw, 24px);
+}
+
+.card > .field:first-of-type:not(h2 ~ *, p ~ *) {
+  margin-top: 0;
+}
+
+.list {
+  padding: 0;
+  overflow: hidden;
+  list-style: none;
+}
+
+.list > li + li {
+  border-top: 1px solid var(--border);
+}
+
+.row {
+  display: flex;
+  gap: 12px;
+  align-items: center;
+  min-height: 66px;
+  padding: 10px 16px;
+  color: inherit;
+  text-decoration: none;
+  outline-offset: -4px;
+  transition: background 150ms;
+}
+
+a.row:is(:hover, :active) {
+  background: var(--muted);
+}
+
+.row > .icon {
+  margin: 0 -4px;
+  color: var(--text-secondary);
+}
+
+.row-text {
+  display: grid;
+  flex: 1;
+  min-width: 0;
+}
+
+.row-text strong {
+  font-weight: 600;
+}
+
+.row-text small {
+  color: var(--text-secondary);
+  font-size: 14px;
+}
+
+.icon {
+  flex: none;
+  width: 20px;
+  height: 20px;
+  fill: none;
+  stroke: currentcolor;
+  stroke-width: 1.8;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+}
+
+.icon-button {
+  flex: none;
+  width: 44px;
+  padding: 0;
+  border-radius: 14px;
+  background: none;
+  color: var(--text-secondary);
+}
+
+.icon-button:hover {
+  background: var(--muted);
+}
+
+.tile,
+.avatar {
+  display: inline-grid;
+  flex: none;
+  place-items: center;
+  width: 40px;
+  height: 40px;
+}
+
+.tile {
+  border-radius: 12px;
+  background: var(--accent-tint);
+  color: var(--accent);
+}
+
+.avatar {
+  border-radius: 50%;
+  background: #0e7490;
+  color: #ffffff;
+  font-size: 18px;
+  font-weight: 600;
+}
+
+.avatar.color-1 {
+  background: #d92d20;
+}
+
+.avatar.color-2 {
+  background: #b45309;
+}
+
+.avatar.color-3 {
+  background: #15803d;
+}
+
+.avatar.color-4 {
+  background: #5856d6;
+}
+
+.badge {
+  flex: none;
+  padding: 3px 10px;
+  border-radius: 12px;
+  font-size: 12px;
+  font-weight: 700;
+  white-space: nowrap;
+}
+
+.badge,
+.tile.neutral {
+  background: var(--muted);
+  color: var(--text-secondary);
+}
+
+.badge.success {
+  background: var(--accent-tint);
+  color: var(--accent);
+}
+
+:is(.badge, .tile).warning {
+  background: var(--warning-tint);
+  color: var(--warning);
+}
+
+:is(.badge, .tile).danger {
+  background: var(--danger-tint);
+  color: var(--danger);
+}
+
+.actions {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 10px;
+  margin-top: 20px;
+}
+
+.empty-state {
+  padding: 44px 24px;
+  text-align: center;
+}
+
+.empty-state h2 {
+  margin-top: 12px;
+}
+
+.empty-state p {
+  max-width: 420px;
+  margin: 4px auto 0;
+}
+
+.copy-field {
+  display: flex;
+  gap: 12px;
+  align-items: center;
+  padding: 8px 8px 8px 14px;
+  border-radius: 14px;
+  background: var(--muted);
+}
+
+.copy-field code {
+  flex: 1;
+  font-size: 13px;
+  user-select: all;
+}
+
+/* Wraps a table that may be wider than the page. */
+.table-scroll {
+  overflow-x: auto;
+}
+
+table {
+  width: 100%;
+  border-collapse: collapse;
+  font-size: 14px;
+  overflow-wrap: normal;
+}
+
+th,
+td {
+  padding: 10px 16px 10px 0;
+  text-align: left;
+}
+
+th {
+  color: var(--text-secondary);
+  font-size: 13px;
+}
+
+td {
+  border-top: 1px solid var(--border);
+}
