@@ -11,6 +11,7 @@ from trato.conversations.visibility import build_visibility_filter
 from trato.core.pagination import Keyset, Page
 
 _NEWEST_FIRST = Keyset((Conversation.last_message_at, Conversation.id), is_descending=True)
+_LONGEST_WAIT_FIRST = Keyset((Conversation.unanswered_since, Conversation.id))
 
 
 def list_conversations(session: Session, actor: Actor, query: InboxQuery) -> Page[ConversationOut]:
@@ -30,12 +31,13 @@ def list_conversations(session: Session, actor: Actor, query: InboxQuery) -> Pag
         statement = statement.where(Conversation.status != ConversationStatus.CLOSED)
     if query.channel_id:
         statement = statement.where(Conversation.channel_id == query.channel_id)
-    rows = session.execute(_NEWEST_FIRST.restrict_to_page(statement, query))
+    keyset = _LONGEST_WAIT_FIRST if query.filter == InboxFilter.UNANSWERED else _NEWEST_FIRST
+    rows = session.execute(keyset.restrict_to_page(statement, query))
     items = [
         serialize_conversation(conversation, unread_count or 0)
         for conversation, unread_count in rows
     ]
-    return _NEWEST_FIRST.build_page(items, query)
+    return keyset.build_page(items, query)
 
 
 def _build_inbox_filter(actor: Actor, inbox_filter: InboxFilter) -> ColumnElement[bool]:
@@ -48,3 +50,5 @@ def _build_inbox_filter(actor: Actor, inbox_filter: InboxFilter) -> ColumnElemen
             return Conversation.assignee_id.is_(None)
         case InboxFilter.UNREAD:
             return UnreadCounter.unread_count > 0
+        case InboxFilter.UNANSWERED:
+            return Conversation.unanswered_since.is_not(None)

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Index, UniqueConstraint, text
+from sqlalchemy import BigInteger, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from trato.channels.models import ChannelType
@@ -41,6 +41,13 @@ class Conversation(TenantModel):
         _build_inbox_index("active_unassigned", "status <> 'closed' AND assignee_id IS NULL"),
         _build_inbox_index("active_by_channel", "status <> 'closed'", "channel_id"),
         _build_inbox_index("closed", "status = 'closed'"),
+        Index(
+            "ix_conversations_unanswered",
+            "org_id",
+            "unanswered_since",
+            "id",
+            postgresql_where=text("unanswered_since IS NOT NULL"),
+        ),
     )
 
     channel_id: Mapped[UUID]
@@ -48,6 +55,8 @@ class Conversation(TenantModel):
     contact_id: Mapped[UUID]
     assignee_id: Mapped[UUID | None]
     status: Mapped[ConversationStatus] = mapped_column(default=ConversationStatus.OPEN)
+    # Messages up to this sequence preceded the last resolution, so they need no answer.
+    resolved_sequence: Mapped[int] = mapped_column(BigInteger, default=0)
 
     # `summary.refresh_summary` derives these columns from the messages.
     last_message_at: Mapped[datetime]

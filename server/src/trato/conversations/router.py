@@ -4,8 +4,14 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from trato.auth.dependencies import CurrentActor
-from trato.conversations import inbox, service
-from trato.conversations.schemas import AssignmentUpdate, ConversationOut, InboxQuery, ReadMarker
+from trato.conversations import inbox, service, statuses
+from trato.conversations.schemas import (
+    AssignmentUpdate,
+    ConversationOut,
+    ConversationStatusUpdate,
+    InboxQuery,
+    ReadMarker,
+)
 from trato.core.dependencies import DatabaseSession
 from trato.core.pagination import Page
 from trato.idempotency.dependencies import IsReplay
@@ -52,3 +58,17 @@ def assign_conversation(
     if not is_replay:
         service.assign_conversation(session, actor, conversation_id, update)
     return service.find_conversation(session, actor, conversation_id)
+
+
+@router.post("/{conversation_id}/status")
+def set_conversation_status(
+    session: DatabaseSession,
+    actor: CurrentActor,
+    is_replay: IsReplay,
+    conversation_id: UUID,
+    update: ConversationStatusUpdate,
+) -> ConversationOut:
+    """Fails with 409 `customer_replied` if it would set aside a message the caller has not seen."""
+    if not is_replay:
+        statuses.set_conversation_status(session, actor, conversation_id, update)
+    return service.get_conversation(session, actor, conversation_id)

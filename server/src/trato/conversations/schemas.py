@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import AwareDatetime, Field
 
 from trato.channels.models import ChannelType
 from trato.contacts.schemas import ContactOut
@@ -35,10 +35,14 @@ class InboxFilter(StrEnum):
     MINE = "mine"
     UNASSIGNED = "unassigned"
     UNREAD = "unread"
+    UNANSWERED = "unanswered"
 
 
 class InboxQuery(PageQuery):
-    filter: InboxFilter = InboxFilter.ALL
+    filter: InboxFilter = Field(
+        default=InboxFilter.ALL,
+        description="`unanswered` lists the longest wait first; the others, the newest message.",
+    )
     channel_id: UUID | None = None
     status: ConversationStatus | None = Field(default=None, description="Default: not closed.")
 
@@ -46,6 +50,13 @@ class InboxQuery(PageQuery):
 class AssignmentUpdate(InputSchema):
     assignee_id: UUID | None
     expected_assignee_id: UUID | None = Field(description="The assignee that the caller saw.")
+
+
+class ConversationStatusUpdate(InputSchema):
+    status: ConversationStatus
+    expected_last_inbound_at: AwareDatetime | None = Field(
+        description="The last_inbound_at that the caller saw."
+    )
 
 
 class ReadMarker(InputSchema):

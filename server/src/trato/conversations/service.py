@@ -10,7 +10,11 @@ from trato.channels.models import Channel
 from trato.conversations.events import publish_conversation
 from trato.conversations.models import Conversation
 from trato.conversations.schemas import AssignmentUpdate, ConversationOut, ReadMarker
-from trato.conversations.unread import get_unread_count, reset_unread_count
+from trato.conversations.unread import (
+    get_unread_count,
+    mark_unanswered_as_unread,
+    reset_unread_count,
+)
 from trato.conversations.visibility import build_visibility_filter, select_viewer_ids
 from trato.core.errors import ConflictError, NotFoundError
 from trato.events.publishing import publish_removal
@@ -104,6 +108,8 @@ def assign_conversation(
         raise ConflictError("already_assigned", "expected_assignee_id is stale", current)
     if update.assignee_id:
         require_active_user(session, actor, update.assignee_id, "assignee_id")
+        if update.assignee_id != actor.id:
+            mark_unanswered_as_unread(session, update.assignee_id, conversation)
     set_assignee(session, conversation, update.assignee_id)
 
 

@@ -5,7 +5,7 @@ from sqlalchemy.orm import Session
 
 from trato.conversations.events import publish_conversation
 from trato.conversations.models import Conversation
-from trato.messages.models import Direction, Message, MessageStatus
+from trato.messages.models import IS_FROM_CUSTOMER, Direction, Message, MessageKind, MessageStatus
 
 SNIPPET_LENGTH = 140
 
@@ -22,11 +22,13 @@ def refresh_summary(session: Session, conversation: Conversation) -> None:
     last_message = session.scalar(select_newest)
     last_reply = session.scalar(
         select_newest.where(
-            Message.direction == Direction.OUT, Message.status != MessageStatus.FAILED
+            Message.direction == Direction.OUT,
+            Message.status != MessageStatus.FAILED,
+            Message.kind != MessageKind.NOTE,
         )
     )
-    is_inbound = in_thread & (Message.direction == Direction.IN)
-    is_unanswered = is_inbound
+    is_inbound = in_thread & IS_FROM_CUSTOMER
+    is_unanswered = is_inbound & (Message.sequence > conversation.resolved_sequence)
     if last_reply:
         reply_position = (last_reply.created_at, last_reply.sequence)
         is_unanswered &= tuple_(Message.created_at, Message.sequence) > reply_position

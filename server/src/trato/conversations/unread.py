@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session
 from trato.conversations.events import publish_conversation
 from trato.conversations.models import Conversation, UnreadCounter
 from trato.conversations.visibility import select_viewer_ids
-from trato.messages.models import Direction, Message
+from trato.messages.models import IS_FROM_CUSTOMER, Message
 
 
 def increment_unread_counts(session: Session, conversation_id: UUID) -> None:
@@ -22,6 +22,26 @@ def increment_unread_counts(session: Session, conversation_id: UUID) -> None:
         .on_conflict_do_update(
             index_elements=["user_id", "conversation_id"],
             set_={"unread_count": UnreadCounter.unread_count + 1},
+        )
+    )
+
+
+def mark_unanswered_as_unread(session: Session, user_id: UUID, conversation: Conversation) -> None:
+    if conversation.unanswered_since is None:
+        return
+    unanswered_count = session.execute(
+        select(func.count()).where(
+            Message.conversation_id == conversation.id,
+            IS_FROM_CUSTOMER,
+            Message.created_at >= conversation.unanswered_since,
+        )
+    ).scalar_one()
+    session.merge(
+        UnreadCounter(
+            user_id=user_id,
+            conversation_id=conversation.id,
+            org_id=conversation.org_id,
+            unread_count=unanswered_count,
         )
     )
 
@@ -43,7 +63,7 @@ def reset_unread_count(
         unseen_count = session.execute(
             select(func.count()).where(
                 Message.conversation_id == conversation.id,
-                Message.direction == Direction.IN,
+                IS_FROM_CUSTOMER,
                 Message.sequence > through_sequence,
             )
         ).scalar_one()

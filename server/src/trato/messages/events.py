@@ -7,7 +7,7 @@ from trato.events.schemas import BaseEvent
 from trato.messages.models import Message
 from trato.messages.schemas import MessageOut
 
-MessageEventType = Literal["message.created", "message.status"]
+MessageEventType = Literal["message.created", "message.status", "message.updated"]
 
 
 class MessageEvent(BaseEvent):
@@ -21,6 +21,7 @@ EVENT_TYPES = [MessageEvent]
 
 def publish_message(session: Session, message: Message, event_type: MessageEventType) -> None:
     session.flush()
+    session.expire(message, ["media", "reply_to"])
     publish_event(
         session,
         message.org_id,

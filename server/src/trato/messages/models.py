@@ -1,11 +1,15 @@
 from datetime import datetime
 from enum import StrEnum
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import BigInteger, Identity, Index, UniqueConstraint, text
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.ext.associationproxy import association_proxy
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from trato.core.orm import TenantModel, build_tenant_foreign_key
+from trato.core.orm import TenantModel, build_tenant_foreign_key, build_tenant_key
+from trato.media.models import Media
+from trato.media.urls import build_media_url, build_thumbnail_url
 from trato.search.columns import build_search_column, build_search_index
 
 
@@ -21,7 +25,26 @@ class MessageKind(StrEnum):
     VIDEO = "video"
     FILE = "file"
     TEMPLATE = "template"
+    STICKER = "sticker"
+    LOCATION = "location"
+    CONTACT_CARD = "contact_card"
+    ORDER = "order"
+    # A shared post, product or story, with no text.
+    LINK = "link"
+    # Visible only to the team. It is never sent, and it does not count as a reply.
+    NOTE = "note"
+    # The provider's notice that the customer changed number. It opens no reply window.
+    SYSTEM = "system"
+    # Its sender deleted it, and its content was erased.
+    DELETED = "deleted"
     UNSUPPORTED = "unsupported"
+
+
+class MediaStatus(StrEnum):
+    PENDING = "pending"
+    READY = "ready"
+    FAILED = "failed"
+    TOO_LARGE = "too_large"
 
 
 class MessageStatus(StrEnum):
@@ -47,15 +70,21 @@ class MessageError(StrEnum):
     MARKETING_LIMIT = "marketing_limit"
     MEDIA_REJECTED = "media_rejected"
     TEMPLATE_REJECTED = "template_rejected"
+    CONTROLLED_BY_ANOTHER_APP = "controlled_by_another_app"
     REJECTED = "rejected"
 
 
 class Message(TenantModel):
     __tablename__ = "messages"
     __table_args__ = (
+        build_tenant_key(),
         build_tenant_foreign_key("conversation_id", "conversations", "CASCADE"),
         build_tenant_foreign_key("sender_user_id", "users"),
-        UniqueConstraint("org_id", "provider_message_id"),
+        build_tenant_foreign_key("media_id", "media"),
+        build_tenant_foreign_key(
+            "reply_to_message_id", "messages", "SET NULL (reply_to_message_id)"
+        ),
+        UniqueConstraint("org_id", "provider_message_id", "part_index"),
         build_search_index("messages"),
         Index("ix_messages_thread", "conversation_id", "created_at", "sequence"),
         Index(
@@ -64,10 +93,9 @@ class Message(TenantModel):
             "sequence",
             postgresql_where=text("status = 'queued'"),
         ),
-        Index(
-            "ix_messages_correlation_id",
-            "correlation_id",
-            postgresql_where=text("correlation_id IS NOT NULL"),
+        *(
+            Index(f"ix_messages_{name}", name, postgresql_where=text(f"{name} IS NOT NULL"))
+            for name in ("correlation_id", "media_id", "reply_to_message_id")
         ),
     )
 
@@ -83,6 +111,17 @@ class Message(TenantModel):
     status: Mapped[MessageStatus]
     error: Mapped[MessageError | None]
     provider_message_id: Mapped[str | None]
+    # A provider message with several attachments is stored as one row for each.
+    part_index: Mapped[int] = mapped_column(default=0)
+
+    media_id: Mapped[UUID | None]
+    media_status: Mapped[MediaStatus | None]
+    # A `details.MessageDetails`.
+    details: Mapped[dict[str, Any] | None]
+    reply_to_message_id: Mapped[UUID | None]
+    customer_reaction: Mapped[str | None]
+    business_reaction: Mapped[str | None]
+    edited_at: Mapped[datetime | None]
 
     # The provider returns it in status webhooks, which settle a send whose response was lost.
     correlation_id: Mapped[str | None]
@@ -90,3 +129,77 @@ class Message(TenantModel):
     send_started_at: Mapped[datetime | None]
     send_attempt_count: Mapped[int] = mapped_column(default=0)
     next_attempt_at: Mapped[datetime | None]
+
+    media: Mapped[Media | None] = relationship(
+        primaryjoin="foreign(Message.media_id) == Media.id", lazy="selectin", viewonly=True
+    )
+    reply_to: Mapped["Message | None"] = relationship(
+        primaryjoin="foreign(Message.reply_to_message_id) == remote(Message.id)",
+        lazy="selectin",
+        join_depth=1,
+        viewonly=True,
+    )
+    media_file_name = association_proxy("media", "file_name")
+    media_mime = association_proxy("media", "mime")
+    media_size = association_proxy("media", "size")
+    media_width = association_proxy("media", "width")
+    media_height = association_proxy("media", "height")
+    duration_s = association_proxy("media", "duration_s")
+
+    @property
+    def media_url(self) -> str | None:
+        return build_media_url(self.media_id) if self.media_id else None
+
+    @property
+    def media_thumbnail_url(self) -> str | None:
+        return build_thumbnail_url(self.media) if self.media else None
+
+
+IS_FROM_CUSTOMER = (Message.direction == Direction.IN) & (Message.kind != MessageKind.SYSTEM)
+
+
+class MediaDownload(TenantModel):
+    """Exists until the provider's media for a message is stored."""
+
+    __tablename__ = "media_downloads"
+    __table_args__ = (
+        build_tenant_foreign_key("message_id", "messages", "CASCADE"),
+        Index(
+            "ix_media_downloads_pending",
+            "org_id",
+            "next_attempt_at",
+            postgresql_where=text("next_attempt_at IS NOT NULL"),
+        ),
+    )
+
+    message_id: Mapped[UUID] = mapped_column(unique=True)
+    # A WhatsApp media id, or the URL of a Messenger or Instagram attachment.
+    reference: Mapped[str]
+    mime: Mapped[str | None]
+    file_name: Mapped[str | None]
+    attempt_count: Mapped[int] = mapped_column(default=0)
+    # While a worker downloads, next_attempt_at is the end of its lease.
+    is_leased: Mapped[bool] = mapped_column(default=False)
+    # Null after the last attempt.
+    next_attempt_at: Mapped[datetime | None]
+
+
+class ChangeKind(StrEnum):
+    EDIT = "edit"
+    DELETION = "deletion"
+    CUSTOMER_REACTION = "customer_reaction"
+    BUSINESS_REACTION = "business_reaction"
+
+
+class MessageChange(TenantModel):
+    """The newest change of each kind to a provider message, which may not have arrived yet."""
+
+    __tablename__ = "message_changes"
+    __table_args__ = (UniqueConstraint("org_id", "provider_message_id", "kind"),)
+
+    provider_message_id: Mapped[str]
+    kind: Mapped[ChangeKind]
+    occurred_at: Mapped[datetime]
+    received_at: Mapped[datetime] = mapped_column(index=True)
+    # The new body or emoji. It is cleared once the message has it.
+    value: Mapped[str | None]

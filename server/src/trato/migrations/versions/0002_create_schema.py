@@ -38,6 +38,8 @@ def upgrade() -> None:
         sa.Column("external_id", sa.Text(), nullable=False),
         sa.Column("business_account_id", sa.Text(), nullable=True),
         sa.Column("encrypted_credentials", sa.LargeBinary(), nullable=True),
+        sa.Column("has_human_agent_approval", sa.Boolean(), nullable=False),
+        sa.Column("next_template_sync_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["org_id"], ["organizations.id"], name=op.f("fk_channels_org_id"), ondelete="CASCADE"
         ),
@@ -98,6 +100,44 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("org_id", "sequence", name=op.f("pk_events")),
     )
     op.create_index(op.f("ix_events_created_at"), "events", ["created_at"], unique=False)
+    op.create_table(
+        "message_changes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("provider_message_id", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "edit",
+                "deletion",
+                "customer_reaction",
+                "business_reaction",
+                name="changekind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("value", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["org_id"],
+            ["organizations.id"],
+            name=op.f("fk_message_changes_org_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_message_changes")),
+        sa.UniqueConstraint(
+            "org_id",
+            "provider_message_id",
+            "kind",
+            name=op.f("uq_message_changes_org_id_provider_message_id_kind"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_message_changes_received_at"), "message_changes", ["received_at"], unique=False
+    )
     op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -249,6 +289,65 @@ def upgrade() -> None:
         sa.UniqueConstraint("org_id", "id", name=op.f("uq_media_org_id_id")),
     )
     op.create_table(
+        "message_templates",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("channel_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("language", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "approved",
+                "pending",
+                "rejected",
+                name="templatestatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("category", sa.Text(), nullable=True),
+        sa.Column("header", sa.Text(), nullable=True),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("footer", sa.Text(), nullable=True),
+        sa.Column("buttons", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("parameters", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "unsupported_reason",
+            sa.Enum(
+                "authentication",
+                "location_header",
+                "unsupported_button",
+                "unsupported_component",
+                name="templateunsupportedreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "channel_id"],
+            ["channels.org_id", "channels.id"],
+            name=op.f("fk_message_templates_org_id_channel_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"],
+            ["organizations.id"],
+            name=op.f("fk_message_templates_org_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_message_templates")),
+        sa.UniqueConstraint(
+            "org_id",
+            "channel_id",
+            "name",
+            "language",
+            name=op.f("uq_message_templates_org_id_channel_id_name_language"),
+        ),
+    )
+    op.create_table(
         "webhooks",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
@@ -354,6 +453,7 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("resolved_sequence", sa.BigInteger(), nullable=False),
         sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column(
             "last_message_kind",
@@ -364,6 +464,14 @@ def upgrade() -> None:
                 "video",
                 "file",
                 "template",
+                "sticker",
+                "location",
+                "contact_card",
+                "order",
+                "link",
+                "note",
+                "system",
+                "deleted",
                 "unsupported",
                 name="messagekind",
                 native_enum=False,
@@ -442,6 +550,13 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("status = 'closed'"),
     )
+    op.create_index(
+        "ix_conversations_unanswered",
+        "conversations",
+        ["org_id", "unanswered_since", "id"],
+        unique=False,
+        postgresql_where=sa.text("unanswered_since IS NOT NULL"),
+    )
     op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -463,6 +578,14 @@ def upgrade() -> None:
                 "video",
                 "file",
                 "template",
+                "sticker",
+                "location",
+                "contact_card",
+                "order",
+                "link",
+                "note",
+                "system",
+                "deleted",
                 "unsupported",
                 name="messagekind",
                 native_enum=False,
@@ -510,6 +633,7 @@ def upgrade() -> None:
                 "marketing_limit",
                 "media_rejected",
                 "template_rejected",
+                "controlled_by_another_app",
                 "rejected",
                 name="messageerror",
                 native_enum=False,
@@ -518,6 +642,28 @@ def upgrade() -> None:
             nullable=True,
         ),
         sa.Column("provider_message_id", sa.Text(), nullable=True),
+        sa.Column("part_index", sa.Integer(), nullable=False),
+        sa.Column("media_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "media_status",
+            sa.Enum(
+                "pending",
+                "ready",
+                "failed",
+                "too_large",
+                name="mediastatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "details", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("reply_to_message_id", sa.Uuid(), nullable=True),
+        sa.Column("customer_reaction", sa.Text(), nullable=True),
+        sa.Column("business_reaction", sa.Text(), nullable=True),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("correlation_id", sa.Text(), nullable=True),
         sa.Column("send_started_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("send_attempt_count", sa.Integer(), nullable=False),
@@ -529,6 +675,17 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.ForeignKeyConstraint(
+            ["org_id", "media_id"],
+            ["media.org_id", "media.id"],
+            name=op.f("fk_messages_org_id_media_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "reply_to_message_id"],
+            ["messages.org_id", "messages.id"],
+            name=op.f("fk_messages_org_id_reply_to_message_id"),
+            ondelete="SET NULL (reply_to_message_id)",
+        ),
+        sa.ForeignKeyConstraint(
             ["org_id", "sender_user_id"],
             ["users.org_id", "users.id"],
             name=op.f("fk_messages_org_id_sender_user_id"),
@@ -537,8 +694,12 @@ def upgrade() -> None:
             ["org_id"], ["organizations.id"], name=op.f("fk_messages_org_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint("org_id", "id", name=op.f("uq_messages_org_id_id")),
         sa.UniqueConstraint(
-            "org_id", "provider_message_id", name=op.f("uq_messages_org_id_provider_message_id")
+            "org_id",
+            "provider_message_id",
+            "part_index",
+            name=op.f("uq_messages_org_id_provider_message_id_part_index"),
         ),
     )
     op.create_index(
@@ -549,11 +710,25 @@ def upgrade() -> None:
         postgresql_where=sa.text("correlation_id IS NOT NULL"),
     )
     op.create_index(
+        "ix_messages_media_id",
+        "messages",
+        ["media_id"],
+        unique=False,
+        postgresql_where=sa.text("media_id IS NOT NULL"),
+    )
+    op.create_index(
         "ix_messages_queued",
         "messages",
         ["conversation_id", "sequence"],
         unique=False,
         postgresql_where=sa.text("status = 'queued'"),
+    )
+    op.create_index(
+        "ix_messages_reply_to_message_id",
+        "messages",
+        ["reply_to_message_id"],
+        unique=False,
+        postgresql_where=sa.text("reply_to_message_id IS NOT NULL"),
     )
     op.create_index(
         "ix_messages_search",
@@ -594,4 +769,37 @@ def upgrade() -> None:
         "unread_counters",
         ["conversation_id"],
         unique=False,
+    )
+    op.create_table(
+        "media_downloads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("reference", sa.Text(), nullable=False),
+        sa.Column("mime", sa.Text(), nullable=True),
+        sa.Column("file_name", sa.Text(), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("is_leased", sa.Boolean(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["org_id", "message_id"],
+            ["messages.org_id", "messages.id"],
+            name=op.f("fk_media_downloads_org_id_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"],
+            ["organizations.id"],
+            name=op.f("fk_media_downloads_org_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_media_downloads")),
+        sa.UniqueConstraint("message_id", name=op.f("uq_media_downloads_message_id")),
+    )
+    op.create_index(
+        "ix_media_downloads_pending",
+        "media_downloads",
+        ["org_id", "next_attempt_at"],
+        unique=False,
+        postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
     )
