@@ -1,0 +1,15 @@
+from sqlalchemy import UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from trato.core.orm import TenantModel
+
+
+class QuickReply(TenantModel):
+    __tablename__ = "quick_replies"
+    __table_args__ = (UniqueConstraint("org_id", "shortcut"),)
+
+    shortcut: Mapped[str]
+    title: Mapped[str]
+    # Holds variables such as {contact.first_name}, which the app resolves.
+    body: Mapped[str]
+    version: Mapped[int] = mapped_column(default=1)

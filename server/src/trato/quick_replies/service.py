@@ -1,0 +1,119 @@
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from trato.auth.actor import Actor
+from trato.core.errors import ConflictError, InvalidFieldError, NotFoundError
+from trato.core.pagination import Keyset, Page, PageQuery
+from trato.events.publishing import publish_event, publish_removal
+from trato.quick_replies.events import QuickReplyUpdated
+from trato.quick_replies.models import QuickReply
+from trato.quick_replies.schemas import (
+    QuickReplyCreate,
+    QuickReplyFields,
+    QuickReplyOut,
+    QuickReplyUpdate,
+)
+
+_BY_SHORTCUT = Keyset((QuickReply.shortcut,))
+_STARTER_REPLIES = [
+    QuickReplyFields(
+        shortcut="oi",
+        title="Boas-vindas",
+        body="Oi, {contact.first_name}! Aqui é {agent.name}, da equipe {organization.name}. "
+        "Como posso ajudar?",
+    ),
+    QuickReplyFields(
+        shortcut="momento",
+        title="Pedir um momento",
+        body="Só um momento, {contact.first_name}. Vou verificar e já te respondo.",
+    ),
+    QuickReplyFields(
+        shortcut="retorno",
+        title="Retomar a conversa",
+        body="Oi, {contact.first_name}! Conseguiu ver a nossa proposta? Ficou alguma dúvida?",
+    ),
+    QuickReplyFields(
+        shortcut="tchau",
+        title="Encerrar o atendimento",
+        body="Agradecemos o contato, {contact.first_name}! Se precisar, é só chamar por aqui.",
+    ),
+]
+
+
+def list_quick_replies(session: Session, actor: Actor, query: PageQuery) -> Page[QuickReplyOut]:
+    statement = select(QuickReply).where(QuickReply.org_id == actor.org_id)
+    replies = session.scalars(_BY_SHORTCUT.restrict_to_page(statement, query))
+    return _BY_SHORTCUT.build_page([QuickReplyOut.model_validate(item) for item in replies], query)
+
+
+def get_quick_reply(session: Session, actor: Actor, reply_id: UUID) -> QuickReplyOut:
+    return QuickReplyOut.model_validate(_load_reply(session, actor, reply_id))
+
+
+def add_starter_quick_replies(session: Session, org_id: UUID) -> None:
+    """Give a new organization the replies that suit any business."""
+    for fields in _STARTER_REPLIES:
+        _save_reply(session, QuickReply(org_id=org_id), fields)
+
+
+def create_quick_reply(session: Session, actor: Actor, draft: QuickReplyCreate) -> QuickReplyOut:
+    actor.require_manager()
+    if existing := session.get(QuickReply, draft.id):
+        if existing.org_id != actor.org_id:
+            raise ConflictError("id_conflict", f"id {draft.id} belongs to another record")
+        return QuickReplyOut.model_validate(existing)
+    _require_unused_shortcut(session, actor, draft.id, draft.shortcut)
+    return _save_reply(session, QuickReply(id=draft.id, org_id=actor.org_id), draft)
+
+
+def update_quick_reply(
+    session: Session, actor: Actor, reply_id: UUID, update: QuickReplyUpdate
+) -> QuickReplyOut:
+    actor.require_manager()
+    reply = _load_reply(session, actor, reply_id, lock=True)
+    if reply.version != update.version:
+        raise ConflictError(
+            "version_conflict",
+            f"version must be {reply.version}, got {update.version}",
+            QuickReplyOut.model_validate(reply),
+        )
+    _require_unused_shortcut(session, actor, reply_id, update.shortcut)
+    reply.version += 1
+    return _save_reply(session, reply, update)
+
+
+def delete_quick_reply(session: Session, actor: Actor, reply_id: UUID) -> None:
+    actor.require_manager()
+    session.delete(_load_reply(session, actor, reply_id, lock=True))
+    publish_removal(session, actor.org_id, "quick_reply", reply_id)
+
+
+def _load_reply(
+    session: Session, actor: Actor, reply_id: UUID, *, lock: bool = False
+) -> QuickReply:
+    reply = session.get(QuickReply, reply_id, with_for_update=lock)
+    if reply is None or reply.org_id != actor.org_id:
+        raise NotFoundError("quick_reply", reply_id)
+    return reply
+
+
+def _require_unused_shortcut(session: Session, actor: Actor, reply_id: UUID, shortcut: str) -> None:
+    owner_id = session.scalar(
+        select(QuickReply.id).where(
+            QuickReply.org_id == actor.org_id, QuickReply.shortcut == shortcut
+        )
+    )
+    if owner_id not in (None, reply_id):
+        message = f"{shortcut!r} belongs to quick reply {owner_id}"
+        raise InvalidFieldError("shortcut", message, "shortcut_taken")
+
+
+def _save_reply(session: Session, reply: QuickReply, fields: QuickReplyFields) -> QuickReplyOut:
+    reply.shortcut, reply.title, reply.body = fields.shortcut, fields.title, fields.body
+    session.add(reply)
+    session.flush()
+    reply_out = QuickReplyOut.model_validate(reply)
+    publish_event(session, reply.org_id, QuickReplyUpdated(data=reply_out))
+    return reply_out
