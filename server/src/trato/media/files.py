@@ -8,15 +8,25 @@ from tempfile import NamedTemporaryFile, TemporaryFile
 from typing import IO
 from uuid import UUID, uuid4
 
+from trato.core.errors import ApiError
 from trato.core.settings import Settings
 from trato.media.images import inspect_image
 from trato.media.models import Media
 from trato.media.naming import normalize_file_name, normalize_mime
-from trato.media.object_store import get_object_store
+from trato.media.object_store import use_object_store
 from trato.media.recordings import M4A_MIME, inspect_recording, transcode_to_m4a
 
 MAX_FILE_BYTES = 100 * 1024 * 1024
 READ_CHUNK_BYTES = 256 * 1024
+
+
+class FileTooLargeError(ApiError):
+    status_code = 413
+
+    def __init__(self, size: int) -> None:
+        super().__init__(
+            "payload_too_large", f"file must have at most {MAX_FILE_BYTES} bytes, got {size}"
+        )
 
 
 def store_file(
@@ -33,14 +43,15 @@ def store_file(
     Call it outside a transaction: it can take seconds. An image gets a thumbnail, and audio that
     iOS cannot play becomes M4A. Any other file, or an undecodable one, is stored unchanged.
     """
-    store = get_object_store(settings)
+    if (size := source.seek(0, SEEK_END)) > MAX_FILE_BYTES:
+        raise FileTooLargeError(size)
     media = Media(
         id=uuid4(), org_id=org_id, uploader_id=uploader_id, object_key=f"{org_id}/{uuid4()}"
     )
     image = inspect_image(source)
     media.mime = image.mime if image else normalize_mime(mime, file_name)
     media.file_name = normalize_file_name(file_name, media.mime)
-    with NamedTemporaryFile() as transcoded:
+    with use_object_store(settings) as store, NamedTemporaryFile() as transcoded:
         if image:
             media.width, media.height = image.width, image.height
             media.thumbnail_key = f"{media.object_key}.thumbnail"
@@ -61,12 +72,13 @@ def store_file(
 def open_file(settings: Settings, media: Media) -> Iterator[IO[bytes]]:
     """Yield a seekable temporary copy of the stored file, such as httpx needs for an upload."""
     with TemporaryFile() as copy:
-        copy.writelines(get_object_store(settings).get(media.object_key).stream(READ_CHUNK_BYTES))
+        with use_object_store(settings) as store:
+            copy.writelines(store.get(media.object_key).stream(READ_CHUNK_BYTES))
         copy.seek(0)
         yield copy
 
 
 def delete_objects(settings: Settings, media: Media) -> None:
     for key in filter(None, (media.object_key, media.thumbnail_key)):
-        with suppress(FileNotFoundError):
-            get_object_store(settings).delete(key)
+        with use_object_store(settings) as store, suppress(FileNotFoundError):
+            store.delete(key)

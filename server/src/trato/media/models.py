@@ -9,7 +9,7 @@ from trato.core.orm import TenantModel, build_tenant_foreign_key, build_tenant_k
 
 
 class Media(TenantModel):
-    """An immutable stored file. It is kept while a foreign key refers to it."""
+    """A stored file, whose content never changes. It is kept while a foreign key refers to it."""
 
     __tablename__ = "media"
     __table_args__ = (build_tenant_key(), build_tenant_foreign_key("uploader_id", "users"))

@@ -13,6 +13,13 @@ _MAX_SUFFIX_LENGTH = 16
 _MIME_PATTERN = re.compile(r"[a-z0-9.+-]{1,127}/[a-z0-9._+-]{1,127}")
 # Control characters, unpaired surrogates, and direction overrides that disguise an extension.
 _UNSAFE_CHARACTERS = re.compile("[\x00-\x1f\x7f-\x9f\ud800-\udfff\u202a-\u202e\u2066-\u2069]")
+_OFFICE_MIME_PREFIX = "application/vnd.openxmlformats-officedocument"
+
+# Python's own table lacks these types, and a minimal system has no /etc/mime.types.
+mimetypes.add_type(f"{_OFFICE_MIME_PREFIX}.wordprocessingml.document", ".docx")
+mimetypes.add_type(f"{_OFFICE_MIME_PREFIX}.spreadsheetml.sheet", ".xlsx")
+mimetypes.add_type(f"{_OFFICE_MIME_PREFIX}.presentationml.presentation", ".pptx")
+mimetypes.add_type("audio/mp4", ".m4a")
 
 
 def normalize_mime(declared_mime: str | None, file_name: str | None) -> str:

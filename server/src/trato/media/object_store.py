@@ -1,12 +1,19 @@
 """The object store that `settings.media_store` names."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
 from functools import cache
 
+import structlog
+from obstore.exceptions import BaseError
 from obstore.store import LocalStore, S3Store
 from pydantic import Field, SecretStr
 from pydantic_settings import BaseSettings
 
+from trato.core.errors import ServiceUnavailableError
 from trato.core.settings import Settings
+
+logger = structlog.get_logger()
 
 
 class S3Settings(BaseSettings):
@@ -18,8 +25,14 @@ class S3Settings(BaseSettings):
     media_s3_region: str = "us-east-1"
 
 
-def get_object_store(settings: Settings) -> LocalStore | S3Store:
-    return _open_object_store(settings.media_store)
+@contextmanager
+def use_object_store(settings: Settings) -> Iterator[LocalStore | S3Store]:
+    """Yield the store. Its failures, such as a full disk, become ServiceUnavailableError."""
+    try:
+        yield _open_object_store(settings.media_store)
+    except (BaseError, OSError) as error:
+        logger.exception("media_store_failed")
+        raise ServiceUnavailableError("service_unavailable", "media_store failed") from error
 
 
 @cache

@@ -1,0 +1,106 @@
+import asyncio
+from concurrent.futures import ThreadPoolExecutor
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Depends, Header, Request, Response, UploadFile
+from fastapi.exceptions import RequestValidationError
+from pydantic import Field, ValidationError
+from starlette.requests import ClientDisconnect
+
+from trato.auth.actor import Actor
+from trato.auth.dependencies import BearerClaims, CurrentActor
+from trato.auth.service import load_actor
+from trato.core.dependencies import CurrentRuntime, DatabaseSession
+from trato.core.errors import ForbiddenError, InvalidFieldError
+from trato.core.schemas import InputSchema
+from trato.media import service
+from trato.media.naming import DEFAULT_MIME
+from trato.media.responses import build_file_response, build_thumbnail_response
+from trato.media.schemas import MediaOut
+from trato.media.uploads import store_upload
+
+router = APIRouter(tags=["media"])
+
+RangeHeader = Annotated[str | None, Header(alias="Range")]
+
+# Decoding has its own threads, which bounds its memory and leaves the request threads free.
+_upload_executor = ThreadPoolExecutor(max_workers=4, thread_name_prefix="upload")
+
+
+class _UploadForm(InputSchema):
+    id: UUID
+    file: UploadFile
+    file_name: str | None = Field(default=None, description="Replaces the name in the file part.")
+
+
+class _BinaryResponse(Response):
+    media_type = DEFAULT_MIME
+
+
+def _authenticate_uploader(runtime: CurrentRuntime, claims: BearerClaims) -> Actor:
+    """Unlike CurrentActor, releases its database connection before the endpoint runs."""
+    with runtime.sessions() as session:
+        actor = load_actor(session, claims.sid)
+    if not actor.is_active:
+        raise ForbiddenError("no_membership", f"user {actor.id} has no active membership")
+    return actor
+
+
+# The form is not a parameter, because FastAPI would read it before authentication.
+@router.post(
+    "/media",
+    status_code=201,
+    openapi_extra={
+        "requestBody": {
+            "required": True,
+            "content": {"multipart/form-data": {"schema": _UploadForm.model_json_schema()}},
+        }
+    },
+)
+async def upload_media(
+    request: Request,
+    runtime: CurrentRuntime,
+    actor: Annotated[Actor, Depends(_authenticate_uploader)],
+) -> MediaOut:
+    """Store a file of at most 100 MB. A repeated `id` returns the first upload."""
+    try:
+        async with request.form(max_files=1, max_fields=len(_UploadForm.model_fields)) as fields:
+            form = _UploadForm.model_validate(dict(fields))
+            file_name, mime = form.file_name or form.file.filename, form.file.content_type
+            future = _upload_executor.submit(
+                store_upload, runtime, actor, form.id, form.file.file, file_name, mime
+            )
+            return MediaOut.from_media(await asyncio.wrap_future(future))
+    except ValidationError as error:
+        raise RequestValidationError(error.errors()) from error
+    except ClientDisconnect as error:
+        raise InvalidFieldError("file", "the connection closed during the upload") from error
+
+
+@router.get("/media/{media_id}", response_class=_BinaryResponse)
+def download_media(
+    session: DatabaseSession,
+    runtime: CurrentRuntime,
+    actor: CurrentActor,
+    media_id: UUID,
+    range_header: RangeHeader = None,
+) -> Response:
+    media = service.load_readable_media(session, actor, media_id)
+    return build_file_response(runtime.settings, media, range_header)
+
+
+@router.get("/media/{media_id}/thumbnail", response_class=_BinaryResponse)
+def download_thumbnail(
+    session: DatabaseSession, runtime: CurrentRuntime, actor: CurrentActor, media_id: UUID
+) -> Response:
+    media = service.load_readable_media(session, actor, media_id)
+    return build_thumbnail_response(runtime.settings, media)
+
+
+@router.get("/signed-media", include_in_schema=False)
+def download_signed_media(
+    session: DatabaseSession, runtime: CurrentRuntime, token: str, range_header: RangeHeader = None
+) -> Response:
+    media = service.load_signed_media(session, token)
+    return build_file_response(runtime.settings, media, range_header)
