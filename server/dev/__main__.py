@@ -61,6 +61,7 @@ def serve_stack() -> None:
     with _stop_on_signal(), run_stack(environment):
         click.echo(f"App preview          {environment.preview_url}")
         click.echo(f"Write as a customer  {environment.fakes_url}")
+        click.echo(f"Shop with web chat   {environment.fakes_url}/shop")
         click.echo(f"API                  {environment.api_url}")
         click.echo(f"Logins (password {DEV_PASSWORD}):")
         for account_name in ACCOUNT_NAMES:

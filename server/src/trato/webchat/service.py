@@ -1,0 +1,66 @@
+"""What a manager does with a web chat channel."""
+
+import secrets
+from html import escape
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from trato.auth.actor import Actor
+from trato.channels.models import Channel, ChannelType
+from trato.channels.service import create_channel
+from trato.core.errors import NotFoundError
+from trato.core.settings import Settings
+from trato.webchat.models import WebChat
+from trato.webchat.origins import parse_origins
+
+
+def connect_web_chat(
+    session: Session, actor: Actor, display_name: str, allowed_origins: list[str]
+) -> Channel:
+    actor.require_manager()
+    origins = parse_origins(allowed_origins)
+    channel = create_channel(
+        session,
+        actor.org_id,
+        channel_type=ChannelType.WEBCHAT,
+        display_name=display_name,
+        external_id=secrets.token_hex(12),
+    )
+    session.add(WebChat(channel_id=channel.id, org_id=actor.org_id, allowed_origins=origins))
+    return channel
+
+
+def get_allowed_origins(session: Session, actor: Actor, channel_id: UUID) -> list[str]:
+    return _load_managed_web_chat(session, actor, channel_id).allowed_origins
+
+
+def set_allowed_origins(
+    session: Session, actor: Actor, channel_id: UUID, allowed_origins: list[str]
+) -> None:
+    """An empty list removes the widget from every site."""
+    web_chat = _load_managed_web_chat(session, actor, channel_id)
+    web_chat.allowed_origins = parse_origins(allowed_origins)
+
+
+def build_script_tag(settings: Settings, channel: Channel) -> str:
+    script_url = escape(f"{settings.public_url}/static/webchat/loader.js")
+    return f'<script src="{script_url}" data-key="{channel.external_id}" async></script>'
+
+
+def load_web_chat(session: Session, widget_key: str) -> WebChat:
+    web_chat = session.scalar(
+        select(WebChat).join(WebChat.channel).where(Channel.external_id == widget_key)
+    )
+    if web_chat is None:
+        raise NotFoundError("web chat", widget_key)
+    return web_chat
+
+
+def _load_managed_web_chat(session: Session, actor: Actor, channel_id: UUID) -> WebChat:
+    actor.require_manager()
+    web_chat = session.get(WebChat, channel_id)
+    if web_chat is None or web_chat.org_id != actor.org_id:
+        raise NotFoundError("web chat", channel_id)
+    return web_chat
