@@ -139,6 +139,23 @@ def upgrade() -> None:
         op.f("ix_message_changes_received_at"), "message_changes", ["received_at"], unique=False
     )
     op.create_table(
+        "quick_replies",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("shortcut", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["org_id"],
+            ["organizations.id"],
+            name=op.f("fk_quick_replies_org_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_quick_replies")),
+        sa.UniqueConstraint("org_id", "shortcut", name=op.f("uq_quick_replies_org_id_shortcut")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
@@ -346,6 +363,19 @@ def upgrade() -> None:
             "language",
             name=op.f("uq_message_templates_org_id_channel_id_name_language"),
         ),
+    )
+    op.create_table(
+        "web_chats",
+        sa.Column("channel_id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("allowed_origins", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["org_id", "channel_id"],
+            ["channels.org_id", "channels.id"],
+            name=op.f("fk_web_chats_org_id_channel_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("channel_id", name=op.f("pk_web_chats")),
     )
     op.create_table(
         "webhooks",
@@ -557,6 +587,29 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("unanswered_since IS NOT NULL"),
     )
+    op.create_table(
+        "documents",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("folder", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("media_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["org_id", "media_id"],
+            ["media.org_id", "media.id"],
+            name=op.f("fk_documents_org_id_media_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organizations.id"], name=op.f("fk_documents_org_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_documents")),
+    )
+    op.create_index(
+        "ix_documents_library", "documents", ["org_id", "folder", "name", "id"], unique=False
+    )
+    op.create_index(op.f("ix_documents_media_id"), "documents", ["media_id"], unique=False)
     op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
