@@ -7,8 +7,8 @@ from typing import Any, Generic, TypeVar
 
 from pydantic import BaseModel, Field, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import Select, tuple_
-from sqlalchemy.orm import InstrumentedAttribute
+from sqlalchemy import Label, Select, tuple_
+from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from trato.core.errors import InvalidFieldError
 from trato.core.schemas import OutputSchema
@@ -16,12 +16,17 @@ from trato.core.schemas import OutputSchema
 MAX_PAGE_SIZE = 200
 
 ItemT = TypeVar("ItemT")
+OutputT = TypeVar("OutputT", bound=OutputSchema)
 SelectT = TypeVar("SelectT", bound=Select[*tuple[Any, ...]])
 
 
 class PageQuery(BaseModel):
     cursor: str | None = Field(default=None, max_length=1000)
     limit: int = Field(default=40, ge=1, le=MAX_PAGE_SIZE)
+
+    def get_filters(self, *field_names: str) -> dict[str, Any]:
+        """Return those of `field_names` that have a value, as arguments for `filter_by`."""
+        return self.model_dump(include=set(field_names), exclude_none=True)
 
 
 class Page(OutputSchema, Generic[ItemT]):
@@ -33,8 +38,15 @@ class Page(OutputSchema, Generic[ItemT]):
 class Keyset:
     """A unique sort order. Each item of a page has an attribute named after each column."""
 
-    columns: tuple[InstrumentedAttribute[Any], ...]
+    columns: tuple[InstrumentedAttribute[Any] | Label[Any], ...]
     is_descending: bool = False
+
+    def load_page(
+        self, session: Session, statement: Select[Any], query: PageQuery, schema: type[OutputT]
+    ) -> Page[OutputT]:
+        """Load one page of the entities that `statement` selects, each serialized as `schema`."""
+        entities = session.scalars(self.restrict_to_page(statement, query))
+        return self.build_page([schema.model_validate(entity) for entity in entities], query)
 
     def restrict_to_page(self, statement: SelectT, query: PageQuery) -> SelectT:
         """Order and limit `statement`. One extra row reveals whether a next page exists."""
@@ -54,7 +66,7 @@ class Keyset:
         )
 
     def _encode_cursor(self, item: object) -> str:
-        values = [getattr(item, column.key) for column in self.columns]
+        values = [getattr(item, column.name) for column in self.columns]
         return base64.urlsafe_b64encode(to_json(values)).decode()
 
     def _decode_cursor(self, cursor: str) -> tuple[Any, ...]:

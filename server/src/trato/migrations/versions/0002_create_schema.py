@@ -60,11 +60,30 @@ def upgrade() -> None:
         sa.Column("email", sa.Text(), nullable=True),
         sa.Column("tags", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "' ' || lower(regexp_replace(normalize(translate(coalesce(name || '  ' || coalesce(tax_id, '') || '  ' || coalesce(phone, '') || '  ' || coalesce(email, '') || '  ' || regexp_replace(array_to_tsvector(array_remove(tags, ''))::text, '''(''?)', '\\1', 'g'), ''), E'\\n\\t\\u00a0', '   '), NFD), '[\\u0300-\\u036f]', '', 'g'))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column("version", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(
             ["org_id"], ["organizations.id"], name=op.f("fk_companies_org_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_companies")),
         sa.UniqueConstraint("org_id", "id", name=op.f("uq_companies_org_id_id")),
+    )
+    op.create_index("ix_companies_name", "companies", ["org_id", "name", "id"], unique=False)
+    op.create_index(
+        "ix_companies_search",
+        "companies",
+        ["org_id", "search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.create_table(
         "event_counters",
@@ -137,6 +156,18 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_message_changes_received_at"), "message_changes", ["received_at"], unique=False
+    )
+    op.create_table(
+        "pipelines",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organizations.id"], name=op.f("fk_pipelines_org_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pipelines")),
+        sa.UniqueConstraint("org_id", "id", name=op.f("uq_pipelines_org_id_id")),
     )
     op.create_table(
         "quick_replies",
@@ -225,6 +256,16 @@ def upgrade() -> None:
         sa.Column("company_id", sa.Uuid(), nullable=True),
         sa.Column("tags", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "' ' || lower(regexp_replace(normalize(translate(coalesce(name || '  ' || coalesce(phone, '') || '  ' || coalesce(email, '') || '  ' || regexp_replace(array_to_tsvector(array_remove(tags, ''))::text, '''(''?)', '\\1', 'g'), ''), E'\\n\\t\\u00a0', '   '), NFD), '[\\u0300-\\u036f]', '', 'g'))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column("version", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(
             ["org_id", "company_id"],
             ["companies.org_id", "companies.id"],
@@ -236,6 +277,16 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_contacts")),
         sa.UniqueConstraint("org_id", "id", name=op.f("uq_contacts_org_id_id")),
         sa.UniqueConstraint("org_id", "phone", name=op.f("uq_contacts_org_id_phone")),
+    )
+    op.create_index(op.f("ix_contacts_company_id"), "contacts", ["company_id"], unique=False)
+    op.create_index("ix_contacts_name", "contacts", ["org_id", "name", "id"], unique=False)
+    op.create_index(
+        "ix_contacts_search",
+        "contacts",
+        ["org_id", "search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.create_table(
         "device_sessions",
@@ -364,6 +415,31 @@ def upgrade() -> None:
             name=op.f("uq_message_templates_org_id_channel_id_name_language"),
         ),
     )
+    op.create_table(
+        "stages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("pipeline_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("open", "won", "lost", name="stagekind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "pipeline_id"],
+            ["pipelines.org_id", "pipelines.id"],
+            name=op.f("fk_stages_org_id_pipeline_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organizations.id"], name=op.f("fk_stages_org_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stages")),
+        sa.UniqueConstraint("org_id", "id", name=op.f("uq_stages_org_id_id")),
+    )
+    op.create_index(op.f("ix_stages_pipeline_id"), "stages", ["pipeline_id"], unique=False)
     op.create_table(
         "web_chats",
         sa.Column("channel_id", sa.Uuid(), nullable=False),
@@ -611,6 +687,61 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_documents_media_id"), "documents", ["media_id"], unique=False)
     op.create_table(
+        "leads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("contact_id", sa.Uuid(), nullable=True),
+        sa.Column("company_id", sa.Uuid(), nullable=True),
+        sa.Column("source_conversation_id", sa.Uuid(), nullable=True),
+        sa.Column("tags", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "' ' || lower(regexp_replace(normalize(translate(coalesce(name || '  ' || regexp_replace(array_to_tsvector(array_remove(tags, ''))::text, '''(''?)', '\\1', 'g'), ''), E'\\n\\t\\u00a0', '   '), NFD), '[\\u0300-\\u036f]', '', 'g'))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["org_id", "company_id"],
+            ["companies.org_id", "companies.id"],
+            name=op.f("fk_leads_org_id_company_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "contact_id"],
+            ["contacts.org_id", "contacts.id"],
+            name=op.f("fk_leads_org_id_contact_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "source_conversation_id"],
+            ["conversations.org_id", "conversations.id"],
+            name=op.f("fk_leads_org_id_source_conversation_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organizations.id"], name=op.f("fk_leads_org_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_leads")),
+        sa.UniqueConstraint("org_id", "id", name=op.f("uq_leads_org_id_id")),
+    )
+    op.create_index(op.f("ix_leads_company_id"), "leads", ["company_id"], unique=False)
+    op.create_index(op.f("ix_leads_contact_id"), "leads", ["contact_id"], unique=False)
+    op.create_index("ix_leads_name", "leads", ["org_id", "name", "id"], unique=False)
+    op.create_index(
+        "ix_leads_search",
+        "leads",
+        ["org_id", "search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_index(
+        op.f("ix_leads_source_conversation_id"), "leads", ["source_conversation_id"], unique=False
+    )
+    op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
@@ -651,7 +782,7 @@ def upgrade() -> None:
             "search_text",
             sa.Text(),
             sa.Computed(
-                "' ' || lower(regexp_replace(normalize(coalesce(body, ''), NFD), '[\\u0300-\\u036f]', '', 'g'))",
+                "' ' || lower(regexp_replace(normalize(translate(coalesce(body, ''), E'\\n\\t\\u00a0', '   '), NFD), '[\\u0300-\\u036f]', '', 'g'))",
                 persisted=True,
             ),
             nullable=False,
@@ -824,6 +955,215 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "activities",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column(
+            "payload", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column(
+            "subject_type",
+            sa.Enum("lead", "company", name="subjecttype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("subject_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "lead_id",
+            sa.Uuid(),
+            sa.Computed("CASE WHEN subject_type = 'lead' THEN subject_id END", persisted=True),
+            nullable=True,
+        ),
+        sa.Column(
+            "company_id",
+            sa.Uuid(),
+            sa.Computed("CASE WHEN subject_type = 'company' THEN subject_id END", persisted=True),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "company_id"],
+            ["companies.org_id", "companies.id"],
+            name=op.f("fk_activities_org_id_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "lead_id"],
+            ["leads.org_id", "leads.id"],
+            name=op.f("fk_activities_org_id_lead_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organizations.id"], name=op.f("fk_activities_org_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_activities")),
+    )
+    op.create_index("ix_activities_subject", "activities", ["subject_id", "at"], unique=False)
+    op.create_table(
+        "cards",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("pipeline_id", sa.Uuid(), nullable=False),
+        sa.Column("stage_id", sa.Uuid(), nullable=False),
+        sa.Column("value_cents", sa.BigInteger(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("stage_entered_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("lost_reason", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column(
+            "subject_type",
+            sa.Enum("lead", "company", name="subjecttype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("subject_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "lead_id",
+            sa.Uuid(),
+            sa.Computed("CASE WHEN subject_type = 'lead' THEN subject_id END", persisted=True),
+            nullable=True,
+        ),
+        sa.Column(
+            "company_id",
+            sa.Uuid(),
+            sa.Computed("CASE WHEN subject_type = 'company' THEN subject_id END", persisted=True),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "company_id"],
+            ["companies.org_id", "companies.id"],
+            name=op.f("fk_cards_org_id_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "lead_id"],
+            ["leads.org_id", "leads.id"],
+            name=op.f("fk_cards_org_id_lead_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "owner_id"],
+            ["users.org_id", "users.id"],
+            name=op.f("fk_cards_org_id_owner_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "pipeline_id"],
+            ["pipelines.org_id", "pipelines.id"],
+            name=op.f("fk_cards_org_id_pipeline_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "stage_id"],
+            ["stages.org_id", "stages.id"],
+            name=op.f("fk_cards_org_id_stage_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organizations.id"], name=op.f("fk_cards_org_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_cards")),
+        sa.UniqueConstraint(
+            "subject_id",
+            "subject_type",
+            "pipeline_id",
+            name=op.f("uq_cards_subject_id_subject_type_pipeline_id"),
+        ),
+    )
+    op.create_index(
+        "ix_cards_organization", "cards", ["org_id", "stage_entered_at", "id"], unique=False
+    )
+    op.create_index(
+        "ix_cards_stage",
+        "cards",
+        ["stage_id", "stage_entered_at", "id"],
+        unique=False,
+        postgresql_include=["value_cents", "owner_id"],
+    )
+    op.create_table(
+        "follow_ups",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("done_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column(
+            "subject_type",
+            sa.Enum("lead", "company", name="subjecttype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("subject_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "lead_id",
+            sa.Uuid(),
+            sa.Computed("CASE WHEN subject_type = 'lead' THEN subject_id END", persisted=True),
+            nullable=True,
+        ),
+        sa.Column(
+            "company_id",
+            sa.Uuid(),
+            sa.Computed("CASE WHEN subject_type = 'company' THEN subject_id END", persisted=True),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "company_id"],
+            ["companies.org_id", "companies.id"],
+            name=op.f("fk_follow_ups_org_id_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "lead_id"],
+            ["leads.org_id", "leads.id"],
+            name=op.f("fk_follow_ups_org_id_lead_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "owner_id"],
+            ["users.org_id", "users.id"],
+            name=op.f("fk_follow_ups_org_id_owner_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organizations.id"], name=op.f("fk_follow_ups_org_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_follow_ups")),
+        sa.UniqueConstraint("org_id", "id", name=op.f("uq_follow_ups_org_id_id")),
+    )
+    op.create_index(
+        "ix_follow_ups_open",
+        "follow_ups",
+        ["org_id", "due_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("done_at IS NULL"),
+    )
+    op.create_index(
+        "ix_follow_ups_open_by_owner",
+        "follow_ups",
+        ["owner_id", "due_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("done_at IS NULL"),
+    )
+    op.create_index("ix_follow_ups_subject", "follow_ups", ["subject_id", "due_at"], unique=False)
+    op.create_table(
+        "lead_aliases",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("lead_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["org_id", "lead_id"],
+            ["leads.org_id", "leads.id"],
+            name=op.f("fk_lead_aliases_org_id_lead_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"],
+            ["organizations.id"],
+            name=op.f("fk_lead_aliases_org_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_lead_aliases")),
+    )
+    op.create_index(op.f("ix_lead_aliases_lead_id"), "lead_aliases", ["lead_id"], unique=False)
+    op.create_table(
         "media_downloads",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
@@ -856,3 +1196,53 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
     )
+    op.create_table(
+        "notes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column(
+            "subject_type",
+            sa.Enum("lead", "company", name="subjecttype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("subject_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "lead_id",
+            sa.Uuid(),
+            sa.Computed("CASE WHEN subject_type = 'lead' THEN subject_id END", persisted=True),
+            nullable=True,
+        ),
+        sa.Column(
+            "company_id",
+            sa.Uuid(),
+            sa.Computed("CASE WHEN subject_type = 'company' THEN subject_id END", persisted=True),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "author_id"],
+            ["users.org_id", "users.id"],
+            name=op.f("fk_notes_org_id_author_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "company_id"],
+            ["companies.org_id", "companies.id"],
+            name=op.f("fk_notes_org_id_company_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "lead_id"],
+            ["leads.org_id", "leads.id"],
+            name=op.f("fk_notes_org_id_lead_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organizations.id"], name=op.f("fk_notes_org_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notes")),
+    )
+    op.create_index("ix_notes_subject", "notes", ["subject_id", "created_at"], unique=False)
