@@ -1,6 +1,5 @@
 """The OAuth 2 authorization server on Authlib: authorization code with PKCE, and refresh."""
 
-import hashlib
 from collections.abc import Mapping
 from dataclasses import dataclass
 from datetime import timedelta
@@ -19,6 +18,7 @@ from trato.auth.tokens import decode_refresh_token, issue_tokens
 from trato.core.clock import get_current_time
 from trato.core.errors import UnauthorizedError
 from trato.core.settings import Settings
+from trato.core.signing import hash_token
 from trato.users.models import User
 
 CLIENT_ID = "trato-mobile"
@@ -99,10 +99,6 @@ class _S256CodeChallenge(CodeChallenge):
         return "S256"
 
 
-def _hash_code(code: str) -> str:
-    return hashlib.sha256(code.encode()).hexdigest()
-
-
 class _CodeGrant(rfc6749.AuthorizationCodeGrant[MobileClient, User, _CodeCredential]):
     TOKEN_ENDPOINT_AUTH_METHODS = ["none"]  # noqa: RUF012
     server: "OAuthServer"
@@ -112,7 +108,7 @@ class _CodeGrant(rfc6749.AuthorizationCodeGrant[MobileClient, User, _CodeCredent
             AuthorizationCode(
                 org_id=request.user.org_id,
                 user_id=request.user.id,
-                code_hash=_hash_code(code),
+                code_hash=hash_token(code),
                 redirect_uri=request.payload.redirect_uri,
                 code_challenge=request.payload.data["code_challenge"],
                 expires_at=get_current_time() + AUTHORIZATION_CODE_LIFETIME,
@@ -124,7 +120,7 @@ class _CodeGrant(rfc6749.AuthorizationCodeGrant[MobileClient, User, _CodeCredent
         row = self.server.session.scalar(
             select(AuthorizationCode)
             .where(
-                AuthorizationCode.code_hash == _hash_code(code),
+                AuthorizationCode.code_hash == hash_token(code),
                 AuthorizationCode.expires_at > func.now(),
             )
             .with_for_update()

@@ -11,6 +11,7 @@ from trato.users.service import normalize_email
 
 ACCOUNT_ATTEMPT_LIMIT = "10 per 15 minutes"
 ADDRESS_ATTEMPT_LIMIT = "100 per 15 minutes"
+MIN_PASSWORD_LENGTH = 8
 MAX_PASSWORD_LENGTH = 1024
 
 _hasher = PasswordHash.recommended()
@@ -36,5 +37,9 @@ def verify_credentials(
         return None
     if not _hasher.verify(password, user.password_hash):
         return None
-    reset_rate_limit(settings, ACCOUNT_ATTEMPT_LIMIT, "sign_in_account", email)
+    clear_sign_in_attempts(settings, email)
     return user
+
+
+def clear_sign_in_attempts(settings: Settings, email: str) -> None:
+    reset_rate_limit(settings, ACCOUNT_ATTEMPT_LIMIT, "sign_in_account", email)

@@ -8,7 +8,7 @@ from sqlalchemy import bindparam, delete, func, select
 from sqlalchemy.orm import Session
 
 from trato.auth.actor import Actor
-from trato.auth.models import DeviceSession
+from trato.auth.models import AuthorizationCode, DeviceSession
 from trato.auth.tokens import RefreshClaims
 from trato.core.clock import get_current_time
 from trato.core.errors import UnauthorizedError
@@ -88,6 +88,13 @@ def revoke_device_session(session: Session, device_session_id: UUID) -> None:
     )
     if org_id is not None:
         notify_feed(session, org_id)
+
+
+def revoke_user_sessions(session: Session, user: User) -> None:
+    """Sign `user` out of every phone and of the console, and close their sockets."""
+    for model in (AuthorizationCode, DeviceSession):
+        session.execute(delete(model).where(model.user_id == user.id))
+    notify_feed(session, user.org_id)
 
 
 def filter_unrevoked_session_ids(

@@ -11,7 +11,7 @@ from trato.console.dependencies import CurrentManager, compute_csrf_token
 from trato.core.dependencies import CurrentRuntime, DatabaseSession
 from trato.users.service import get_profile
 from trato.web.forms import FormState
-from trato.web.pages import render_page
+from trato.web.pages import render_form_page
 
 
 @dataclass(frozen=True)
@@ -31,15 +31,14 @@ class ConsoleRenderer:
         form = form or FormState()
         settings = self.runtime.settings
         flash = read_flash(self.request, settings)
-        response = render_page(
+        response = render_form_page(
             self.request,
             template_name,
-            422 if form.errors else 200,
+            form,
             profile=get_profile(self.session, self.actor),
             timezone=self.actor.timezone,
             csrf_token=compute_csrf_token(settings, self.actor.device_session_id),
             flash=flash,
-            form=form,
             **context,
         )
         if flash:

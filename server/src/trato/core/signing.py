@@ -1,5 +1,6 @@
 """Signed claims (JWT). Each token kind has its own key, so no token is valid as another kind."""
 
+import hashlib
 from typing import Any
 
 import jwt
@@ -19,6 +20,11 @@ def decode_token(settings: Settings, token: str, token_kind: str) -> dict[str, A
         return jwt.decode(token, _load_key(settings, token_kind), [_ALGORITHM])
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError(f"{token_kind} is invalid or expired") from error
+
+
+def hash_token(token: str) -> str:
+    """Return the digest that stands for the high-entropy `token` in storage."""
+    return hashlib.sha256(token.encode()).hexdigest()
 
 
 def _load_key(settings: Settings, token_kind: str) -> jwt.Key:

@@ -6,6 +6,7 @@ from fastapi import Request, Response
 from fastapi.templating import Jinja2Templates
 
 from trato.web.formatting import FILTERS
+from trato.web.forms import FormState
 
 STATIC_DIRECTORY = Path(__file__).parent / "static"
 
@@ -25,6 +26,12 @@ def render_page(
     return _templates.TemplateResponse(
         request, template_name, context, status_code, _SECURITY_HEADERS
     )
+
+
+def render_form_page(
+    request: Request, template_name: str, form: FormState, /, **context: object
+) -> Response:
+    return render_page(request, template_name, 422 if form.errors else 200, form=form, **context)
 
 
 def get_client_address(request: Request) -> str:

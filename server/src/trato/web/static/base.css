@@ -100,6 +100,11 @@ textarea {
   resize: vertical;
 }
 
+input[readonly] {
+  background: none;
+  color: var(--text-secondary);
+}
+
 [aria-invalid] {
   border-color: var(--danger);
   outline-color: var(--danger);
@@ -209,6 +214,16 @@ form[aria-busy] :is(button, .button) {
 .centered-page :is(button, .button) {
   width: 100%;
   margin-top: 24px;
+}
+
+.text-link {
+  display: block;
+  margin-top: 12px;
+  padding: 12px;
+  font-size: 15px;
+  font-weight: 600;
+  text-align: center;
+  text-decoration: none;
 }
 
 .brand {

@@ -1,6 +1,8 @@
 {% extends "base.html" %}
 {% set texts = {
   "csrf_failed": ("Esta página expirou", "Volte, atualize a página e envie de novo."),
+  "invitation_expired": ("Este convite não vale mais", "Ele já foi usado, foi cancelado ou expirou. Se você ainda não tem conta, peça um novo convite."),
+  "password_reset_expired": ("Este link não vale mais", "Ele já foi usado ou expirou. Peça outro em “Esqueci minha senha”, na página de entrada."),
   "manager_required": ("O painel é só para gerentes", "Para atender clientes, use o aplicativo Trato no celular."),
   "plan_feature_required": ("Recurso fora do seu plano", "Fale com quem administra o seu servidor Trato para incluí-lo."),
   404: ("Página não encontrada", "O endereço está errado ou o item foi removido."),

@@ -15,6 +15,10 @@
 {% endcall %}
 {% endmacro %}
 
+{% macro form_error() %}
+{% if "" in form.errors %}<p class="alert" role="alert">{{ form.errors[""] }}</p>{% endif %}
+{% endmacro %}
+
 {# Wraps a control in its label, hint and error; passes the control's attributes to the caller. #}
 {% macro field(name, label, hint, required) %}
 {% set error = form.errors.get(name) %}

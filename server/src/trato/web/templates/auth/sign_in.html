@@ -19,4 +19,5 @@
     autocomplete="current-password" {% if email %}autofocus{% endif %} />
   <button type="submit">Entrar</button>
 </form>
+<a class="text-link" href="/account/forgot-password">Esqueci minha senha</a>
 {% endblock %}

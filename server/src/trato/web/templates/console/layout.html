@@ -47,7 +47,7 @@
     {% block actions %}{% endblock %}
   </div>
   {% if flash %}<p class="alert {{ flash.kind }}" role="status">{{ flash.message }}</p>{% endif %}
-  {% if "" in form.errors %}<p class="alert" role="alert">{{ form.errors[""] }}</p>{% endif %}
+  {{ forms.form_error() }}
   {% block content %}{% endblock %}
 </main>
 {% endblock %}
