@@ -5,9 +5,10 @@ import subprocess
 import sys
 import tempfile
 import time
-from collections.abc import Iterator
+from collections.abc import Iterator, Mapping
 from contextlib import ExitStack, contextmanager, suppress
 from pathlib import Path
+from typing import IO
 
 import httpx
 
@@ -27,7 +28,7 @@ def run_stack(environment: DevEnvironment) -> Iterator[list[Process]]:
     fakes_address = ["--port", str(environment.fakes_port)]
     with ExitStack() as stack:
         schedule_path = Path(stack.enter_context(tempfile.TemporaryDirectory())) / "schedule"
-        worker_options = ["--pool=threads", "--concurrency=4", "--loglevel=warning"]
+        worker_options = ["--concurrency=4", "--loglevel=warning"]
         beat_options = ["--beat", f"--schedule={schedule_path}"]
         commands = [
             ["uvicorn", "dev.api:app", "--log-level=warning", *api_address],
@@ -41,14 +42,20 @@ def run_stack(environment: DevEnvironment) -> Iterator[list[Process]]:
 
 
 @contextmanager
-def run_module(environment: DevEnvironment, arguments: list[str]) -> Iterator[Process]:
-    """Run `python -m <arguments>` until the context exits."""
+def run_module(
+    environment: DevEnvironment,
+    arguments: list[str],
+    variables: Mapping[str, str] | None = None,
+    log_file: IO[str] | None = None,
+) -> Iterator[Process]:
+    """Run `python -m <arguments>` until the context exits, with extra environment `variables`."""
     process = subprocess.Popen(
         [sys.executable, "-m", *arguments],
         cwd=SERVER_DIRECTORY,
-        env=os.environ | environment.export_variables(),
+        env={**os.environ, **environment.export_variables(), **(variables or {})},
         stdin=subprocess.DEVNULL,
-        stdout=sys.stderr,
+        stdout=log_file or sys.stderr,
+        stderr=log_file,
     )
     try:
         yield process

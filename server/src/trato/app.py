@@ -11,10 +11,12 @@ from fastapi.staticfiles import StaticFiles
 
 from trato.core.domains import import_domain_modules
 from trato.core.problems import PROBLEM_MEDIA_TYPE, Problem, register_problem_handlers
+from trato.core.request_ids import RequestLogMiddleware
 from trato.core.runtime import create_runtime
 from trato.core.settings import Settings
 from trato.events.feed import EventHub
 from trato.events.middleware import EVENT_SEQUENCE_HEADER, EventSequenceMiddleware
+from trato.web.body_limits import BodyLimitMiddleware
 from trato.web.errors import build_error_response
 from trato.web.pages import STATIC_DIRECTORY
 
@@ -48,7 +50,9 @@ def create_app(settings: Settings) -> FastAPI:
         redoc_url=None,
     )
     register_problem_handlers(app, build_error_response)
+    # The last middleware added is the outermost.
     app.add_middleware(EventSequenceMiddleware)
+    app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(
         CORSMiddleware,
         allow_origins=settings.cors_origins,
@@ -56,6 +60,7 @@ def create_app(settings: Settings) -> FastAPI:
         allow_headers=["*"],
         expose_headers=[EVENT_SEQUENCE_HEADER, "Date"],
     )
+    app.add_middleware(RequestLogMiddleware)
     for module in import_domain_modules("router"):
         app.include_router(module.router)
     app.mount("/static", StaticFiles(directory=STATIC_DIRECTORY))

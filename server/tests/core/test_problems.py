@@ -1,4 +1,7 @@
 import pytest
+from fastapi.testclient import TestClient
+
+from trato.app import create_app
 
 
 def test_missing_token_is_a_401_problem(client):
@@ -26,3 +29,13 @@ def test_invalid_body_field_is_named(agent, name_json):
 
     assert response.status_code == 422
     assert response.json()["errors"][0]["field"] == "name"
+
+
+def test_unexpected_error_is_a_500_problem_with_a_request_id(settings):
+    app = create_app(settings)
+    app.add_api_route("/failure", lambda: 1 / 0)
+
+    response = TestClient(app, raise_server_exceptions=False).get("/failure")
+
+    assert response.json()["code"] == "internal_server_error"
+    assert response.headers["X-Request-ID"]

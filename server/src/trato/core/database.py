@@ -7,6 +7,7 @@ def create_database_engine(database_url: str, pool_size: int = 1) -> Engine:
     return create_engine(
         make_url(database_url).set(drivername="postgresql+psycopg"),
         pool_size=pool_size,
+        max_overflow=pool_size,
         pool_pre_ping=True,
         # Parameters hold message text and credentials, and exceptions are logged.
         hide_parameters=True,

@@ -11,8 +11,10 @@ from pydantic import BaseModel
 from redis import RedisError
 from sqlalchemy.exc import OperationalError
 from starlette.exceptions import HTTPException
+from starlette.middleware.body_limit import MAX_BODY_SIZE_SCOPE_KEY
 
 from trato.core.errors import ApiError, ConflictError, InvalidFieldError
+from trato.core.request_ids import REQUEST_ID_HEADER, get_request_id
 from trato.core.text import sanitize_text
 
 PROBLEM_MEDIA_TYPE = "application/problem+json"
@@ -35,6 +37,11 @@ class Problem(BaseModel):
 
 def build_problem_response(problem: Problem, headers: Mapping[str, str] | None = None) -> Response:
     return Response(problem.model_dump_json(), problem.status, headers, PROBLEM_MEDIA_TYPE)
+
+
+def build_body_size_problem(max_body_size: int) -> Problem:
+    detail = f"the request body must be at most {max_body_size} bytes"
+    return Problem(status=413, code="content_too_large", detail=detail)
 
 
 class ErrorResponseBuilder(Protocol):
@@ -72,6 +79,9 @@ def register_problem_handlers(app: FastAPI, build_response: ErrorResponseBuilder
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(request: Request, error: HTTPException) -> Response:
+        if error.status_code == HTTPStatus.REQUEST_ENTITY_TOO_LARGE:
+            max_body_size = request.scope[MAX_BODY_SIZE_SCOPE_KEY]
+            return build_response(request, build_body_size_problem(max_body_size))
         code = HTTPStatus(error.status_code).name.lower()
         return build_response(
             request,
@@ -87,3 +97,9 @@ def register_problem_handlers(app: FastAPI, build_response: ErrorResponseBuilder
             request,
             Problem(status=503, code="service_unavailable", detail="storage is unavailable"),
         )
+
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(request: Request, _error: Exception) -> Response:
+        # Starlette calls this outside every middleware, then re-raises for the server to log.
+        problem = Problem(status=500, code="internal_server_error", detail="the request failed")
+        return build_response(request, problem, {REQUEST_ID_HEADER: get_request_id() or ""})

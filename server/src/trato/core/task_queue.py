@@ -9,6 +9,7 @@ from kombu.exceptions import OperationalError
 from sqlalchemy import event
 from sqlalchemy.orm import Session
 
+from trato.core.request_ids import get_request_id
 from trato.core.runtime import get_session_runtime
 
 logger = structlog.get_logger()
@@ -46,7 +47,10 @@ def _send_task_calls(session: Session) -> None:
     try:
         for call in dict.fromkeys(session.info.pop("task_calls", [])):
             get_session_runtime(session).celery.send_task(
-                call.name, args=call.record_ids, countdown=call.delay_seconds
+                call.name,
+                args=call.record_ids,
+                countdown=call.delay_seconds,
+                headers={"request_id": get_request_id()},
             )
     except OperationalError:
         logger.warning("task_broker_unreachable")

@@ -1,6 +1,8 @@
 """Production entry point of the API: `uvicorn trato.production.api:app`."""
 
 from trato.app import create_app
-from trato.core.settings import Settings
+from trato.core.logs import configure_logging
+from trato.production.environment import load_settings_or_exit
 
-app = create_app(Settings())
+configure_logging()
+app = create_app(load_settings_or_exit())

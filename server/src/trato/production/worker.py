@@ -1,7 +1,17 @@
 """Production entry point of the worker and scheduler: `celery -A trato.production.worker`."""
 
+from celery.signals import setup_logging
+
+from trato.core.logs import configure_logging
 from trato.core.runtime import create_runtime
-from trato.core.settings import Settings
+from trato.production.environment import load_settings_or_exit
 from trato.worker import create_worker
 
-app = create_worker(create_runtime(Settings()))
+
+@setup_logging.connect
+def _skip_celery_logging_setup(**_arguments: object) -> None:
+    """Do nothing: Celery leaves logging as it is when this signal has a receiver."""
+
+
+configure_logging()
+app = create_worker(create_runtime(load_settings_or_exit()))
