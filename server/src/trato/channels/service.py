@@ -21,6 +21,7 @@ def create_channel(
     external_id: str,
     business_account_id: str | None = None,
     credentials: ChannelCredentials | None = None,
+    has_human_agent_approval: bool = False,
 ) -> Channel:
     settings = get_session_runtime(session).settings
     channel = Channel(
@@ -29,6 +30,7 @@ def create_channel(
         display_name=display_name,
         external_id=external_id,
         business_account_id=business_account_id,
+        has_human_agent_approval=has_human_agent_approval,
         encrypted_credentials=encrypt_credentials(settings, credentials) if credentials else None,
     )
     session.add(channel)

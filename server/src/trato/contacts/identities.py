@@ -2,12 +2,23 @@
 
 from collections.abc import Mapping
 from dataclasses import dataclass
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select, tuple_
+from sqlalchemy import delete, select, tuple_
 from sqlalchemy.orm import Session
 
+from trato.contacts.events import publish_contact
 from trato.contacts.models import Contact, ContactIdentity, IdentityKind
+from trato.core.clock import get_current_time
+
+MAX_PROFILE_NAME_LENGTH = 120
+
+_PLACEHOLDER_PREFIXES = {
+    IdentityKind.WHATSAPP_USER_ID: "WhatsApp",
+    IdentityKind.MESSENGER_USER_ID: "Messenger",
+    IdentityKind.INSTAGRAM_USER_ID: "Instagram",
+}
 
 
 @dataclass(frozen=True)
@@ -18,31 +29,81 @@ class CustomerProfile:
     name: str | None = None
     phone: str | None = None
 
+    @property
+    def placeholder_name(self) -> str:
+        kind, value = next(iter(self.identities.items()))
+        prefix = _PLACEHOLDER_PREFIXES.get(kind)
+        return self.phone or (
+            f"{prefix} {value[-4:]}" if prefix else value[:MAX_PROFILE_NAME_LENGTH]
+        )
 
-def resolve_contact(session: Session, org_id: UUID, customer: CustomerProfile) -> Contact:
+    @property
+    def contact_name(self) -> str:
+        return (self.name or "").strip()[:MAX_PROFILE_NAME_LENGTH] or self.placeholder_name
+
+
+def resolve_contact(
+    session: Session, org_id: UUID, customer: CustomerProfile, seen_at: datetime | None = None
+) -> Contact:
     """Find the contact by identity, then by phone number, or create it; store new identities.
 
+    New identities date from `seen_at`, so that those of a late message do not become current.
     A concurrent creation violates a unique constraint, and the caller's retry finds the contact.
     """
     contacts_by_kind = _find_contacts_by_identity(session, org_id, customer.identities)
-    contact = next(
-        (contacts_by_kind[kind] for kind in customer.identities if kind in contacts_by_kind), None
-    )
+    contact = next(iter(contacts_by_kind.values()), None)
     if contact is None:
         contact = _find_contact_by_phone(session, org_id, customer.phone)
     if contact is None:
-        name = customer.name or customer.phone or next(iter(customer.identities.values()))
-        contact = Contact(org_id=org_id, name=name, phone=customer.phone)
+        contact = Contact(org_id=org_id, name=customer.contact_name, phone=customer.phone)
         session.add(contact)
-        session.flush()
-    elif not contact.phone and not _find_contact_by_phone(session, org_id, customer.phone):
-        contact.phone = customer.phone
-    session.add_all(
-        ContactIdentity(org_id=org_id, contact_id=contact.id, kind=kind, value=value)
-        for kind, value in customer.identities.items()
-        if kind not in contacts_by_kind
-    )
+        publish_contact(session, contact)
+    else:
+        complete_contact(session, contact, customer)
+    _add_identities(session, contact, customer, contacts_by_kind, seen_at or get_current_time())
     return contact
+
+
+def find_contact(
+    session: Session, org_id: UUID, identities: Mapping[IdentityKind, str]
+) -> Contact | None:
+    return next(iter(_find_contacts_by_identity(session, org_id, identities).values()), None)
+
+
+def has_placeholder_name(contact: Contact, customer: CustomerProfile) -> bool:
+    return contact.name == customer.placeholder_name
+
+
+def complete_contact(session: Session, contact: Contact, customer: CustomerProfile) -> None:
+    """Fill in a missing phone number or name. A value that a user entered is never replaced."""
+    if not _find_missing_fields(session, contact, customer):
+        return
+    _lock_contact(session, contact)
+    if fields := _find_missing_fields(session, contact, customer):
+        _update_contact(session, contact, fields)
+
+
+def replace_identities(
+    session: Session, contact: Contact, customer: CustomerProfile, changed_at: datetime
+) -> None:
+    """Give `contact` the identities and the phone number that `customer` changed to."""
+    _lock_contact(session, contact)
+    contacts_by_kind = _find_contacts_by_identity(session, contact.org_id, customer.identities)
+    _add_identities(session, contact, customer, contacts_by_kind, changed_at)
+    new_wa_id = customer.identities.get(IdentityKind.WA_ID)
+    if new_wa_id is None or contacts_by_kind.get(IdentityKind.WA_ID, contact) is not contact:
+        return
+    # A carrier gives the old number to someone else, who must not join this conversation.
+    session.execute(
+        delete(ContactIdentity).where(
+            ContactIdentity.contact_id == contact.id,
+            ContactIdentity.kind == IdentityKind.WA_ID,
+            ContactIdentity.value != new_wa_id,
+            ContactIdentity.created_at <= changed_at,
+        )
+    )
+    if customer.phone and not _find_contact_by_phone(session, contact.org_id, customer.phone):
+        _update_contact(session, contact, {"phone": customer.phone})
 
 
 def get_current_identities(session: Session, contact_id: UUID) -> dict[IdentityKind, str]:
@@ -55,9 +116,53 @@ def get_current_identities(session: Session, contact_id: UUID) -> dict[IdentityK
     return {identity.kind: identity.value for identity in identities}
 
 
+def _find_missing_fields(
+    session: Session, contact: Contact, customer: CustomerProfile
+) -> dict[str, str]:
+    fields = {}
+    if has_placeholder_name(contact, customer) and customer.contact_name != contact.name:
+        fields["name"] = customer.contact_name
+    phone = customer.phone
+    if phone and not contact.phone and not _find_contact_by_phone(session, contact.org_id, phone):
+        fields["phone"] = phone
+    return fields
+
+
+def _lock_contact(session: Session, contact: Contact) -> None:
+    session.refresh(contact, with_for_update={"key_share": True})
+
+
+def _update_contact(session: Session, contact: Contact, fields: Mapping[str, str]) -> None:
+    for name, value in fields.items():
+        setattr(contact, name, value)
+    contact.version += 1
+    publish_contact(session, contact)
+
+
+def _add_identities(
+    session: Session,
+    contact: Contact,
+    customer: CustomerProfile,
+    stored_kinds: Mapping[IdentityKind, Contact],
+    created_at: datetime,
+) -> None:
+    session.add_all(
+        ContactIdentity(
+            org_id=contact.org_id,
+            contact_id=contact.id,
+            kind=kind,
+            value=value,
+            created_at=created_at,
+        )
+        for kind, value in customer.identities.items()
+        if kind not in stored_kinds
+    )
+
+
 def _find_contacts_by_identity(
     session: Session, org_id: UUID, identities: Mapping[IdentityKind, str]
 ) -> dict[IdentityKind, Contact]:
+    """Return the contact of each stored identity, in the order of `identities`."""
     rows = session.execute(
         select(ContactIdentity.kind, Contact)
         .join(Contact, Contact.id == ContactIdentity.contact_id)
@@ -66,7 +171,8 @@ def _find_contacts_by_identity(
             tuple_(ContactIdentity.kind, ContactIdentity.value).in_(list(identities.items())),
         )
     )
-    return {row.kind: row.Contact for row in rows}
+    contacts_by_kind = {row.kind: row.Contact for row in rows}
+    return {kind: contacts_by_kind[kind] for kind in identities if kind in contacts_by_kind}
 
 
 def _find_contact_by_phone(session: Session, org_id: UUID, phone: str | None) -> Contact | None:

@@ -11,6 +11,7 @@ from trato.conversations.events import publish_conversation
 from trato.conversations.models import Conversation
 from trato.conversations.schemas import AssignmentUpdate, ConversationOut, ReadMarker
 from trato.conversations.unread import (
+    enqueue_read_receipt,
     get_unread_count,
     mark_unanswered_as_unread,
     reset_unread_count,
@@ -66,10 +67,21 @@ def lock_or_create_conversation(
         )
         .on_conflict_do_nothing()
     )
-    statement = select(Conversation).where(
-        Conversation.channel_id == channel.id, Conversation.contact_id == contact_id
+    return session.scalars(_select_locked_by_contact(channel.id, contact_id)).one()
+
+
+def lock_contact_conversation(
+    session: Session, channel_id: UUID, contact_id: UUID
+) -> Conversation | None:
+    return session.scalar(_select_locked_by_contact(channel_id, contact_id))
+
+
+def _select_locked_by_contact(channel_id: UUID, contact_id: UUID) -> Select[Conversation]:
+    return _add_row_lock(
+        select(Conversation).where(
+            Conversation.channel_id == channel_id, Conversation.contact_id == contact_id
+        )
     )
-    return session.scalars(_add_row_lock(statement)).one()
 
 
 def _add_row_lock(statement: Select[Conversation]) -> Select[Conversation]:
@@ -83,6 +95,10 @@ def mark_conversation_read(
     session: Session, actor: Actor, conversation_id: UUID, marker: ReadMarker
 ) -> None:
     conversation = load_visible_conversation(session, actor, conversation_id, lock=True)
+    # A manager who looks into a colleague's conversation is not the one who will answer it.
+    is_responsible = conversation.assignee_id in (None, actor.id)
+    if is_responsible and get_unread_count(session, actor.id, conversation_id):
+        enqueue_read_receipt(session, conversation, marker.through_sequence)
     reset_unread_count(session, actor.id, conversation, marker.through_sequence)
 
 

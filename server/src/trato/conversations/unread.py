@@ -9,7 +9,10 @@ from sqlalchemy.orm import Session
 from trato.conversations.events import publish_conversation
 from trato.conversations.models import Conversation, UnreadCounter
 from trato.conversations.visibility import select_viewer_ids
+from trato.core.task_queue import enqueue_task
 from trato.messages.models import IS_FROM_CUSTOMER, Message
+
+READ_RECEIPT_TASK = "conversations.send_read_receipt"
 
 
 def increment_unread_counts(session: Session, conversation_id: UUID) -> None:
@@ -72,3 +75,19 @@ def reset_unread_count(
     else:
         session.delete(counter)
     publish_conversation(session, conversation, user_id)
+
+
+def enqueue_read_receipt(
+    session: Session, conversation: Conversation, through_sequence: int | None
+) -> None:
+    """Acknowledge the newest message that was read. A receipt covers the earlier ones too."""
+    statement = (
+        select(Message.id)
+        .where(Message.conversation_id == conversation.id, IS_FROM_CUSTOMER)
+        .order_by(Message.created_at.desc(), Message.sequence.desc())
+        .limit(1)
+    )
+    if through_sequence is not None:
+        statement = statement.where(Message.sequence <= through_sequence)
+    if message_id := session.scalar(statement):
+        enqueue_task(session, READ_RECEIPT_TASK, message_id)

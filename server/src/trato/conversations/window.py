@@ -1,15 +1,21 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 
-from trato.channels.models import ChannelType
+from trato.channels.limits import SERVICE_WINDOW_HOURS, ChannelLimits
 from trato.conversations.models import Conversation
 from trato.core.clock import get_current_time
+from trato.messages.models import MessageKind
 
-SERVICE_WINDOW = timedelta(hours=24)
+SERVICE_WINDOW = timedelta(hours=SERVICE_WINDOW_HOURS)
 
 
-def is_window_open(conversation: Conversation) -> bool:
-    """Return whether the provider accepts a free-form message now."""
-    if conversation.channel_type != ChannelType.WHATSAPP:
+def is_within_window(last_inbound_at: datetime | None, window: timedelta) -> bool:
+    return last_inbound_at is not None and get_current_time() - last_inbound_at < window
+
+
+def is_sendable(kind: MessageKind, conversation: Conversation, limits: ChannelLimits) -> bool:
+    """Return whether the provider's reply window allows a message of `kind` now."""
+    if kind == MessageKind.TEMPLATE or limits.reply_window_hours is None:
         return True
-    last_inbound_at = conversation.last_inbound_at
-    return last_inbound_at is not None and get_current_time() - last_inbound_at < SERVICE_WINDOW
+    return is_within_window(
+        conversation.last_inbound_at, timedelta(hours=limits.reply_window_hours)
+    )

@@ -9,14 +9,16 @@ import structlog
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from trato.channels.limits import get_channel_limits
 from trato.channels.models import Channel
 from trato.contacts.identities import get_current_identities
 from trato.conversations.models import Conversation
 from trato.conversations.service import lock_conversation
-from trato.conversations.window import is_window_open
+from trato.conversations.window import is_sendable
 from trato.core.clock import get_current_time
 from trato.core.runtime import Runtime
 from trato.messages.models import Message, MessageError, MessageStatus
+from trato.messages.service import delete_message
 from trato.messages.statuses import advance_status, enqueue_delivery
 from trato.providers.interface import OutboundMessage, SendOutcomeUnknownError, SendRejectedError
 from trato.providers.registry import get_provider
@@ -61,40 +63,53 @@ def _claim_next_message(runtime: Runtime, conversation_id: UUID) -> OutboundMess
     )
     with runtime.sessions.begin() as session:
         conversation = lock_conversation(session, conversation_id)
+        channel = session.get_one(Channel, conversation.channel_id)
         now = get_current_time()
         while message := session.scalar(select_first_queued):
             if message.send_started_at:
                 if now - message.send_started_at < confirmation_timeout:
                     return None
                 error = MessageError.UNCONFIRMED
-            elif not is_window_open(conversation):
+            elif not is_sendable(message.kind, conversation, get_channel_limits(channel)):
                 error = MessageError.WINDOW_CLOSED
             elif message.next_attempt_at and message.next_attempt_at > now:
                 return None
             else:
                 message.send_started_at = now
                 message.send_attempt_count += 1
-                return _build_outbound_message(session, conversation, message)
+                return _build_outbound_message(session, channel, conversation, message)
             advance_status(session, conversation, message, MessageStatus.FAILED, error)
         return None
 
 
 def _build_outbound_message(
-    session: Session, conversation: Conversation, message: Message
+    session: Session, channel: Channel, conversation: Conversation, message: Message
 ) -> OutboundMessage:
     return OutboundMessage(
-        channel=session.get_one(Channel, conversation.channel_id),
+        channel=channel,
         message=message,
         recipient_identities=get_current_identities(session, conversation.contact_id),
         recipient_phone=conversation.contact.phone,
+        last_inbound_at=conversation.last_inbound_at,
     )
 
 
 def _record_acceptance(runtime: Runtime, claimed: Message, provider_message_id: str) -> None:
     with _reload_claimed_message(runtime, claimed) as (session, conversation, message):
-        if message:
-            message.provider_message_id = provider_message_id
-            advance_status(session, conversation, message, MessageStatus.SENT)
+        if message is None:
+            return
+        # An early echo whose content the provider altered was stored as a separate message.
+        for echo in session.scalars(
+            select(Message).where(
+                Message.org_id == message.org_id,
+                Message.conversation_id == conversation.id,
+                Message.provider_message_id == provider_message_id,
+                Message.correlation_id.is_(None),
+            )
+        ).all():
+            delete_message(session, conversation, echo)
+        message.provider_message_id = provider_message_id
+        advance_status(session, conversation, message, MessageStatus.SENT)
 
 
 def _record_rejection(runtime: Runtime, claimed: Message, reason: MessageError) -> None:

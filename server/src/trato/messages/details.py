@@ -6,6 +6,7 @@ from typing import Any
 from pydantic import Field
 
 from trato.core.schemas import OutputSchema
+from trato.messages.models import MessageKind
 
 
 class MessageLocation(OutputSchema):
@@ -68,6 +69,18 @@ class MessageDetails(OutputSchema):
     is_forwarded: bool = False
     is_voice_note: bool = False
     is_button_reply: bool = False
+
+    def derive_kind(self, body: str | None) -> MessageKind:
+        """Return the kind of an inbound message that has these details, `body` and no media."""
+        if self.location:
+            return MessageKind.LOCATION
+        if self.contact_cards:
+            return MessageKind.CONTACT_CARD
+        if self.order_items:
+            return MessageKind.ORDER
+        if body:
+            return MessageKind.TEXT
+        return MessageKind.LINK if self.links else MessageKind.UNSUPPORTED
 
     def dump_column_value(self) -> dict[str, Any] | None:
         return self.model_dump(mode="json", exclude_defaults=True) or None

@@ -123,7 +123,9 @@ class Message(TenantModel):
     business_reaction: Mapped[str | None]
     edited_at: Mapped[datetime | None]
 
-    # The provider returns it in status webhooks, which settle a send whose response was lost.
+    # The `template` object of the request to WhatsApp.
+    template_request: Mapped[dict[str, Any] | None]
+    # The provider returns it in statuses and echoes, which settle a send whose response was lost.
     correlation_id: Mapped[str | None]
     # Committed before the provider is called, and cleared only when it refused the message.
     send_started_at: Mapped[datetime | None]

@@ -39,6 +39,7 @@ def retry_message(
     conversation_id: UUID,
     message_id: UUID,
 ) -> MessageOut:
+    """Send a failed message again, or download again media whose `media_status` is failed."""
     if not is_replay:
         service.retry_message(session, actor, conversation_id, message_id)
     return service.get_message(session, actor, conversation_id, message_id)

@@ -6,16 +6,20 @@ from sqlalchemy import literal_column, select
 from sqlalchemy.orm import Session
 
 from trato.auth.actor import Actor
+from trato.channels.limits import ChannelLimits, get_channel_limits
+from trato.channels.models import Channel
 from trato.conversations.models import Conversation, ConversationStatus
 from trato.conversations.service import load_visible_conversation
 from trato.conversations.summary import refresh_summary
-from trato.conversations.window import is_window_open
+from trato.conversations.window import is_sendable
 from trato.core.clock import get_current_time
 from trato.core.errors import ConflictError, NotFoundError
 from trato.core.pagination import Keyset, Page, PageQuery
 from trato.events.publishing import publish_removal
+from trato.messages.downloads import restart_download
+from trato.messages.drafts import build_message
 from trato.messages.events import publish_message
-from trato.messages.models import Direction, Message, MessageError, MessageKind, MessageStatus
+from trato.messages.models import MediaStatus, Message, MessageError, MessageStatus
 from trato.messages.schemas import MessageCreate, MessageOut
 from trato.messages.statuses import enqueue_delivery
 
@@ -46,27 +50,26 @@ def send_message(
         if (existing.conversation_id, existing.sender_user_id) != (conversation_id, actor.id):
             raise ConflictError("id_conflict", f"id {draft.id} belongs to another record")
         return MessageOut.model_validate(existing)
-    message = Message(
-        id=draft.id,
-        org_id=actor.org_id,
-        conversation_id=conversation_id,
-        direction=Direction.OUT,
-        kind=MessageKind.TEXT,
-        body=draft.body,
-        sender_user_id=actor.id,
-        correlation_id=str(draft.id),
-    )
-    _queue_message(session, conversation, message)
+    limits = _load_limits(session, conversation)
+    message = build_message(session, actor, conversation, limits, draft)
+    if draft.is_note:
+        _append_to_thread(session, conversation, message, MessageStatus.SENT)
+    else:
+        _queue_message(session, actor, conversation, limits, message)
     publish_message(session, message, "message.created")
     refresh_summary(session, conversation)
     return MessageOut.model_validate(message)
 
 
 def retry_message(session: Session, actor: Actor, conversation_id: UUID, message_id: UUID) -> None:
-    """Queue a failed message again, at the end of its thread."""
+    """Queue a failed message again, at the end of its thread, or repeat its failed download."""
     conversation = load_visible_conversation(session, actor, conversation_id, lock=True)
-    message = _load_failed_message(session, conversation, message_id)
-    _queue_message(session, conversation, message)
+    message = _load_message(session, conversation, message_id)
+    if message.media_status == MediaStatus.FAILED:
+        restart_download(session, message)
+        return
+    _require_failed_send(message)
+    _queue_message(session, actor, conversation, _load_limits(session, conversation), message)
     message.sequence = literal_column("DEFAULT")
     # A late status of the previous attempt must not match this one.
     message.correlation_id = str(uuid4())
@@ -81,22 +84,47 @@ def discard_message(
     session: Session, actor: Actor, conversation_id: UUID, message_id: UUID
 ) -> None:
     conversation = load_visible_conversation(session, actor, conversation_id, lock=True)
-    session.delete(_load_failed_message(session, conversation, message_id))
-    publish_removal(session, actor.org_id, "message", message_id, conversation_id=conversation_id)
+    message = _load_message(session, conversation, message_id)
+    _require_failed_send(message)
+    delete_message(session, conversation, message)
+
+
+def delete_message(session: Session, conversation: Conversation, message: Message) -> None:
+    """Remove `message` from the locked `conversation`."""
+    session.delete(message)
+    publish_removal(session, message.org_id, "message", message.id, conversation_id=conversation.id)
     refresh_summary(session, conversation)
 
 
-def _queue_message(session: Session, conversation: Conversation, message: Message) -> None:
-    if not is_window_open(conversation):
-        raise ConflictError(
-            MessageError.WINDOW_CLOSED,
-            f"the service window is closed: last_inbound_at is {conversation.last_inbound_at}",
-        )
+def _load_limits(session: Session, conversation: Conversation) -> ChannelLimits:
+    return get_channel_limits(session.get_one(Channel, conversation.channel_id))
+
+
+def _append_to_thread(
+    session: Session, conversation: Conversation, message: Message, status: MessageStatus
+) -> None:
     # Whole seconds, like WhatsApp's timestamps, so that an answer in the same second sorts later.
     now = get_current_time().replace(microsecond=0)
     message.created_at = max(now, conversation.last_message_at)
-    message.status = MessageStatus.QUEUED
+    message.status = status
     session.add(message)
+
+
+def _queue_message(
+    session: Session,
+    actor: Actor,
+    conversation: Conversation,
+    limits: ChannelLimits,
+    message: Message,
+) -> None:
+    if limits.required_plan_feature:
+        actor.require_plan_feature(limits.required_plan_feature)
+    if not is_sendable(message.kind, conversation, limits):
+        raise ConflictError(
+            MessageError.WINDOW_CLOSED,
+            f"the reply window is closed: last_inbound_at is {conversation.last_inbound_at}",
+        )
+    _append_to_thread(session, conversation, message, MessageStatus.QUEUED)
     if conversation.status == ConversationStatus.CLOSED:
         conversation.status = ConversationStatus.OPEN
     enqueue_delivery(session, conversation.id)
@@ -109,12 +137,10 @@ def _load_message(session: Session, conversation: Conversation, message_id: UUID
     return message
 
 
-def _load_failed_message(session: Session, conversation: Conversation, message_id: UUID) -> Message:
-    message = _load_message(session, conversation, message_id)
+def _require_failed_send(message: Message) -> None:
     if message.status != MessageStatus.FAILED:
         raise ConflictError(
             "message_not_failed",
             f"status must be failed, got {message.status}",
             MessageOut.model_validate(message),
         )
-    return message

@@ -2,17 +2,18 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, func, select, tuple_
 from sqlalchemy.orm import Session
 
 from trato.channels.models import Channel
+from trato.contacts.identities import find_contact
 from trato.conversations.models import Conversation
-from trato.conversations.service import lock_conversation
+from trato.conversations.service import lock_contact_conversation, lock_conversation
 from trato.conversations.summary import refresh_summary
 from trato.core.task_queue import enqueue_task
 from trato.messages.events import publish_message
 from trato.messages.models import Direction, Message, MessageError, MessageStatus
-from trato.providers.interface import StatusUpdate
+from trato.providers.interface import StatusUpdate, StatusWatermark
 
 DELIVERY_TASK = "messages.deliver"
 
@@ -66,7 +67,45 @@ def apply_status_update(session: Session, channel: Channel, update: StatusUpdate
     message = session.scalar(select(Message).where(*conditions))
     if message is None:
         return
+    record_provider_status(session, conversation, message, update)
+    if update.includes_earlier_messages:
+        position = (message.created_at, message.sequence)
+        is_earlier = tuple_(Message.created_at, Message.sequence) < position
+        _advance_accepted_messages(session, conversation, update.status, is_earlier)
+
+
+def record_provider_status(
+    session: Session, conversation: Conversation, message: Message, update: StatusUpdate
+) -> None:
     if message.status == MessageStatus.QUEUED:
-        enqueue_delivery(session, conversation_id)
+        # The messages behind it were waiting for its outcome.
+        enqueue_delivery(session, conversation.id)
     message.provider_message_id = update.provider_message_id
     advance_status(session, conversation, message, update.status, update.error)
+
+
+def apply_status_watermark(session: Session, channel: Channel, watermark: StatusWatermark) -> None:
+    contact = find_contact(session, channel.org_id, watermark.identities)
+    if contact and (conversation := lock_contact_conversation(session, channel.id, contact.id)):
+        sent_at = func.coalesce(Message.send_started_at, Message.created_at)
+        is_covered = sent_at <= watermark.sent_before
+        _advance_accepted_messages(session, conversation, watermark.status, is_covered)
+
+
+def _advance_accepted_messages(
+    session: Session,
+    conversation: Conversation,
+    status: MessageStatus,
+    condition: ColumnElement[bool],
+) -> None:
+    messages = session.scalars(
+        select(Message).where(
+            Message.conversation_id == conversation.id,
+            Message.direction == Direction.OUT,
+            Message.provider_message_id.is_not(None),
+            Message.status.in_([MessageStatus.SENT, MessageStatus.DELIVERED]),
+            condition,
+        )
+    )
+    for message in messages.all():
+        advance_status(session, conversation, message, status)

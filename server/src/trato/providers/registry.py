@@ -1,9 +1,11 @@
 from trato.channels.models import ChannelType
-from trato.providers import webchat, whatsapp
+from trato.providers import messenger, webchat, whatsapp
 from trato.providers.interface import ChannelProvider
 
 _PROVIDERS: dict[ChannelType, ChannelProvider] = {
     ChannelType.WHATSAPP: whatsapp,
+    ChannelType.INSTAGRAM: messenger,
+    ChannelType.MESSENGER: messenger,
     ChannelType.WEBCHAT: webchat,
 }
 

@@ -4,7 +4,13 @@ from collections.abc import Iterator
 
 from trato.channels.models import Channel
 from trato.core.runtime import Runtime
-from trato.providers.interface import OutboundMessage, WebhookItem
+from trato.providers.interface import (
+    MediaLocation,
+    OutboundMessage,
+    ProviderRequestError,
+    ReadReceipt,
+    WebhookItem,
+)
 from trato.providers.payloads import PayloadNode
 
 
@@ -14,3 +20,11 @@ def parse_webhook(channel: Channel, envelope: PayloadNode) -> Iterator[WebhookIt
 
 def send_message(runtime: Runtime, outbound: OutboundMessage) -> str:
     return f"webchat.{outbound.message.id}"
+
+
+def send_read_receipt(runtime: Runtime, receipt: ReadReceipt) -> None:
+    """The widget shows no read receipts."""
+
+
+def locate_media(runtime: Runtime, channel: Channel, reference: str) -> MediaLocation:
+    raise ProviderRequestError(f"website chat has no remote media, got reference {reference}")

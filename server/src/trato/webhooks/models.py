@@ -23,6 +23,7 @@ class Webhook(TenantModel):
 
     channel_id: Mapped[UUID]
     sequence: Mapped[int] = mapped_column(BigInteger, Identity())
+    # Empty once every item was applied.
     body: Mapped[bytes]
     received_at: Mapped[datetime] = mapped_column(server_default=func.now())
     failure_count: Mapped[int] = mapped_column(default=0)

@@ -11,9 +11,19 @@ from trato.channels.models import Channel
 from trato.core.clock import get_current_time
 from trato.core.runtime import Runtime
 from trato.core.task_queue import enqueue_task
-from trato.messages.inbound import store_inbound_message
-from trato.messages.statuses import apply_status_update
-from trato.providers.interface import InboundMessage, StatusUpdate, WebhookItem
+from trato.message_templates.syncing import request_template_sync
+from trato.messages.changes import apply_change
+from trato.messages.inbound import apply_identity_change, store_inbound_message
+from trato.messages.statuses import apply_status_update, apply_status_watermark
+from trato.providers.interface import (
+    IdentityChange,
+    InboundChange,
+    InboundMessage,
+    StatusUpdate,
+    StatusWatermark,
+    TemplateListChange,
+    WebhookItem,
+)
 from trato.providers.payloads import parse_payload
 from trato.providers.registry import get_provider
 from trato.webhooks.models import Webhook
@@ -61,7 +71,10 @@ def _process_next_webhook(runtime: Runtime, channel_id: UUID) -> bool:
         items = get_provider(channel.type).parse_webhook(channel, parse_payload(webhook.body))
         results = [_apply_item(runtime, channel, item, webhook.received_at) for item in items]
         webhook.next_attempt_at = None
-        if not all(results):
+        if all(results):
+            # The body would otherwise keep content that a customer later deletes.
+            webhook.body = b""
+        else:
             _schedule_retry(webhook)
         return True
 
@@ -77,6 +90,14 @@ def _apply_item(
                     store_inbound_message(session, channel, item, received_at)
                 case StatusUpdate():
                     apply_status_update(session, channel, item)
+                case StatusWatermark():
+                    apply_status_watermark(session, channel, item)
+                case InboundChange():
+                    apply_change(session, channel, item, received_at)
+                case IdentityChange():
+                    apply_identity_change(session, channel, item, received_at)
+                case TemplateListChange():
+                    request_template_sync(session, channel.id)
     except Exception:
         logger.exception("webhook_item_failed", channel_id=str(channel.id))
         return False

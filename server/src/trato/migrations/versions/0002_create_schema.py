@@ -874,6 +874,11 @@ def upgrade() -> None:
         sa.Column("customer_reaction", sa.Text(), nullable=True),
         sa.Column("business_reaction", sa.Text(), nullable=True),
         sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "template_request",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
         sa.Column("correlation_id", sa.Text(), nullable=True),
         sa.Column("send_started_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("send_attempt_count", sa.Integer(), nullable=False),

@@ -1,4 +1,5 @@
 from trato.messages.models import MessageError
+from trato.providers.payloads import PayloadNode
 
 _CODES_BY_ERROR = {
     MessageError.WINDOW_CLOSED: {131047},
@@ -11,12 +12,22 @@ _CODES_BY_ERROR = {
     MessageError.RECIPIENT_OPTED_OUT: {131050},
     MessageError.MARKETING_LIMIT: {131049},
     MessageError.MEDIA_REJECTED: {131053},
-    MessageError.TEMPLATE_REJECTED: {132000, 132001, 132005, 132007, 132012, 132015, 132016},
+    MessageError.TEMPLATE_REJECTED: {
+        132000,
+        132001,
+        132005,
+        132007,
+        132012,
+        132015,
+        132016,
+        132018,
+    },
 }
 
 
-def classify_error_code(code: int | None) -> MessageError:
+def classify_error(error: PayloadNode) -> MessageError:
+    code = error.get_integer("code")
     return next(
-        (error for error, codes in _CODES_BY_ERROR.items() if code in codes),
+        (reason for reason, codes in _CODES_BY_ERROR.items() if code in codes),
         MessageError.REJECTED,
     )

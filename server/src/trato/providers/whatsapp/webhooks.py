@@ -1,14 +1,22 @@
 from collections.abc import Iterator
-from datetime import UTC, datetime
 
 from trato.channels.models import Channel
-from trato.contacts.identities import CustomerProfile
-from trato.contacts.models import IdentityKind
-from trato.contacts.phone_numbers import normalize_phone_number
-from trato.messages.models import MessageKind, MessageStatus
-from trato.providers.interface import InboundMessage, StatusUpdate, WebhookItem
+from trato.messages.models import ChangeKind, MessageStatus
+from trato.providers.interface import (
+    InboundChange,
+    InboundMessage,
+    StatusUpdate,
+    TemplateListChange,
+    WebhookItem,
+)
 from trato.providers.payloads import PayloadNode
-from trato.providers.whatsapp.errors import classify_error_code
+from trato.providers.whatsapp.content import add_content, parse_body
+from trato.providers.whatsapp.customers import (
+    parse_customer,
+    parse_system_message,
+    parse_user_id_update,
+)
+from trato.providers.whatsapp.errors import classify_error
 
 _STATUSES = {
     "sent": MessageStatus.SENT,
@@ -17,74 +25,76 @@ _STATUSES = {
     "played": MessageStatus.READ,
     "failed": MessageStatus.FAILED,
 }
+_TEMPLATE_FIELDS = {
+    "message_template_status_update",
+    "message_template_components_update",
+    "template_category_update",
+}
 
 
 def parse_webhook(channel: Channel, envelope: PayloadNode) -> Iterator[WebhookItem]:
     for entry in envelope.get_items("entry"):
+        is_own_account = entry.get_text("id") == channel.business_account_id
         for change in entry.get_items("changes"):
             value = change.get_child("value")
-            if value.get_text("metadata", "phone_number_id") != channel.external_id:
-                continue
-            for message in value.get_items("messages"):
-                if inbound_message := _parse_message(message, value.get_items("contacts")):
-                    yield inbound_message
-            for status in value.get_items("statuses"):
-                if status_update := _parse_status(status):
-                    yield status_update
+            if value.get_text("metadata", "phone_number_id") == channel.external_id:
+                yield from filter(None, _parse_value(value))
+            elif is_own_account and change.get_text("field") in _TEMPLATE_FIELDS:
+                yield TemplateListChange()
 
 
-def _parse_message(message: PayloadNode, contacts: list[PayloadNode]) -> InboundMessage | None:
-    provider_message_id = message.get_text("id")
-    customer = _parse_customer(message, contacts)
-    if not provider_message_id or not customer.identities or message.get_text("group_id"):
+def _parse_value(value: PayloadNode) -> Iterator[WebhookItem | None]:
+    contacts = value.get_items("contacts")
+    for message in value.get_items("messages"):
+        yield _parse_message(message, contacts, is_echo=False)
+    for message in value.get_items("message_echoes"):
+        yield _parse_message(message, contacts, is_echo=True)
+    yield from map(_parse_status, value.get_items("statuses"))
+    yield from map(parse_user_id_update, value.get_items("user_id_update"))
+
+
+def _parse_message(
+    message: PayloadNode, contacts: list[PayloadNode], *, is_echo: bool
+) -> WebhookItem | None:
+    if message.get_text("group_id"):
         return None
-    body = message.get_text("text", "body")
-    return InboundMessage(
-        provider_message_id=provider_message_id,
-        customer=customer,
-        sent_at=_parse_timestamp(message),
-        kind=MessageKind.TEXT if body else MessageKind.UNSUPPORTED,
-        body=body,
-    )
-
-
-def _parse_customer(message: PayloadNode, contacts: list[PayloadNode]) -> CustomerProfile:
-    sender_ids = {message.get_text("from"), message.get_text("from_user_id")} - {None}
-    contact = next(
-        (
-            contact
-            for contact in contacts
-            if sender_ids & {contact.get_text("wa_id"), contact.get_text("user_id")}
-        ),
-        PayloadNode(None),
-    )
-    wa_id = message.get_text("from") or contact.get_text("wa_id")
-    user_id = message.get_text("from_user_id") or contact.get_text("user_id")
-    identities = {IdentityKind.WHATSAPP_USER_ID: user_id, IdentityKind.WA_ID: wa_id}
-    return CustomerProfile(
-        identities={kind: value for kind, value in identities.items() if value},
-        name=contact.get_text("profile", "name") or contact.get_text("profile", "username"),
-        phone=normalize_phone_number(f"+{wa_id}") if wa_id else None,
-    )
-
-
-def _parse_timestamp(message: PayloadNode) -> datetime | None:
-    seconds = message.get_integer("timestamp")
-    try:
-        return datetime.fromtimestamp(seconds, UTC) if seconds else None
-    except (OverflowError, OSError, ValueError):
+    if message.get_text("type") == "system":
+        return parse_system_message(message)
+    if change := _parse_change(message, is_echo=is_echo):
+        return change
+    party = "to" if is_echo else "from"
+    customer = parse_customer(message.get_id(party), message.get_id(f"{party}_user_id"), contacts)
+    provider_message_id = message.get_id("id")
+    if not provider_message_id or not customer.identities:
         return None
+    sent_at = message.get_time("timestamp")
+    return add_content(
+        InboundMessage(provider_message_id, customer, sent_at, is_echo=is_echo), message
+    )
+
+
+def _parse_change(message: PayloadNode, *, is_echo: bool) -> InboundChange | None:
+    occurred_at = message.get_time("timestamp")
+    if target_id := message.get_id("reaction", "message_id"):
+        kind = ChangeKind.BUSINESS_REACTION if is_echo else ChangeKind.CUSTOMER_REACTION
+        return InboundChange(target_id, kind, occurred_at, message.get_text("reaction", "emoji"))
+    if target_id := message.get_id("edit", "original_message_id"):
+        body = parse_body(message.get_child("edit", "message"))
+        return InboundChange(target_id, ChangeKind.EDIT, occurred_at, body)
+    if target_id := message.get_id("revoke", "original_message_id"):
+        return InboundChange(target_id, ChangeKind.DELETION, occurred_at)
+    return None
 
 
 def _parse_status(status: PayloadNode) -> StatusUpdate | None:
-    provider_message_id = status.get_text("id")
+    provider_message_id = status.get_id("id")
     message_status = _STATUSES.get(status.get_text("status") or "")
     if not provider_message_id or not message_status:
         return None
-    error_code = next((error.get_integer("code") for error in status.get_items("errors")), None)
+    has_failed = message_status == MessageStatus.FAILED
     return StatusUpdate(
         provider_message_id=provider_message_id,
         status=message_status,
-        error=classify_error_code(error_code) if message_status == MessageStatus.FAILED else None,
+        error=classify_error(status.get_first_item("errors")) if has_failed else None,
         correlation_id=status.get_text("biz_opaque_callback_data"),
     )
