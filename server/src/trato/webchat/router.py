@@ -1,0 +1,79 @@
+"""The widget's page and the endpoints that it calls from its iframe, on this server's origin."""
+
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from typing import Annotated
+
+from fastapi import APIRouter, Depends, FastAPI, Header, Path, Request, Response, WebSocket
+
+from trato.core.dependencies import DatabaseSession
+from trato.messages.schemas import MAX_BODY_LENGTH
+from trato.organizations.models import Organization
+from trato.web.pages import get_client_address, render_page
+from trato.webchat import visitors
+from trato.webchat.notifications import ChangeNotifier
+from trato.webchat.schemas import MAX_NAME_LENGTH, VisitorMessageCreate, VisitorReceipt
+from trato.webchat.service import load_web_chat
+from trato.webchat.socket import serve_visitor_socket
+
+WidgetKey = Annotated[str, Path(pattern=r"^[0-9a-f]{24}$")]
+
+
+@asynccontextmanager
+async def _run_notifier(app: FastAPI) -> AsyncIterator[None]:
+    app.state.webchat_notifier = ChangeNotifier(app.state.runtime.settings)
+    listener = asyncio.create_task(app.state.webchat_notifier.listen_for_notifications())
+    yield
+    listener.cancel()
+
+
+def _authenticate_visitor(
+    request: Request,
+    session: DatabaseSession,
+    widget_key: WidgetKey,
+    x_visitor_token: Annotated[str, Header()] = "",
+) -> visitors.Visitor:
+    address = get_client_address(request)
+    return visitors.authenticate_visitor(session, widget_key, x_visitor_token, address)
+
+
+CurrentVisitor = Annotated[visitors.Visitor, Depends(_authenticate_visitor)]
+
+router = APIRouter(prefix="/webchat/{widget_key}", include_in_schema=False, lifespan=_run_notifier)
+
+
+@router.get("")
+def show_chat(request: Request, session: DatabaseSession, widget_key: WidgetKey) -> Response:
+    web_chat = load_web_chat(session, widget_key)
+    response = render_page(
+        request,
+        "webchat/chat.html",
+        business_name=session.get_one(Organization, web_chat.org_id).name,
+        max_body_length=MAX_BODY_LENGTH,
+        max_name_length=MAX_NAME_LENGTH,
+    )
+    ancestors = " ".join(web_chat.allowed_origins) or "'none'"
+    response.headers["Content-Security-Policy"] = (
+        f"default-src 'self'; base-uri 'none'; frame-ancestors {ancestors}"
+    )
+    return response
+
+
+@router.post("/messages", status_code=204)
+def send_visitor_message(
+    session: DatabaseSession, visitor: CurrentVisitor, draft: VisitorMessageCreate
+) -> None:
+    visitors.send_visitor_message(session, visitor, draft)
+
+
+@router.post("/receipts", status_code=204)
+def report_receipt(
+    session: DatabaseSession, visitor: CurrentVisitor, receipt: VisitorReceipt
+) -> None:
+    visitors.apply_receipt(session, visitor, receipt)
+
+
+@router.websocket("/socket")
+async def stream_thread(socket: WebSocket, widget_key: WidgetKey) -> None:
+    await serve_visitor_socket(socket, widget_key)
