@@ -1,6 +1,5 @@
 """The organization's document library. Every function requires the `documents` plan feature."""
 
-from pathlib import PurePosixPath
 from uuid import UUID
 
 from sqlalchemy import select
@@ -15,7 +14,7 @@ from trato.documents.schemas import DocumentCreate, DocumentFields, DocumentOut,
 from trato.events.publishing import publish_event, publish_removal
 from trato.media.deletion import release_media
 from trato.media.models import Media
-from trato.media.naming import normalize_file_name
+from trato.media.naming import normalize_file_name, split_extension
 from trato.media.service import load_readable_media
 from trato.media.urls import build_media_url
 from trato.organizations.models import PlanFeature
@@ -100,9 +99,9 @@ def _save_document(
 
 def _build_file_name(name: str, media: Media) -> str:
     """Keep the extension of `media`, by which a phone chooses the viewer."""
-    suffix = PurePosixPath(media.file_name).suffix
-    if not name.lower().endswith(suffix.lower()):
-        name += suffix
+    _, extension = split_extension(media.file_name)
+    if not name.lower().endswith(extension.lower()):
+        name += extension
     # In a typed name, such as "Tabela 01/2027", a slash is not a path separator.
     return normalize_file_name(name.replace("/", "-").replace("\\", "-"), media.mime)
 

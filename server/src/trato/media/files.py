@@ -3,7 +3,6 @@
 from collections.abc import Iterator
 from contextlib import contextmanager, suppress
 from io import SEEK_END
-from pathlib import PurePosixPath
 from tempfile import NamedTemporaryFile, TemporaryFile
 from typing import IO
 from uuid import UUID, uuid4
@@ -12,7 +11,7 @@ from trato.core.errors import ApiError
 from trato.core.settings import Settings
 from trato.media.images import inspect_image
 from trato.media.models import Media
-from trato.media.naming import normalize_file_name, normalize_mime
+from trato.media.naming import normalize_file_name, normalize_mime, split_extension
 from trato.media.object_store import use_object_store
 from trato.media.recordings import M4A_MIME, inspect_recording, transcode_to_m4a
 
@@ -25,7 +24,7 @@ class FileTooLargeError(ApiError):
 
     def __init__(self, size: int) -> None:
         super().__init__(
-            "payload_too_large", f"file must have at most {MAX_FILE_BYTES} bytes, got {size}"
+            "content_too_large", f"file must have at most {MAX_FILE_BYTES} bytes, got {size}"
         )
 
 
@@ -60,7 +59,7 @@ def store_file(
             media.duration_s = recording.duration_s
             if recording.needs_transcoding and transcode_to_m4a(source, transcoded.name):
                 source, media.mime = transcoded, M4A_MIME
-                media.file_name = f"{PurePosixPath(media.file_name).stem}.m4a"
+                media.file_name = f"{split_extension(media.file_name)[0]}.m4a"
         media.size = source.seek(0, SEEK_END)
         source.seek(0)
         # Each concurrent part is a 5 MB buffer.

@@ -8,7 +8,7 @@ import structlog
 from obstore.exceptions import BaseError
 from obstore.store import LocalStore, S3Store
 from pydantic import Field, SecretStr
-from pydantic_settings import BaseSettings
+from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from trato.core.errors import ServiceUnavailableError
 from trato.core.settings import Settings
@@ -18,6 +18,8 @@ logger = structlog.get_logger()
 
 class S3Settings(BaseSettings):
     """Without an explicit endpoint and keys, the S3 client would query cloud metadata."""
+
+    model_config = SettingsConfigDict(hide_input_in_errors=True)
 
     media_s3_endpoint: str = Field(pattern=r"^https?://")
     media_s3_access_key_id: str = Field(min_length=1)
