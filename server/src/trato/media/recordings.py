@@ -46,9 +46,9 @@ def transcode_to_m4a(source: IO[bytes], output_path: str) -> bool:
             # faststart puts the index first, so that playback starts during the download.
             av.open(output_path, "w", "ipod", options={"movflags": "faststart"}) as output,
         ):
-            layout = "mono" if container.streams.audio[0].channels == 1 else "stereo"
+            layout = "mono" if container.streams.audio[0].codec_context.channels == 1 else "stereo"
             stream = output.add_stream("aac", rate=_SAMPLE_RATE, layout=layout)
-            stream.bit_rate = _BIT_RATE_PER_CHANNEL * stream.channels
+            stream.codec_context.bit_rate = _BIT_RATE_PER_CHANNEL * stream.codec_context.channels
             for frame in container.decode(audio=0):
                 decoded_seconds += frame.samples / frame.sample_rate
                 if decoded_seconds > MAX_TRANSCODED_SECONDS:
