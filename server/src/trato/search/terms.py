@@ -6,17 +6,16 @@ import unicodedata
 from sqlalchemy import ColumnElement, SQLColumnExpression, and_, or_
 
 from trato.contacts.phone_numbers import normalize_phone_number
+from trato.core.separators import SEPARATOR_PATTERN, remove_separators
 
 MIN_ALPHANUMERIC_COUNT = 2
 # A trigram index finds a shorter term only at the start of a word.
 MIN_SUBSTRING_LENGTH = 3
 
 _COMBINING_MARKS = re.compile("[\u0300-\u036f]")
-_DIRECTION_MARKS = re.compile("[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]")
-_SEPARATORS = r"().+/\-\u2010-\u2015"
-_SEPARATORS_BETWEEN_DIGITS = re.compile(rf"(?<=\d)[\s{_SEPARATORS}]+(?=\d)")
+_SEPARATORS_BETWEEN_DIGITS = re.compile(rf"(?<=\d){SEPARATOR_PATTERN}+(?=\d)")
 _WORD_WITH_DIGIT = re.compile(r"\S*\d\S*")
-_TRUNK_PREFIX = re.compile(r"^0(?=\d{5})")
+_DIALING_PREFIX = re.compile(r"^[+0](?=\d{5})")
 
 # Text matches when it contains every term of one alternative.
 Alternatives = list[tuple[str, ...]]
@@ -25,7 +24,7 @@ Alternatives = list[tuple[str, ...]]
 def normalize_search_text(text: str) -> str:
     """Return `text` in lower case, without accents, with single spaces between its words."""
     unaccented = _COMBINING_MARKS.sub("", unicodedata.normalize("NFD", text))
-    return " ".join(_DIRECTION_MARKS.sub("", unaccented).lower().split())
+    return " ".join(unaccented.lower().split())
 
 
 def parse_search_query(query: str) -> Alternatives:
@@ -33,8 +32,9 @@ def parse_search_query(query: str) -> Alternatives:
     text = normalize_search_text(query)
     if sum(character.isalnum() for character in text) < MIN_ALPHANUMERIC_COUNT:
         return []
-    spellings = [text, _compact_numbers(text)]
-    if phone := normalize_phone_number(text):
+    compact_text = _compact_numbers(text)
+    spellings = [text, compact_text]
+    if compact_text.isdecimal() and (phone := normalize_phone_number(text)):
         spellings.append(phone)
     return [tuple(spelling.split()) for spelling in dict.fromkeys(spellings)]
 
@@ -51,6 +51,6 @@ def build_match_filter(
 
 def _compact_numbers(text: str) -> str:
     def compact_word(word: re.Match[str]) -> str:
-        return _TRUNK_PREFIX.sub("", re.sub(f"[{_SEPARATORS}]", "", word[0]))
+        return _DIALING_PREFIX.sub("", remove_separators(word[0]))
 
     return _WORD_WITH_DIGIT.sub(compact_word, _SEPARATORS_BETWEEN_DIGITS.sub("", text))

@@ -1,0 +1,10 @@
+import { createSearchMatcher } from "./search";
+import cases from "./validationCases.json";
+
+it.each(cases.searches)("query %j matches %j: %j", (query, text, expected) => {
+  expect(createSearchMatcher(query)([text])).toBe(expected);
+});
+
+it("finds the terms of a query in different fields", () => {
+  expect(createSearchMatcher("vip ana")(["Ana", null, "VIP"])).toBe(true);
+});
