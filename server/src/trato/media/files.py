@@ -7,6 +7,7 @@ from tempfile import NamedTemporaryFile, TemporaryFile
 from typing import IO
 from uuid import UUID, uuid4
 
+from obstore.store import S3Store
 from trato.core.errors import ApiError
 from trato.core.settings import Settings
 from trato.media.images import inspect_image
@@ -17,6 +18,8 @@ from trato.media.recordings import M4A_MIME, inspect_recording, transcode_to_m4a
 
 MAX_FILE_BYTES = 100 * 1024 * 1024
 READ_CHUNK_BYTES = 256 * 1024
+
+_MIN_S3_PART_BYTES = 5 * 1024 * 1024
 
 
 class FileTooLargeError(ApiError):
@@ -62,8 +65,9 @@ def store_file(
                 media.file_name = f"{split_extension(media.file_name)[0]}.m4a"
         media.size = source.seek(0, SEEK_END)
         source.seek(0)
-        # Each concurrent part is a 5 MB buffer.
-        store.put(media.object_key, source, max_concurrency=1)
+        # The client buffers several copies of each concurrent part.
+        part_bytes = _MIN_S3_PART_BYTES if isinstance(store, S3Store) else READ_CHUNK_BYTES
+        store.put(media.object_key, source, chunk_size=part_bytes, max_concurrency=1)
     return media
 
 

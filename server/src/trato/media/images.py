@@ -1,5 +1,6 @@
 """Image dimensions and thumbnails."""
 
+import math
 from dataclasses import dataclass
 from io import BytesIO
 from typing import IO
@@ -7,7 +8,7 @@ from typing import IO
 from PIL import ExifTags, Image, ImageOps
 
 THUMBNAIL_MIME = "image/webp"
-THUMBNAIL_SIZE = (640, 640)
+THUMBNAIL_SIDE_PIXELS = 640
 # Bounds the memory of one decoded image. A JPEG is counted at its reduced decoding size.
 MAX_DECODED_PIXELS = 25_000_000
 
@@ -35,7 +36,8 @@ def inspect_image(source: IO[bytes]) -> ImageDetails | None:
     try:
         with Image.open(source, formats=("JPEG", "PNG", "WEBP", "GIF")) as image:
             width, height = image.size
-            image.draft("RGB", THUMBNAIL_SIZE)
+            scale = THUMBNAIL_SIDE_PIXELS / max(width, height)
+            image.draft("RGB", (math.ceil(width * scale), math.ceil(height * scale)))
             if image.width * image.height > MAX_DECODED_PIXELS:
                 return None
             if image.getexif().get(ExifTags.Base.Orientation) in _QUARTER_TURN_ORIENTATIONS:
@@ -47,8 +49,9 @@ def inspect_image(source: IO[bytes]) -> ImageDetails | None:
 
 
 def _render_thumbnail(image: Image.Image) -> bytes:
-    thumbnail = ImageOps.exif_transpose(image).convert("RGBA")
-    thumbnail.thumbnail(THUMBNAIL_SIZE)
+    thumbnail = image.convert("RGBA" if image.has_transparency_data else "RGB")
+    thumbnail.thumbnail((THUMBNAIL_SIDE_PIXELS, THUMBNAIL_SIDE_PIXELS), Image.Resampling.HAMMING)
+    ImageOps.exif_transpose(thumbnail, in_place=True)
     output = BytesIO()
-    thumbnail.save(output, "WEBP", quality=75, method=2)
+    thumbnail.save(output, "WEBP", quality=75, method=0)
     return output.getvalue()

@@ -31,14 +31,14 @@ class S3Settings(BaseSettings):
 def use_object_store(settings: Settings) -> Iterator[LocalStore | S3Store]:
     """Yield the store. Its failures, such as a full disk, become ServiceUnavailableError."""
     try:
-        yield _open_object_store(settings.media_store)
+        yield open_object_store(settings.media_store)
     except (BaseError, OSError) as error:
         logger.exception("media_store_failed")
         raise ServiceUnavailableError("service_unavailable", "media_store failed") from error
 
 
 @cache
-def _open_object_store(location: str) -> LocalStore | S3Store:
+def open_object_store(location: str) -> LocalStore | S3Store:
     if not location.startswith("s3://"):
         return LocalStore(location, mkdir=True)
     s3_settings = S3Settings()

@@ -1,9 +1,11 @@
 import asyncio
+from collections.abc import AsyncIterator
 from concurrent.futures import ThreadPoolExecutor
+from contextlib import asynccontextmanager
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Header, Request, Response, UploadFile
+from fastapi import APIRouter, Depends, FastAPI, Header, Request, Response, UploadFile
 from fastapi.exceptions import RequestValidationError
 from pydantic import Field, ValidationError
 from starlette.requests import ClientDisconnect
@@ -16,11 +18,20 @@ from trato.core.errors import ForbiddenError, InvalidFieldError
 from trato.core.schemas import InputSchema
 from trato.media import service
 from trato.media.naming import DEFAULT_MIME
+from trato.media.object_store import open_object_store
 from trato.media.responses import build_file_response, build_thumbnail_response
 from trato.media.schemas import MediaOut
 from trato.media.uploads import store_upload
 
-router = APIRouter(tags=["media"])
+
+@asynccontextmanager
+async def _check_object_store(app: FastAPI) -> AsyncIterator[None]:
+    """Report a misconfigured store at startup instead of at the first upload."""
+    open_object_store(app.state.runtime.settings.media_store)
+    yield
+
+
+router = APIRouter(tags=["media"], lifespan=_check_object_store)
 
 RangeHeader = Annotated[str | None, Header(alias="Range")]
 

@@ -1,10 +1,11 @@
 from sqlalchemy import UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped
 
 from trato.core.orm import TenantModel
+from trato.core.records import Versioned
 
 
-class QuickReply(TenantModel):
+class QuickReply(Versioned, TenantModel):
     __tablename__ = "quick_replies"
     __table_args__ = (UniqueConstraint("org_id", "shortcut"),)
 
@@ -12,4 +13,3 @@ class QuickReply(TenantModel):
     title: Mapped[str]
     # Holds variables such as {contact.first_name}, which the app resolves.
     body: Mapped[str]
-    version: Mapped[int] = mapped_column(default=1)

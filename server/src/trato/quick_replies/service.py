@@ -4,8 +4,14 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from trato.auth.actor import Actor
-from trato.core.errors import ConflictError, InvalidFieldError, NotFoundError
+from trato.core.errors import InvalidFieldError
 from trato.core.pagination import Keyset, Page, PageQuery
+from trato.core.records import (
+    acquire_advisory_lock,
+    find_created_record,
+    increment_version,
+    load_record,
+)
 from trato.events.publishing import publish_event, publish_removal
 from trato.quick_replies.events import QuickReplyUpdated
 from trato.quick_replies.models import QuickReply
@@ -49,7 +55,7 @@ def list_quick_replies(session: Session, actor: Actor, query: PageQuery) -> Page
 
 
 def get_quick_reply(session: Session, actor: Actor, reply_id: UUID) -> QuickReplyOut:
-    return QuickReplyOut.model_validate(_load_reply(session, actor, reply_id))
+    return QuickReplyOut.model_validate(load_record(session, actor.org_id, QuickReply, reply_id))
 
 
 def add_starter_quick_replies(session: Session, org_id: UUID) -> None:
@@ -60,9 +66,7 @@ def add_starter_quick_replies(session: Session, org_id: UUID) -> None:
 
 def create_quick_reply(session: Session, actor: Actor, draft: QuickReplyCreate) -> QuickReplyOut:
     actor.require_manager()
-    if existing := session.get(QuickReply, draft.id):
-        if existing.org_id != actor.org_id:
-            raise ConflictError("id_conflict", f"id {draft.id} belongs to another record")
+    if existing := find_created_record(session, actor.org_id, QuickReply, draft.id):
         return QuickReplyOut.model_validate(existing)
     _require_unused_shortcut(session, actor, draft.id, draft.shortcut)
     return _save_reply(session, QuickReply(id=draft.id, org_id=actor.org_id), draft)
@@ -72,34 +76,20 @@ def update_quick_reply(
     session: Session, actor: Actor, reply_id: UUID, update: QuickReplyUpdate
 ) -> QuickReplyOut:
     actor.require_manager()
-    reply = _load_reply(session, actor, reply_id, lock=True)
-    if reply.version != update.version:
-        raise ConflictError(
-            "version_conflict",
-            f"version must be {reply.version}, got {update.version}",
-            QuickReplyOut.model_validate(reply),
-        )
+    reply = load_record(session, actor.org_id, QuickReply, reply_id, lock=True)
     _require_unused_shortcut(session, actor, reply_id, update.shortcut)
-    reply.version += 1
+    increment_version(reply, update.version, QuickReplyOut)
     return _save_reply(session, reply, update)
 
 
 def delete_quick_reply(session: Session, actor: Actor, reply_id: UUID) -> None:
     actor.require_manager()
-    session.delete(_load_reply(session, actor, reply_id, lock=True))
+    session.delete(load_record(session, actor.org_id, QuickReply, reply_id, lock=True))
     publish_removal(session, actor.org_id, "quick_reply", reply_id)
 
 
-def _load_reply(
-    session: Session, actor: Actor, reply_id: UUID, *, lock: bool = False
-) -> QuickReply:
-    reply = session.get(QuickReply, reply_id, with_for_update=lock)
-    if reply is None or reply.org_id != actor.org_id:
-        raise NotFoundError("quick_reply", reply_id)
-    return reply
-
-
 def _require_unused_shortcut(session: Session, actor: Actor, reply_id: UUID, shortcut: str) -> None:
+    acquire_advisory_lock(session, f"quick_reply:{actor.org_id}:{shortcut}")
     owner_id = session.scalar(
         select(QuickReply.id).where(
             QuickReply.org_id == actor.org_id, QuickReply.shortcut == shortcut

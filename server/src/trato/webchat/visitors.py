@@ -5,7 +5,7 @@ import re
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import Select, select
 from sqlalchemy.orm import Session
 
 from trato.channels.models import Channel
@@ -16,6 +16,7 @@ from trato.conversations.service import lock_conversation
 from trato.core.clock import get_current_time
 from trato.core.errors import UnauthorizedError
 from trato.core.rate_limits import enforce_rate_limit
+from trato.core.records import acquire_advisory_lock
 from trato.core.runtime import get_session_runtime
 from trato.core.settings import Settings
 from trato.media.urls import build_signed_path
@@ -85,8 +86,7 @@ def send_visitor_message(session: Session, visitor: Visitor, draft: VisitorMessa
     """Store `draft`, unless the visitor has already sent its id."""
     settings = get_session_runtime(session).settings
     enforce_rate_limit(settings, MESSAGES_PER_VISITOR, "webchat_message", visitor.id)
-    # Serializes a visitor's sends: before the first one there is no row to lock.
-    session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(visitor.id, 0))))
+    acquire_advisory_lock(session, visitor.id)
     if find_conversation_id(session, visitor) is None:
         key_parts = ("webchat_conversation", visitor.channel.external_id, visitor.address)
         enforce_rate_limit(settings, CONVERSATIONS_PER_ADDRESS, *key_parts)
