@@ -19,6 +19,13 @@ ACCOUNT_NAMES = ["manager", "agent", "second-agent", "new-agent", "no-membership
 
 WHATSAPP_PHONE_NUMBER_ID = "100000000000001"
 WHATSAPP_BUSINESS_ACCOUNT_ID = "900000000000001"
+MESSENGER_PAGE_ID = "200000000000001"
+INSTAGRAM_ACCOUNT_ID = "300000000000001"
+SEEDED_ACCOUNT_IDS = {
+    "whatsapp": WHATSAPP_PHONE_NUMBER_ID,
+    "messenger": MESSENGER_PAGE_ID,
+    "instagram": INSTAGRAM_ACCOUNT_ID,
+}
 
 
 def get_account_email(account_name: str) -> str:

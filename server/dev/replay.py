@@ -6,8 +6,18 @@ from collections.abc import Iterator
 from pathlib import Path
 from typing import Any
 
-from dev.accounts import WHATSAPP_BUSINESS_ACCOUNT_ID, WHATSAPP_PHONE_NUMBER_ID
+from dev.accounts import (
+    INSTAGRAM_ACCOUNT_ID,
+    MESSENGER_PAGE_ID,
+    WHATSAPP_BUSINESS_ACCOUNT_ID,
+    WHATSAPP_PHONE_NUMBER_ID,
+)
+from dev.sample_media import SAMPLE_FILES
 from dev.webhook_payloads import Payload
+
+_ACCOUNT_IDS_BY_OBJECT = {"page": MESSENGER_PAGE_ID, "instagram": INSTAGRAM_ACCOUNT_ID}
+# For a fixture that names no customer.
+_DEFAULT_CUSTOMER_ID = "7000000000000000"
 
 
 def load_envelopes(path: Path, graph_api_url: str) -> Iterator[tuple[str, Payload]]:
@@ -20,6 +30,9 @@ def load_envelopes(path: Path, graph_api_url: str) -> Iterator[tuple[str, Payloa
         for name, envelope in _find_envelopes(file_path.name, document):
             if envelope.get("object") == "whatsapp_business_account":
                 _readdress_whatsapp_envelope(name, envelope)
+                yield name, envelope
+            elif envelope.get("object") in _ACCOUNT_IDS_BY_OBJECT:
+                _readdress_messenger_envelope(name, envelope, graph_api_url)
                 yield name, envelope
 
 
@@ -49,9 +62,33 @@ def _readdress_whatsapp_envelope(name: str, envelope: Payload) -> None:
             value = change["value"]
             if "metadata" in value:
                 value["metadata"]["phone_number_id"] = WHATSAPP_PHONE_NUMBER_ID
-            messages += value.get("messages", [])
+            messages += value.get("messages", []) + value.get("message_echoes", [])
     for index, message in enumerate(messages):
         message["id"] = "wamid." + _derive_id(f"{name}:{index}")
+        message_type = message.get("type", "")
+        if message_type in SAMPLE_FILES and message_type in message:
+            message[message_type]["id"] = f"{message_type}-{index}"
+
+
+def _readdress_messenger_envelope(name: str, envelope: Payload, graph_api_url: str) -> None:
+    account_id = _ACCOUNT_IDS_BY_OBJECT[envelope["object"]]
+    events: list[Payload] = []
+    for entry in envelope["entry"]:
+        entry["id"] = account_id
+        events += entry.get("messaging", []) + entry.get("standby", [])
+    for index, event in enumerate(events):
+        message = event.get("message") or event.get("postback") or {}
+        is_echo = message.get("is_echo")
+        event["sender" if is_echo else "recipient"] = {"id": account_id}
+        customer = event.setdefault("recipient" if is_echo else "sender", {})
+        customer.setdefault("id", _DEFAULT_CUSTOMER_ID)
+        if "mid" in message:
+            message["mid"] = "m_" + _derive_id(f"{name}:{index}")
+        for attachment_index, attachment in enumerate(message.get("attachments", [])):
+            media_type = "document" if attachment["type"] == "file" else attachment["type"]
+            if media_type in SAMPLE_FILES:
+                url = f"{graph_api_url}/files/{media_type}-{attachment_index}"
+                attachment["payload"]["url"] = url
 
 
 def _derive_id(source: str) -> str:

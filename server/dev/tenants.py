@@ -3,6 +3,7 @@
 import secrets
 from collections.abc import Iterable
 from dataclasses import dataclass
+from uuid import UUID
 
 from sqlalchemy.orm import Session
 
@@ -29,7 +30,7 @@ def create_test_tenant(
 ) -> Tenant:
     organization = create_organization(session, "Loja de Teste", plan_features)
     org_id = organization.id
-    suffix = f"{secrets.randbelow(10**14):014}"
+    suffix = _generate_digits()
     return Tenant(
         organization=organization,
         manager=create_dev_user(session, org_id, f"manager-{suffix}", "Marta Reis", Role.MANAGER),
@@ -45,3 +46,21 @@ def create_test_tenant(
             credentials=DEV_CREDENTIALS,
         ),
     )
+
+
+def create_page_channel(
+    session: Session, org_id: UUID, channel_type: ChannelType, external_id: str | None = None
+) -> Channel:
+    """Connect an Instagram or Messenger channel to the fake Graph API."""
+    return create_channel(
+        session,
+        org_id,
+        channel_type=channel_type,
+        display_name=channel_type.value.capitalize(),
+        external_id=external_id or _generate_digits(),
+        credentials=DEV_CREDENTIALS,
+    )
+
+
+def _generate_digits() -> str:
+    return f"{secrets.randbelow(10**14):014}"

@@ -13,10 +13,11 @@ from sqlalchemy.orm import Session
 from dev.accounts import load_account_user
 from dev.bulk_insert import copy_rows
 from trato.channels.models import Channel, ChannelType
-from trato.contacts.models import Contact
+from trato.contacts.models import Contact, ContactIdentity
 from trato.conversations.models import Conversation, UnreadCounter
 from trato.core.clock import get_current_time
 from trato.messages.models import Message
+from trato.providers.messenger.customers import IDENTITY_KINDS
 
 Row = dict[str, Any]
 
@@ -58,6 +59,7 @@ def add_rows(session: Session, org_id: UUID, conversation_count: int, random: Ra
         for contact in contacts
     ]
     copy_rows(session, Contact, contacts)
+    copy_rows(session, ContactIdentity, _generate_identities(conversations))
     copy_rows(session, Conversation, conversations)
     copy_rows(session, Message, _generate_messages(conversations, bodies, random))
     copy_rows(session, UnreadCounter, _generate_unread_counters(conversations, user_ids, random))
@@ -106,6 +108,20 @@ def _generate_conversation(
         "last_inbound_at": last_message_at,
         "unanswered_since": last_message_at if is_open and random.random() < 0.2 else None,
     }
+
+
+def _generate_identities(conversations: list[Row]) -> Iterator[Row]:
+    """WhatsApp reaches a contact by phone number; Instagram and Messenger need an identity."""
+    for conversation in conversations:
+        if kind := IDENTITY_KINDS.get(conversation["channel_type"]):
+            yield {
+                "id": uuid4(),
+                "org_id": conversation["org_id"],
+                "contact_id": conversation["contact_id"],
+                "kind": kind,
+                "value": str(conversation["id"].int),
+                "created_at": conversation["last_message_at"],
+            }
 
 
 def _generate_messages(

@@ -2,8 +2,9 @@
 
 from fastapi import APIRouter
 
-from dev.fakes.graph_api import customer, whatsapp
+from dev.fakes.graph_api import customer, endpoints, files
 
 router = APIRouter()
 router.include_router(customer.router)
-router.include_router(whatsapp.router, prefix="/graph")
+router.include_router(files.router, prefix="/graph")
+router.include_router(endpoints.router, prefix="/graph")

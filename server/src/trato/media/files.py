@@ -8,6 +8,7 @@ from typing import IO
 from uuid import UUID, uuid4
 
 from obstore.store import S3Store
+
 from trato.core.errors import ApiError
 from trato.core.settings import Settings
 from trato.media.images import inspect_image

@@ -5,8 +5,9 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from trato.auth.actor import Actor
-from trato.core.errors import InvalidFieldError, NotFoundError
+from trato.core.errors import InvalidFieldError
 from trato.core.pagination import Keyset, Page
+from trato.core.records import load_record
 from trato.message_templates.events import publish_template
 from trato.message_templates.models import MessageTemplate, TemplateStatus
 from trato.message_templates.schemas import TemplateOut, TemplateQuery, TemplateVariable
@@ -32,13 +33,7 @@ def set_parameter_variables(
 ) -> TemplateOut:
     """Set the variable that prefills each given text parameter. None removes the mapping."""
     actor.require_manager()
-    template = session.scalar(
-        select(MessageTemplate)
-        .where(MessageTemplate.id == template_id, MessageTemplate.org_id == actor.org_id)
-        .with_for_update()
-    )
-    if template is None:
-        raise NotFoundError("template", template_id)
+    template = load_record(session, actor.org_id, MessageTemplate, template_id, lock=True)
     parameters = TemplateOut.model_validate(template).parameters
     text_keys = {parameter.key for parameter in parameters if not parameter.is_media}
     if unknown_keys := variables_by_key.keys() - text_keys:

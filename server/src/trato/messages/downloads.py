@@ -13,6 +13,7 @@ from trato.channels.models import Channel
 from trato.conversations.models import Conversation
 from trato.conversations.service import lock_conversation
 from trato.core.clock import get_current_time
+from trato.core.records import acquire_advisory_lock
 from trato.core.runtime import Runtime
 from trato.core.task_queue import enqueue_task
 from trato.media.deletion import release_media
@@ -97,7 +98,7 @@ def download_next_media(runtime: Runtime, org_id: UUID) -> None:
 def _claim_download(runtime: Runtime, org_id: UUID) -> _Claim | None:
     in_organization = MediaDownload.org_id == org_id
     with runtime.sessions.begin() as session:
-        session.execute(select(func.pg_advisory_xact_lock(func.hashtext(f"downloads:{org_id}"))))
+        acquire_advisory_lock(session, f"downloads:{org_id}")
         now = get_current_time()
         is_running = MediaDownload.is_leased & (MediaDownload.next_attempt_at > now)
         running_count = session.scalars(
