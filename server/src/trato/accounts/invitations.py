@@ -15,8 +15,9 @@ from trato.auth.actor import Actor
 from trato.auth.passwords import hash_password
 from trato.auth.service import revoke_user_sessions
 from trato.core.clock import get_current_time
-from trato.core.errors import ConflictError, NotFoundError
+from trato.core.errors import ConflictError
 from trato.core.rate_limits import enforce_rate_limit
+from trato.core.records import load_record
 from trato.core.runtime import get_session_runtime
 from trato.core.signing import hash_token
 from trato.mail.service import Email, send_email
@@ -30,23 +31,23 @@ INVITATION_LIMIT = "100 per day"
 
 
 def create_invitation(
-    session: Session, org_id: UUID, create: InvitationCreate, inviter_id: UUID | None = None
+    session: Session, org_id: UUID, draft: InvitationCreate, inviter_id: UUID | None = None
 ) -> str:
     """Return the link of a new invitation, which replaces an earlier one for the same e-mail."""
     lock_organization(session, org_id)
-    user = find_active_user(session, create.email)
+    user = find_active_user(session, draft.email)
     # A login in another organization is not revealed to the inviter; acceptance refuses it.
     if user and user.org_id == org_id:
         raise ConflictError("already_member", "email belongs to an active user")
     session.execute(
-        delete(Invitation).where(Invitation.org_id == org_id, Invitation.email == create.email)
+        delete(Invitation).where(Invitation.org_id == org_id, Invitation.email == draft.email)
     )
     token = secrets.token_hex(24)
     session.add(
         Invitation(
             org_id=org_id,
-            email=create.email,
-            role=create.role,
+            email=draft.email,
+            role=draft.role,
             inviter_id=inviter_id,
             token_hash=hash_token(token),
             expires_at=get_current_time() + INVITATION_LIFETIME,
@@ -55,16 +56,16 @@ def create_invitation(
     return f"{get_session_runtime(session).settings.public_url}/account/invitation?token={token}"
 
 
-def invite_user(session: Session, actor: Actor, create: InvitationCreate) -> str | None:
+def invite_user(session: Session, actor: Actor, draft: InvitationCreate) -> str | None:
     """Invite by e-mail. Return the link only when it was not mailed, for `actor` to pass on."""
     actor.require_manager()
     settings = get_session_runtime(session).settings
     enforce_rate_limit(settings, INVITATION_LIMIT, "invitations", str(actor.org_id))
-    link = create_invitation(session, actor.org_id, create, actor.id)
+    link = create_invitation(session, actor.org_id, draft, actor.id)
     inviter_name = session.get_one(User, actor.id).name
     organization_name = session.get_one(Organization, actor.org_id).name
     email = Email(
-        recipient=create.email,
+        recipient=draft.email,
         subject=f"Convite para a equipe de {organization_name} no Trato",
         body=(
             f"Olá!\n\n{inviter_name} convidou você para a equipe de {organization_name} no Trato."
@@ -85,10 +86,7 @@ def list_invitations(session: Session, actor: Actor) -> Sequence[Invitation]:
 
 def load_invitation(session: Session, actor: Actor, invitation_id: UUID) -> Invitation:
     actor.require_manager()
-    invitation = session.get(Invitation, invitation_id)
-    if invitation is None or invitation.org_id != actor.org_id:
-        raise NotFoundError("invitation", invitation_id)
-    return invitation
+    return load_record(session, actor.org_id, Invitation, invitation_id)
 
 
 def cancel_invitation(session: Session, actor: Actor, invitation_id: UUID) -> None:

@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
+from trato.core.clock import get_current_time
 from trato.core.orm import TenantModel, build_tenant_foreign_key
 from trato.users.models import Role
 
@@ -23,3 +24,7 @@ class Invitation(TenantModel):
     inviter_id: Mapped[UUID | None]
     token_hash: Mapped[str] = mapped_column(unique=True)
     expires_at: Mapped[datetime]
+
+    @property
+    def is_expired(self) -> bool:
+        return self.expires_at <= get_current_time()

@@ -12,12 +12,13 @@ from trato.auth.service import revoke_user_sessions
 from trato.core.clock import get_current_time
 from trato.core.errors import ForbiddenError, UnauthorizedError
 from trato.core.rate_limits import enforce_rate_limit
+from trato.core.records import load_record
 from trato.core.runtime import Runtime, get_session_runtime
 from trato.core.settings import Settings
 from trato.core.signing import decode_token, encode_token, hash_token
 from trato.mail.service import Email, send_email
 from trato.users.models import Role, User
-from trato.users.service import find_active_user, load_colleague
+from trato.users.service import find_active_user
 
 RESET_LINK_LIFETIME = timedelta(hours=1)
 ACCOUNT_REQUEST_LIMIT = "3 per hour"
@@ -45,7 +46,7 @@ def create_colleague_reset_link(session: Session, actor: Actor, user_id: UUID) -
     settings = get_session_runtime(session).settings
     if settings.smtp_url:
         raise ForbiddenError("forbidden", "smtp_url is set, so reset links are only mailed")
-    return build_reset_link(settings, load_colleague(session, actor, user_id), actor.id)
+    return build_reset_link(settings, load_record(session, actor.org_id, User, user_id), actor.id)
 
 
 def enforce_reset_request_limits(settings: Settings, email: str, client_address: str) -> None:

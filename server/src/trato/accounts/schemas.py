@@ -3,7 +3,7 @@ from typing import Annotated
 from pydantic import AfterValidator, EmailStr, Field
 
 from trato.auth.passwords import MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH
-from trato.core.schemas import InputSchema, InputText
+from trato.core.schemas import InputSchema, Name
 from trato.users.models import Role
 from trato.users.service import normalize_email
 
@@ -26,4 +26,4 @@ class NewPassword(InputSchema):
 
 
 class InvitationAcceptance(NewPassword):
-    name: InputText = Field(min_length=1, max_length=120)
+    name: Name

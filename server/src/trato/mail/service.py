@@ -29,7 +29,7 @@ def send_email(settings: Settings, email: Email) -> bool:
     mailer = FastMail(_build_config(settings.smtp_url, settings.mail_sender))
     message = MessageSchema(
         recipients=[NameEmail("", email.recipient)],
-        subject=email.subject,
+        subject=" ".join(email.subject.split()),
         body=email.body,
         subtype=MessageType.plain,
     )

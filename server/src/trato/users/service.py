@@ -4,7 +4,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from trato.auth.actor import Actor
-from trato.core.errors import InvalidFieldError, NotFoundError
+from trato.core.errors import InvalidFieldError
 from trato.events.publishing import publish_event
 from trato.organizations.models import Organization
 from trato.organizations.schemas import OrganizationOut
@@ -41,13 +41,6 @@ def list_users(session: Session, actor: Actor) -> list[UserOut]:
 def find_active_user(session: Session, email: str) -> User | None:
     """Return the active user of `email`, in any organization."""
     return session.scalar(select(User).where(User.email == normalize_email(email), User.is_active))
-
-
-def load_colleague(session: Session, actor: Actor, user_id: UUID) -> User:
-    user = session.get(User, user_id, populate_existing=True)
-    if user is None or user.org_id != actor.org_id:
-        raise NotFoundError("user", user_id)
-    return user
 
 
 def require_active_user(session: Session, actor: Actor, user_id: UUID, field_name: str) -> None:
