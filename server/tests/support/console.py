@@ -13,6 +13,11 @@ def extract_text(response):
     return " ".join(unescape(re.sub(r"<[^>]+>", " ", response.text)).split())
 
 
+def extract_link(text):
+    """Return the path and query of the invitation or password reset link in `text`."""
+    return re.search(r"/account/[\w-]+\?token=[\w.-]+", text)[0]
+
+
 class ConsoleClient:
     """Uses the console as one signed-in manager. It keeps the cookie in `client`'s jar."""
 
@@ -31,3 +36,12 @@ class ConsoleClient:
         """Post `fields` with the CSRF token, and follow the redirect."""
         data = {"csrf_token": self.csrf_token, **fields}
         return self._client.post(path, data=data, files=files, follow_redirects=True)
+
+    def find_row_path(self, list_path, title):
+        """Return the link of the row that has `title` on the page at `list_path`."""
+        preceding_html = self.get(list_path).text.split(f"<strong>{title}</strong>")[0]
+        return re.findall(r'class="row" href="([^"]+)"', preceding_html)[-1]
+
+    def deactivate_user(self, user, successor, **fields):
+        path = f"/console/team/{user.id}/deactivate"
+        return self.submit_form(path, successor_id=str(successor.id), **fields)

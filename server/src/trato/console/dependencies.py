@@ -1,6 +1,7 @@
 """FastAPI dependencies that authenticate the console's cookie and refuse forged requests."""
 
 import hmac
+from collections.abc import AsyncIterator
 from typing import Annotated
 from uuid import UUID
 
@@ -18,14 +19,17 @@ def compute_csrf_token(settings: Settings, device_session_id: UUID) -> str:
     return hmac.digest(settings.derive_key("csrf"), device_session_id.bytes, "sha256").hex()
 
 
-async def _verify_cookie_and_csrf_token(request: Request, runtime: CurrentRuntime) -> UUID:
+async def _verify_cookie_and_csrf_token(
+    request: Request, runtime: CurrentRuntime
+) -> AsyncIterator[UUID]:
     device_session_id = read_session_id(request, runtime.settings)
-    if request.method not in {"GET", "HEAD"}:
-        received_token = str((await request.form()).get("csrf_token"))
-        expected_token = compute_csrf_token(runtime.settings, device_session_id)
-        if not hmac.compare_digest(received_token.encode(), expected_token.encode()):
+    # Leaving the context deletes the temporary files of uploads.
+    async with request.form() as form:
+        received_token = str(form.get("csrf_token")).encode()
+        expected_token = compute_csrf_token(runtime.settings, device_session_id).encode()
+        if request.method != "GET" and not hmac.compare_digest(received_token, expected_token):
             raise ForbiddenError("csrf_failed", "csrf_token does not match the session")
-    return device_session_id
+        yield device_session_id
 
 
 def _load_manager(

@@ -7,11 +7,22 @@ from trato.core.clock import get_current_time
 
 
 def format_datetime(value: datetime, timezone: str) -> str:
-    zone = ZoneInfo(timezone)
-    local_time = value.astimezone(zone)
-    elapsed_days = (get_current_time().astimezone(zone).date() - local_time.date()).days
-    day = {0: "hoje", 1: "ontem"}.get(elapsed_days, f"{local_time:%d/%m/%Y}")
-    return f"{day}, {local_time:%H:%M}"
+    local_time = value.astimezone(ZoneInfo(timezone))
+    return f"{_format_day(local_time)}, {local_time:%H:%M}"
+
+
+def format_short_datetime(value: datetime, timezone: str) -> str:
+    """Return the time for today, and the day for any other."""
+    local_time = value.astimezone(ZoneInfo(timezone))
+    day = _format_day(local_time)
+    return f"{local_time:%H:%M}" if day == "hoje" else day
+
+
+def _format_day(local_time: datetime) -> str:
+    elapsed_days = (
+        get_current_time().astimezone(local_time.tzinfo).date() - local_time.date()
+    ).days
+    return {0: "hoje", 1: "ontem"}.get(elapsed_days, f"{local_time:%d/%m/%Y}")
 
 
 def format_number(value: float, decimal_places: int = 0) -> str:
@@ -25,11 +36,12 @@ def format_count(count: int, singular: str, plural: str) -> str:
 def format_file_size(byte_count: int) -> str:
     if byte_count < 1024**2:
         return f"{format_number(max(1, byte_count / 1024))} KB"
-    return f"{format_number(byte_count / 1024**2, 1)} MB"
+    return f"{format_number(byte_count / 1024**2, 1).removesuffix(',0')} MB"
 
 
 FILTERS = {
     "format_datetime": format_datetime,
+    "format_short_datetime": format_short_datetime,
     "format_number": format_number,
     "format_count": format_count,
     "format_file_size": format_file_size,

@@ -7,8 +7,9 @@ from urllib.parse import urlsplit
 
 from fastapi import Depends, Request
 from pydantic import BaseModel, ValidationError
+from starlette.datastructures import UploadFile
 
-from trato.core.errors import ApiError, ForbiddenError, InvalidFieldError
+from trato.core.errors import ApiError, ConflictError, ForbiddenError, InvalidFieldError
 
 SchemaT = TypeVar("SchemaT", bound=BaseModel)
 
@@ -18,7 +19,9 @@ ErrorMessages = Mapping[str, tuple[str, str]]
 # The field name of an error that belongs to the whole form.
 WHOLE_FORM = ""
 
-_REQUIRED_MESSAGE = "Preencha este campo."
+_CONFLICT_MESSAGE = (
+    "Outra pessoa alterou este item enquanto você editava. Salve de novo para manter a sua versão."
+)
 _INVALID_MESSAGE = "Este valor não é válido. Confira e tente de novo."
 
 
@@ -28,6 +31,14 @@ class FormState:
 
     values: dict[str, Any] = field(default_factory=dict)
     errors: dict[str, str] = field(default_factory=dict)
+    files: dict[str, UploadFile] = field(default_factory=dict)
+
+    def require_file(self, name: str) -> UploadFile:
+        """Return the upload of the field `name`. Call it inside `capture_errors`."""
+        upload = self.files.get(name)
+        if upload is None or not upload.size:
+            raise InvalidFieldError(name, "must be a file that is not empty", "file_required")
+        return upload
 
     def parse_values(self, schema: type[SchemaT], **overrides: object) -> SchemaT:
         """Validate the values that `schema` declares. Call it inside `capture_errors`."""
@@ -36,29 +47,36 @@ class FormState:
 
     def capture_errors(self, messages: ErrorMessages | None = None) -> "_ErrorCapture":
         """Return a context that stores in `errors` each validation error and code in `messages`."""
-        return _ErrorCapture(self.errors, messages or {})
+        return _ErrorCapture(self, messages or {})
 
 
 @dataclass(frozen=True)
 class _ErrorCapture:
     # A class, because a type checker assumes that a @contextmanager suppresses no exception.
-    errors: dict[str, str]
+    form: FormState
     messages: ErrorMessages
 
     def __enter__(self) -> None:
         return None
 
     def __exit__(self, _type: object, error: BaseException | None, _traceback: object) -> bool:
+        errors = self.form.errors
         match error:
             case ValidationError():
                 for item in error.errors():
                     field_name = str(item["loc"][0]) if item["loc"] else WHOLE_FORM
-                    self.errors[field_name] = _describe_error(item["type"], item.get("ctx", {}))
+                    errors[field_name] = _describe_error(item["type"], item.get("ctx", {}))
             case ApiError(code=code) if code in self.messages:
                 field_name, message = self.messages[code]
-                self.errors[field_name] = message
+                errors[field_name] = message
+            case ConflictError(code="version_conflict", current=BaseModel() as current):
+                # The typed values stay, and a second submission replaces the stored ones.
+                self.form.values["version"] = current.model_dump()["version"]
+                errors[WHOLE_FORM] = _CONFLICT_MESSAGE
+            case InvalidFieldError(code="file_required"):
+                errors[error.field] = "Escolha um arquivo que não esteja vazio."
             case InvalidFieldError():
-                self.errors[error.field] = _INVALID_MESSAGE
+                errors[error.field] = _INVALID_MESSAGE
             case _:
                 return False
         return True
@@ -69,7 +87,7 @@ def _describe_error(error_type: str, context: Mapping[str, Any]) -> str:
         case "string_too_short" if context["min_length"] > 1:
             return f"Use pelo menos {context['min_length']} caracteres."
         case "missing" | "string_too_short":
-            return _REQUIRED_MESSAGE
+            return "Preencha este campo."
         case "string_too_long":
             return f"Use no máximo {context['max_length']} caracteres."
         case _:
@@ -77,14 +95,14 @@ def _describe_error(error_type: str, context: Mapping[str, Any]) -> str:
 
 
 async def _read_form(request: Request) -> FormState:
-    # Browsers submit each line break of a textarea as CRLF.
-    return FormState(
-        {
-            name: value.replace("\r\n", "\n")
-            for name, value in (await request.form()).items()
-            if isinstance(value, str)
-        }
-    )
+    form = FormState()
+    for name, value in (await request.form()).items():
+        if isinstance(value, UploadFile):
+            form.files[name] = value
+        else:
+            # Browsers submit each line break of a textarea as CRLF.
+            form.values[name] = value.replace("\r\n", "\n")
+    return form
 
 
 SubmittedForm = Annotated[FormState, Depends(_read_form)]

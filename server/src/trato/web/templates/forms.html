@@ -47,6 +47,20 @@
 {% endcall %}
 {% endmacro %}
 
+{# Not a password field, which a browser would fill with the manager's own password. #}
+{% macro secret_input(name, label, hint, required=true) %}
+{{ input(name, label, hint=hint, required=required, class="masked", autocomplete="off", autocapitalize="none", spellcheck="false") }}
+{% endmacro %}
+
+{% macro checkbox(name, label, description) %}
+<div class="field">
+  <label class="choice">
+    <input type="checkbox" name="{{ name }}"{{ " checked" if form.values.get(name) }} />
+    <span>{{ label }}<small>{{ description }}</small></span>
+  </label>
+</div>
+{% endmacro %}
+
 {% macro textarea(name, label, hint=none, required=true) %}
 {% set extra_attributes = kwargs %}
 {% call(attributes) field(name, label, hint, required) %}

@@ -30,52 +30,6 @@ h2 {
   margin-top: 0;
 }
 
-.list {
-  padding: 0;
-  overflow: hidden;
-  list-style: none;
-}
-
-.list > li + li {
-  border-top: 1px solid var(--border);
-}
-
-.row {
-  display: flex;
-  gap: 12px;
-  align-items: center;
-  min-height: 66px;
-  padding: 10px 16px;
-  color: inherit;
-  text-decoration: none;
-  outline-offset: -4px;
-  transition: background 150ms;
-}
-
-a.row:is(:hover, :active) {
-  background: var(--muted);
-}
-
-.row > .icon {
-  margin: 0 -4px;
-  color: var(--text-secondary);
-}
-
-.row-text {
-  display: grid;
-  flex: 1;
-  min-width: 0;
-}
-
-.row-text strong {
-  font-weight: 600;
-}
-
-.row-text small {
-  color: var(--text-secondary);
-  font-size: 14px;
-}
-
 .icon {
   flex: none;
   width: 20px;
@@ -145,6 +99,9 @@ a.row:is(:hover, :active) {
   border-radius: 12px;
   font-size: 12px;
   font-weight: 700;
+  max-width: 100%;
+  overflow: hidden;
+  text-overflow: ellipsis;
   white-space: nowrap;
 }
 
@@ -174,6 +131,56 @@ a.row:is(:hover, :active) {
   flex-wrap: wrap;
   gap: 10px;
   margin-top: 20px;
+}
+
+.action-card {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 12px 24px;
+  align-items: center;
+}
+
+.action-card .row-text {
+  flex-basis: 240px;
+}
+
+.chips {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+  margin-top: 8px;
+}
+
+.chips .chip {
+  flex: none;
+  padding: 0 14px;
+  border-color: var(--border);
+  border-radius: 22px;
+  background: var(--muted);
+  color: var(--text-secondary);
+  font-size: 13px;
+  font-weight: 700;
+}
+
+.chips .chip[aria-current] {
+  border-color: var(--accent);
+  background: var(--accent-tint);
+  color: var(--accent);
+}
+
+.masked {
+  -webkit-text-security: disc;
+}
+
+::file-selector-button {
+  margin-right: 12px;
+  padding: 0;
+  border: 0;
+  background: none;
+  color: var(--accent);
+  font: inherit;
+  font-weight: 700;
+  cursor: pointer;
 }
 
 .empty-state {

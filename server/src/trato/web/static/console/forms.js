@@ -1,4 +1,4 @@
-// Enhancements of the console's forms: confirmation, one submission at a time, and copying.
+// Enhancements of the console's forms: each one is selected by a data attribute.
 
 const COPY_FEEDBACK_MS = 2000;
 const RESUBMISSION_DELAY_MS = 5000;
@@ -22,5 +22,28 @@ for (const button of document.querySelectorAll("[data-copy]")) {
     await navigator.clipboard.writeText(button.dataset.copy);
     button.textContent = "Copiado";
     setTimeout(() => (button.textContent = "Copiar"), COPY_FEEDBACK_MS);
+  });
+}
+
+for (const button of document.querySelectorAll("[data-insert]")) {
+  const field = document.getElementById(button.getAttribute("aria-controls"));
+  button.addEventListener("click", () => {
+    field.setRangeText(
+      button.dataset.insert,
+      field.selectionStart,
+      field.selectionEnd,
+      "end"
+    );
+    field.focus();
+  });
+}
+
+for (const input of document.querySelectorAll("[data-max-size]")) {
+  input.addEventListener("change", () => {
+    const isTooLarge = input.files[0]?.size > Number(input.dataset.maxSize);
+    input.setCustomValidity(
+      isTooLarge ? "O arquivo passa do limite de tamanho." : ""
+    );
+    input.reportValidity();
   });
 }

@@ -59,3 +59,24 @@
   </div>
 </div>
 {% endmacro %}
+
+{# Renders nothing without `items`. The caller receives each item and renders its row. #}
+{% macro titled_list(title, items) %}
+{% if items %}
+<h2 class="section-title">{{ title }}</h2>
+<ul class="list">{% for item in items %}{{ caller(item) }}{% endfor %}</ul>
+{% endif %}
+{% endmacro %}
+
+{% macro action_card(title, description) %}
+<section class="card action-card">
+  <div class="row-text"><strong>{{ title }}</strong><small>{{ description }}</small></div>
+  {{ caller() }}
+</section>
+{% endmacro %}
+
+{% macro next_page_link(request, page, label) %}
+{% if page.next_cursor %}
+<a class="button outline next-page" href="?{{ request.url.include_query_params(cursor=page.next_cursor).query }}">{{ label }}</a>
+{% endif %}
+{% endmacro %}

@@ -2,6 +2,7 @@
 {% extends "base.html" %}
 {% import "forms.html" as forms with context %}
 {% import "console/components.html" as ui %}
+{% import "console/labels.html" as labels %}
 {% set sections = [
   ("/console", "Início", "home"),
   ("/console/conversations", "Conversas", "chat"),
@@ -16,6 +17,7 @@
 {% block head %}
 <link rel="stylesheet" href="/static/console/layout.css" />
 <link rel="stylesheet" href="/static/console/components.css" />
+<link rel="stylesheet" href="/static/console/lists.css" />
 <script type="module" src="/static/console/forms.js"></script>
 {% endblock %}
 {% block body %}
