@@ -5,6 +5,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from trato.core.orm import Base
 
+DEFAULT_TIMEZONE = "America/Sao_Paulo"
+
 
 class PlanFeature(StrEnum):
     AI = "ai"
@@ -19,4 +21,4 @@ class Organization(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     name: Mapped[str]
     plan_features: Mapped[list[str]]
-    timezone: Mapped[str] = mapped_column(default="America/Sao_Paulo")
+    timezone: Mapped[str] = mapped_column(default=DEFAULT_TIMEZONE)

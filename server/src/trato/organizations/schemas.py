@@ -1,7 +1,8 @@
 from typing import Literal
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
-from trato.core.schemas import OutputSchema
+from trato.core.schemas import InputSchema, Name, OutputSchema
 from trato.organizations.models import PlanFeature
 
 
@@ -11,3 +12,8 @@ class OrganizationOut(OutputSchema):
     plan_features: list[PlanFeature]
     timezone: str
     currency: Literal["BRL"] = "BRL"
+
+
+class OrganizationCreate(InputSchema):
+    name: Name
+    timezone: ZoneInfo

@@ -4,6 +4,7 @@ from pydantic import ValidationError
 from pydantic_settings import SettingsError
 
 from trato.core.settings import Settings
+from trato.media.object_store import S3Settings
 
 # Uvicorn's code for a failed startup: with any other, its supervisor restarts the process forever.
 INVALID_SETTINGS_EXIT_CODE = 3
@@ -12,7 +13,10 @@ INVALID_SETTINGS_EXIT_CODE = 3
 def load_settings_or_exit() -> Settings:
     """Read the environment; on failure name each bad variable, never its value, and exit."""
     try:
-        return Settings()
+        settings = Settings()
+        if settings.media_store.startswith("s3://"):
+            S3Settings()
+        return settings
     except ValidationError as error:
         reasons = [
             f"{str(item['loc'][0]).upper()}: {item['msg'].removeprefix('Value error, ')}"
