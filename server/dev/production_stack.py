@@ -1,11 +1,20 @@
 """Runs the production entry points on a temporary environment, for tests of a deployment."""
 
+import json
+import os
+import subprocess
+import sys
 from collections.abc import Iterator, Mapping
 from contextlib import contextmanager
+from dataclasses import asdict
 from typing import IO
+
+import click
 
 from dev.processes import run_module, wait_until_listening
 from dev.settings import DevEnvironment
+from dev.smtp_server import run_smtp_server
+from dev.storage import create_unmigrated_environment
 
 
 def build_production_variables(environment: DevEnvironment) -> dict[str, str]:
@@ -30,3 +39,37 @@ def run_production_stack(
     ):
         wait_until_listening(f"{environment.api_url}/health", api_process)
         yield
+
+
+@click.group()
+def main() -> None:
+    """Each command works on an empty database, which it drops at the end."""
+
+
+@main.command("serve")
+def serve_stack() -> None:
+    """Migrate and serve until stdin closes. Prints JSON lines: the settings, then each e-mail."""
+    with (
+        create_unmigrated_environment() as environment,
+        run_smtp_server(lambda email: click.echo(json.dumps(asdict(email)))) as smtp_port,
+    ):
+        variables = build_production_variables(environment) | {
+            "SMTP_URL": f"smtp://127.0.0.1:{smtp_port}",
+            "MAIL_SENDER": "Trato <trato@example.com>",
+        }
+        subprocess.run(["trato", "migrate"], env=os.environ | variables, check=True)
+        with run_production_stack(environment, variables):
+            click.echo(json.dumps(variables))
+            sys.stdin.read()
+
+
+@main.command("run")
+@click.argument("command", nargs=-1, required=True)
+def run_command(command: tuple[str, ...]) -> None:
+    """Run COMMAND with the production settings in its environment."""
+    with create_unmigrated_environment() as environment:
+        sys.exit(subprocess.call(command, env=os.environ | build_production_variables(environment)))
+
+
+if __name__ == "__main__":
+    main()

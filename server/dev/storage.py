@@ -19,16 +19,27 @@ from trato.migrations import migrate_database
 
 def prepare_database(database_url: str) -> None:
     """Create the database of `database_url` if it is missing, and migrate it."""
+    _create_database(database_url)
+    migrate_database(database_url)
+
+
+def _create_database(database_url: str) -> None:
     name = make_url(database_url).database or ""
     with _connect_to_cluster(database_url) as connection:
         if not connection.execute("SELECT FROM pg_database WHERE datname = %s", [name]).rowcount:
             connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(name)))
-    migrate_database(database_url)
 
 
 @contextmanager
 def create_temporary_environment() -> Iterator[DevEnvironment]:
     """Yield an environment with its own migrated database, Redis namespace, media and ports."""
+    with create_unmigrated_environment() as environment:
+        migrate_database(environment.database_url)
+        yield environment
+
+
+@contextmanager
+def create_unmigrated_environment() -> Iterator[DevEnvironment]:
     name = f"trato_tmp_{secrets.token_hex(6)}"
     database_url = make_url(DevEnvironment().database_url).set(database=name)
     environment = DevEnvironment(
@@ -39,7 +50,7 @@ def create_temporary_environment() -> Iterator[DevEnvironment]:
         fakes_port=find_free_port(),
     )
     try:
-        prepare_database(environment.database_url)
+        _create_database(environment.database_url)
         yield environment
     finally:
         with _connect_to_cluster(environment.database_url) as connection:
