@@ -1,5 +1,6 @@
 """Writes, reads and deletes the objects of a Media row. These calls block and use no database."""
 
+import shutil
 from collections.abc import Iterator
 from contextlib import contextmanager, suppress
 from io import SEEK_END
@@ -7,7 +8,7 @@ from tempfile import NamedTemporaryFile, TemporaryFile
 from typing import IO
 from uuid import UUID, uuid4
 
-from obstore.store import S3Store
+from obstore import open_writer
 
 from trato.core.errors import ApiError
 from trato.core.settings import Settings
@@ -66,9 +67,11 @@ def store_file(
                 media.file_name = f"{split_extension(media.file_name)[0]}.m4a"
         media.size = source.seek(0, SEEK_END)
         source.seek(0)
-        # The client buffers several copies of each concurrent part.
-        part_bytes = _MIN_S3_PART_BYTES if isinstance(store, S3Store) else READ_CHUNK_BYTES
-        store.put(media.object_key, source, chunk_size=part_bytes, max_concurrency=1)
+        # One part at a time, of the smallest size, bounds the memory of a large file.
+        with open_writer(
+            store, media.object_key, buffer_size=_MIN_S3_PART_BYTES, max_concurrency=1
+        ) as writer:
+            shutil.copyfileobj(source, writer)
     return media
 
 
