@@ -136,6 +136,21 @@ test("returns a rejected message to the composer", async ({ page, chat }) => {
   await expect(chat.input).toHaveValue("Olá");
 });
 
+test("downloads a file that the agent attached", async ({ page, chat }) => {
+  await chat.startConversation();
+  const documents = await chat.listItems("/documents");
+  const warranty = documents.find(
+    ({ name }) => name === "Termo de garantia.pdf"
+  );
+  await chat.sendAsAgent({ media_id: warranty.media_id });
+  const download = page.waitForEvent("download");
+
+  await chat.thread.getByRole("link", { name: warranty.name }).click();
+
+  expect((await download).suggestedFilename()).toBe(warranty.name);
+  expect(await (await download).failure()).toBeNull();
+});
+
 test("shows markup in a reply as text", async ({ chat }) => {
   await chat.startConversation();
 
