@@ -1,0 +1,9 @@
+module.exports = {
+  presets: ["module:@react-native/babel-preset"],
+  plugins: [
+    // zod uses `export * as`.
+    "@babel/plugin-transform-export-namespace-from",
+    "react-native-worklets/plugin"
+  ],
+  env: { production: { plugins: ["react-native-paper/babel"] } }
+};

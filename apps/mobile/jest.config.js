@@ -1,0 +1,10 @@
+const { createJestProject } = require("./test/createJestProject");
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    createJestProject("android", ["<rootDir>/src/**/*.test.ts?(x)"]),
+    createJestProject("ios", ["<rootDir>/src/**/*.test.tsx"]),
+    "../../packages/shared"
+  ]
+};
