@@ -1,0 +1,31 @@
+import { useEffect } from "react";
+import { useRevertedWriteToast } from "../features/outbox/useRevertedWriteToast";
+import { useIsForeground } from "../hooks/useIsForeground";
+import { useSyncedList } from "../hooks/useSyncedList";
+import { useWorkspace } from "../hooks/useWorkspace";
+import { buildRequest } from "../services/api/requests";
+
+/** Work that lasts as long as the session, whichever screen is open. */
+export function WorkspaceEffects(): null {
+  useReferenceLists();
+  useForegroundReconnection();
+  useRevertedWriteToast();
+  return null;
+}
+
+/** Caches the short lists that many screens read with `useRecords`, so that they work offline. */
+function useReferenceLists(): void {
+  useSyncedList({ recordType: "user" }, buildRequest("get", "/users", {}));
+  useSyncedList(
+    { recordType: "channel" },
+    buildRequest("get", "/channels", {})
+  );
+}
+
+function useForegroundReconnection(): void {
+  const { realtime } = useWorkspace();
+  const isForeground = useIsForeground();
+  useEffect(() => {
+    if (isForeground) realtime.ensureConnection();
+  }, [realtime, isForeground]);
+}

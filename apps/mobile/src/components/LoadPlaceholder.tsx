@@ -1,0 +1,41 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import type { Reloadable } from "../hooks/useSyncedList";
+import { useIsOffline } from "../hooks/useWorkspace";
+import { describeError } from "../i18n/describeError";
+import { Button } from "./ui/Button";
+import { EmptyState } from "./ui/EmptyState";
+import type { IconName } from "./ui/Icon";
+import { Skeleton } from "./ui/Skeleton";
+
+interface Props {
+  source: Reloadable;
+  emptyIcon: IconName;
+  emptyText: string;
+}
+
+/** What a screen shows when it has no rows: its loading, offline, error or empty state. */
+export function LoadPlaceholder({
+  source,
+  emptyIcon,
+  emptyText
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const { isLoading, errorCode, reload } = source;
+  if (!isLoading && errorCode === null)
+    return <EmptyState icon={emptyIcon} text={emptyText} />;
+  if (isOffline)
+    return <EmptyState icon="cloud-off" text={t("common.offlineEmpty")} />;
+  if (errorCode === null) return <Skeleton />;
+  return (
+    <EmptyState icon="circle-alert" text={describeError(t, errorCode)}>
+      <Button
+        isCompact
+        variant="secondary"
+        label={t("common.retry")}
+        onPress={() => void reload()}
+      />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,64 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useCurrentUser } from "../hooks/useWorkspace";
+import { GUTTER } from "../styles/theme";
+import { FailedWritesBanner, OfflineBanner } from "./SyncBanners";
+import { Avatar } from "./ui/Avatar";
+import { Screen } from "./ui/Screen";
+import { Text } from "./ui/Text";
+import { Touchable } from "./ui/Touchable";
+
+interface Props {
+  title: string;
+  /** Buttons before the avatar. */
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of a tab: its title, the avatar that opens Settings, and the sync banners. */
+export function TabScreen({ title, actions, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const user = useCurrentUser();
+  return (
+    <Screen hasTabBar>
+      <View style={styles.header}>
+        <Text
+          role="heading"
+          variant="display"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+        {actions}
+        <Touchable
+          aria-label={t("settings.title")}
+          onPress={() => navigation.navigate("Settings")}
+          style={styles.avatar}
+        >
+          <Avatar name={user.name} size={40} />
+        </Touchable>
+      </View>
+      <OfflineBanner />
+      <FailedWritesBanner />
+      {children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 8,
+    paddingHorizontal: GUTTER,
+    paddingTop: 12,
+    paddingBottom: 4
+  },
+  title: { flex: 1 },
+  avatar: { alignItems: "flex-end", justifyContent: "center" }
+});

@@ -1,0 +1,83 @@
+import {
+  createContext,
+  useState,
+  type ReactElement,
+  type ReactNode
+} from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Dialog, Portal } from "react-native-paper";
+import { useRequiredContext } from "../../hooks/useRequiredContext";
+import { Button } from "./Button";
+import { Text } from "./Text";
+
+interface Confirmation {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  isDestructive?: boolean;
+  onConfirm: () => void;
+}
+
+const ConfirmContext = createContext<
+  ((confirmation: Confirmation) => void) | null
+>(null);
+
+/** Returns the function that opens a confirmation dialog. */
+export function useConfirm(): (confirmation: Confirmation) => void {
+  return useRequiredContext(ConfirmContext);
+}
+
+export function ConfirmProvider({
+  children
+}: {
+  children: ReactNode;
+}): ReactElement {
+  const { t } = useTranslation();
+  const [confirmation, setConfirmation] = useState<Confirmation | null>(null);
+  const closeDialog = (): void => setConfirmation(null);
+
+  return (
+    <ConfirmContext value={setConfirmation}>
+      {children}
+      {confirmation && (
+        <Portal>
+          <Dialog visible onDismiss={closeDialog}>
+            <View
+              role="alertdialog"
+              aria-label={confirmation.title}
+              style={styles.content}
+            >
+              <Text role="heading" variant="heading">
+                {confirmation.title}
+              </Text>
+              <Text color="textSecondary" style={styles.message}>
+                {confirmation.message}
+              </Text>
+              <Button
+                isCompact
+                variant={confirmation.isDestructive ? "danger" : "primary"}
+                label={confirmation.confirmLabel}
+                onPress={() => {
+                  closeDialog();
+                  confirmation.onConfirm();
+                }}
+              />
+              <Button
+                isCompact
+                variant="neutral"
+                label={t("common.cancel")}
+                onPress={closeDialog}
+              />
+            </View>
+          </Dialog>
+        </Portal>
+      )}
+    </ConfirmContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 8, paddingHorizontal: 24, paddingBottom: 24 },
+  message: { marginBottom: 12 }
+});

@@ -1,0 +1,156 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps
+} from "@gorhom/bottom-sheet";
+import {
+  createContext,
+  useEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode
+} from "react";
+import { useTranslation } from "react-i18next";
+import { BackHandler, Keyboard, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { GUTTER, MIN_TARGET_SIZE } from "../../styles/theme";
+import { createThemedStyles } from "../../styles/useTheme";
+import { useConfirm } from "./ConfirmProvider";
+import { IconButton } from "./IconButton";
+import { Text } from "./Text";
+
+const TOP_MARGIN = 24;
+
+/** True inside a sheet, where a text field must tell the sheet to rise above the keyboard. */
+export const IsInSheetContext = createContext(false);
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  /** When true, closing asks before it discards what the user typed. */
+  hasUnsavedInput?: boolean;
+  children: ReactNode;
+}
+
+/** A bottom sheet that is open while it is mounted. `onClose` must unmount it. */
+export function Sheet({
+  title,
+  onClose,
+  hasUnsavedInput = false,
+  children
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const confirmAction = useConfirm();
+  const modalRef = useRef<BottomSheetModal>(null);
+
+  function requestClose(): void {
+    if (!hasUnsavedInput) return onClose();
+    confirmAction({
+      title: t("common.discardInputTitle"),
+      message: t("common.discardInputMessage"),
+      confirmLabel: t("common.discard"),
+      isDestructive: true,
+      onConfirm: onClose
+    });
+  }
+
+  function renderBackdrop(props: BottomSheetBackdropProps): ReactElement {
+    return (
+      <BottomSheetBackdrop
+        {...props}
+        accessible={false}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        opacity={0.4}
+        pressBehavior={0}
+        onPress={requestClose}
+      />
+    );
+  }
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current?.present();
+  }, []);
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener(
+      "hardwareBackPress",
+      () => {
+        requestClose();
+        return true;
+      }
+    );
+    return () => subscription.remove();
+  });
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      // The modal also reports the dismissal that follows unmounting, when the ref is null.
+      onDismiss={() => modalRef.current && onClose()}
+      enablePanDownToClose={!hasUnsavedInput}
+      backdropComponent={renderBackdrop}
+      backgroundComponent={null}
+      handleComponent={null}
+      style={styles.sheet}
+      stackBehavior="push"
+      topInset={insets.top + TOP_MARGIN}
+      keyboardBlurBehavior="restore"
+      // Otherwise iOS reads the whole sheet as one element.
+      accessible={false}
+      accessibilityLabel={title}
+    >
+      <BottomSheetScrollView
+        aria-modal
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom: insets.bottom + GUTTER }}
+      >
+        <View style={styles.handle} />
+        <View style={styles.header}>
+          <Text
+            role="heading"
+            variant="title"
+            numberOfLines={2}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+          <IconButton
+            icon="x"
+            label={t("common.close")}
+            onPress={requestClose}
+          />
+        </View>
+        <IsInSheetContext value>{children}</IsInSheetContext>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  sheet: {
+    overflow: "hidden",
+    borderTopLeftRadius: 22,
+    borderTopRightRadius: 22,
+    backgroundColor: colors.surface
+  },
+  handle: {
+    alignSelf: "center",
+    width: 36,
+    height: 4,
+    marginTop: 8,
+    borderRadius: 2,
+    backgroundColor: colors.divider
+  },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: MIN_TARGET_SIZE + 4,
+    paddingRight: 4
+  },
+  title: { flex: 1, textAlign: "center" }
+}));

@@ -1,0 +1,86 @@
+import {
+  createContext,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode
+} from "react";
+import { AccessibilityInfo, View } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
+import { useRequiredContext } from "../../hooks/useRequiredContext";
+import { GUTTER } from "../../styles/theme";
+import { createThemedStyles } from "../../styles/useTheme";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+const TOAST_DURATION_MS = 5000;
+
+interface Toast {
+  text: string;
+  action?: { label: string; onPress: () => void };
+}
+
+const ToastContext = createContext<((toast: Toast) => void) | null>(null);
+
+/** Returns the function that shows a toast, replacing the current one. */
+export function useToast(): (toast: Toast) => void {
+  return useRequiredContext(ToastContext);
+}
+
+export function ToastProvider({
+  children
+}: {
+  children: ReactNode;
+}): ReactElement {
+  const styles = useStyles();
+  const [toast, setToast] = useState<Toast | null>(null);
+
+  useEffect(() => {
+    if (toast === null) return;
+    AccessibilityInfo.announceForAccessibility(toast.text);
+    const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  function handleActionPress(): void {
+    setToast(null);
+    toast?.action?.onPress();
+  }
+
+  return (
+    <ToastContext value={setToast}>
+      {children}
+      {toast && (
+        <KeyboardStickyView style={styles.position}>
+          <View style={styles.toast}>
+            <Text variant="detail" style={styles.text}>
+              {toast.text}
+            </Text>
+            {toast.action && (
+              <Touchable onPress={handleActionPress} style={styles.action}>
+                <Text variant="title" color="accent">
+                  {toast.action.label}
+                </Text>
+              </Touchable>
+            )}
+          </View>
+        </KeyboardStickyView>
+      )}
+    </ToastContext>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  position: { position: "absolute", left: GUTTER, right: GUTTER, bottom: 112 },
+  toast: {
+    flexDirection: "row",
+    alignItems: "center",
+    borderRadius: 14,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+    boxShadow: "0 4px 16px rgba(0, 0, 0, 0.2)"
+  },
+  text: { flex: 1, paddingHorizontal: GUTTER, paddingVertical: 12 },
+  action: { justifyContent: "center", paddingHorizontal: GUTTER }
+}));

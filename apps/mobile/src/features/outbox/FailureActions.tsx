@@ -1,0 +1,60 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Button } from "../../components/ui/Button";
+import { useConfirm } from "../../components/ui/ConfirmProvider";
+import { Text } from "../../components/ui/Text";
+import { describeError } from "../../i18n/describeError";
+
+interface Props {
+  errorCode: string;
+  onRetry: () => void;
+  onDiscard: () => void;
+}
+
+/** Why a write failed, with Retry and Discard. */
+export function FailureActions({
+  errorCode,
+  onRetry,
+  onDiscard
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const confirmAction = useConfirm();
+
+  function confirmDiscard(): void {
+    confirmAction({
+      title: t("outbox.discardTitle"),
+      message: t("outbox.discardMessage"),
+      confirmLabel: t("common.discard"),
+      isDestructive: true,
+      onConfirm: onDiscard
+    });
+  }
+
+  return (
+    <View style={styles.container}>
+      <Text variant="notice" color="danger">
+        {describeError(t, errorCode)}
+      </Text>
+      <View style={styles.buttons}>
+        <Button
+          isCompact
+          variant="secondary"
+          label={t("common.retry")}
+          onPress={onRetry}
+        />
+        <Button
+          isCompact
+          variant="neutral"
+          label={t("common.discard")}
+          onPress={confirmDiscard}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: 8 },
+  buttons: { flexDirection: "row", flexWrap: "wrap", gap: 8 }
+});

@@ -1,0 +1,21 @@
+import { defineStrings } from "../defineStrings";
+
+export const outbox = defineStrings({
+  "pt-BR": {
+    title: "Não enviados",
+    banner_one: "{{count}} item não foi enviado. Toque para ver.",
+    banner_other: "{{count}} itens não foram enviados. Toque para ver.",
+    empty: "Tudo foi enviado.",
+    discardTitle: "Descartar este item?",
+    discardMessage: "Ele e o que depende dele serão apagados deste aparelho."
+  },
+  en: {
+    title: "Unsent",
+    banner_one: "{{count}} item wasn't sent. Tap to review.",
+    banner_other: "{{count}} items weren't sent. Tap to review.",
+    empty: "Everything was sent.",
+    discardTitle: "Discard this item?",
+    discardMessage:
+      "It and anything that depends on it will be erased from this phone."
+  }
+});

@@ -1,0 +1,38 @@
+import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
+import { NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ReactElement, ReactNode } from "react";
+import { ConversationScreen } from "../features/conversation/ConversationScreen";
+import { FailedWritesScreen } from "../features/outbox/FailedWritesScreen";
+import { SettingsScreen } from "../features/settings/SettingsScreen";
+import { buildNavigationTheme } from "../styles/libraryThemes";
+import { useTheme } from "../styles/useTheme";
+import type { StackParams } from "./routes";
+import { TabNavigator } from "./TabNavigator";
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+/** `children` render beside the screens, with access to navigation. */
+export function RootNavigator({
+  children
+}: {
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <NavigationContainer theme={buildNavigationTheme(useTheme())}>
+      <BottomSheetModalProvider>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen
+            name="Conversation"
+            component={ConversationScreen}
+            getId={({ params }) => params.conversationId}
+          />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="FailedWrites" component={FailedWritesScreen} />
+        </Stack.Navigator>
+        {children}
+      </BottomSheetModalProvider>
+    </NavigationContainer>
+  );
+}

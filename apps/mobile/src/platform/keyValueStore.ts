@@ -1,0 +1,6 @@
+/** Small, unencrypted settings. The method names are those of zustand's `StateStorage`. */
+export interface KeyValueStore {
+  getItem(key: string): string | null;
+  setItem(key: string, value: string): void;
+  removeItem(key: string): void;
+}

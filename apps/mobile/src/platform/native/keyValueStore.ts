@@ -1,0 +1,11 @@
+import { createMMKV } from "react-native-mmkv";
+import type { KeyValueStore } from "../keyValueStore";
+
+export function createNativeKeyValueStore(): KeyValueStore {
+  const storage = createMMKV();
+  return {
+    getItem: key => storage.getString(key) ?? null,
+    setItem: (key, value) => storage.set(key, value),
+    removeItem: key => storage.remove(key)
+  };
+}

@@ -1,0 +1,11 @@
+const BASE_DELAY_MS = 1000;
+const MAX_DELAY_MS = 30_000;
+
+/** Returns an exponential delay, with jitter so that phones do not retry in step. */
+export function getBackoffDelayMs(failureCount: number): number {
+  const delayMs = Math.min(
+    BASE_DELAY_MS * 2 ** (failureCount - 1),
+    MAX_DELAY_MS
+  );
+  return delayMs * (0.5 + Math.random() / 2);
+}

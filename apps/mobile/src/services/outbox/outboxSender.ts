@@ -1,0 +1,143 @@
+import type { RecordCache } from "../../data/recordCache";
+import type { ApiClient } from "../api/apiClient";
+import { ApiError, getErrorCode } from "../api/errors";
+import { getBackoffDelayMs } from "../backoff";
+import { listSendableEntries, type OutboxEntry } from "./entries";
+import type { Outbox } from "./outbox";
+
+const MAX_SEND_ATTEMPTS = 3;
+const MAX_CONCURRENT_REQUESTS = 4;
+// The server asks to be called later; like an unreachable server, this spends no attempt.
+const DEFERRAL_STATUSES = [429, 503];
+// Every other 4xx is the server's final answer to the write.
+const RETRYABLE_CLIENT_STATUSES = [401, 408];
+
+/** Sends the outbox's entries, and decides what each failure means. */
+export class OutboxSender {
+  private readonly sendingIds = new Set<string>();
+  private resumeTimer: ReturnType<typeof setTimeout> | null = null;
+  private failureCount = 0;
+  private isClosed = false;
+
+  constructor(
+    private readonly outbox: Outbox,
+    private readonly api: ApiClient,
+    private readonly cache: RecordCache
+  ) {
+    outbox.entries.subscribe(() => this.sendReadyEntries());
+    this.sendReadyEntries();
+  }
+
+  /** Sends now instead of after the backoff delay. */
+  resumeSending(): void {
+    this.cancelResumeTimer();
+    this.sendReadyEntries();
+  }
+
+  close(): void {
+    this.isClosed = true;
+    this.cancelResumeTimer();
+  }
+
+  private sendReadyEntries(): void {
+    if (this.isClosed || this.resumeTimer !== null) return;
+    for (const entry of listSendableEntries(this.outbox.entries.getState())) {
+      if (
+        this.sendingIds.has(entry.id) ||
+        this.sendingIds.size >= MAX_CONCURRENT_REQUESTS
+      )
+        continue;
+      this.sendingIds.add(entry.id);
+      void this.sendEntry(entry)
+        .catch((error: unknown) => this.handleFailure(entry, error))
+        .finally(() => {
+          this.sendingIds.delete(entry.id);
+          this.sendReadyEntries();
+        });
+    }
+  }
+
+  private async sendEntry(entry: OutboxEntry): Promise<void> {
+    const headers = { "Idempotency-Key": entry.id };
+    const { data, sequence } = await this.api.sendRequest(entry.request, {
+      headers
+    });
+    if (this.isClosed) return;
+    this.failureCount = 0;
+    this.outbox.completeEntry(entry, this.storeRecord(entry, data, sequence));
+  }
+
+  private async handleFailure(
+    entry: OutboxEntry,
+    error: unknown
+  ): Promise<void> {
+    const status = error instanceof ApiError ? error.status : 0;
+    const isClientError = status >= 400 && status < 500;
+    const isDeferred =
+      DEFERRAL_STATUSES.includes(status) ||
+      (!isClientError && !(await this.api.transport.isServerReachable()));
+    if (this.isClosed) return;
+    if (isDeferred) {
+      this.pauseSending();
+    } else if (
+      error instanceof ApiError &&
+      isClientError &&
+      !RETRYABLE_CLIENT_STATUSES.includes(status)
+    ) {
+      this.handleRejection(entry, error);
+    } else {
+      this.pauseSending();
+      this.countAttempt(entry, getErrorCode(error));
+    }
+  }
+
+  private countAttempt(entry: OutboxEntry, errorCode: string): void {
+    const attemptCount = entry.attemptCount + 1;
+    if (attemptCount < MAX_SEND_ATTEMPTS)
+      this.outbox.updateEntry(entry.id, { attemptCount });
+    else this.failEntry(entry, errorCode);
+  }
+
+  private handleRejection(entry: OutboxEntry, error: ApiError): void {
+    this.storeRecord(entry, error.problem.current, error.sequence);
+    if (entry.onRejection === "revert") {
+      this.outbox.completeEntry(entry);
+      this.outbox.lastRevertedWrite.setState({ entry, error }, true);
+    } else {
+      this.failEntry(entry, error.code);
+    }
+  }
+
+  private failEntry(entry: OutboxEntry, errorCode: string): void {
+    if (entry.onRejection === "ignore") this.outbox.completeEntry(entry);
+    else this.outbox.updateEntry(entry.id, { errorCode });
+  }
+
+  /** Caches `body` and returns it, if it is a record. */
+  private storeRecord(
+    { recordType }: OutboxEntry,
+    body: unknown,
+    sequence: number
+  ): { id: string } | undefined {
+    if (!body) return undefined;
+    const record = body as { id: string };
+    this.cache.storeSnapshots([
+      { recordType, id: record.id, sequence, record }
+    ]);
+    return record;
+  }
+
+  private pauseSending(): void {
+    if (this.resumeTimer !== null) return;
+    this.failureCount += 1;
+    this.resumeTimer = setTimeout(
+      () => this.resumeSending(),
+      getBackoffDelayMs(this.failureCount)
+    );
+  }
+
+  private cancelResumeTimer(): void {
+    if (this.resumeTimer !== null) clearTimeout(this.resumeTimer);
+    this.resumeTimer = null;
+  }
+}

@@ -1,0 +1,65 @@
+import {
+  DefaultTheme,
+  type Theme as NavigationTheme
+} from "@react-navigation/native";
+import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper";
+import type { Theme } from "./theme";
+
+export function buildPaperTheme({ isDark, colors }: Theme): MD3Theme {
+  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
+  const { surface } = colors;
+  return {
+    ...baseTheme,
+    colors: {
+      ...baseTheme.colors,
+      primary: colors.accent,
+      onPrimary: colors.onAccent,
+      primaryContainer: colors.accentTint,
+      onPrimaryContainer: colors.accent,
+      secondary: colors.accent,
+      secondaryContainer: colors.accentTint,
+      onSecondaryContainer: colors.accent,
+      tertiary: colors.accent,
+      tertiaryContainer: colors.accentTint,
+      onTertiaryContainer: colors.accent,
+      background: colors.background,
+      onBackground: colors.text,
+      surface,
+      onSurface: colors.text,
+      surfaceVariant: colors.muted,
+      onSurfaceVariant: colors.textSecondary,
+      surfaceDisabled: colors.muted,
+      onSurfaceDisabled: colors.textTertiary,
+      error: colors.danger,
+      outline: colors.textTertiary,
+      outlineVariant: colors.divider,
+      backdrop: colors.backdrop,
+      elevation: {
+        level0: "transparent",
+        level1: surface,
+        level2: surface,
+        level3: surface,
+        level4: surface,
+        level5: surface
+      }
+    }
+  };
+}
+
+export function buildNavigationTheme({
+  isDark,
+  colors
+}: Theme): NavigationTheme {
+  return {
+    dark: isDark,
+    fonts: DefaultTheme.fonts,
+    colors: {
+      primary: colors.accent,
+      background: colors.background,
+      card: colors.background,
+      text: colors.text,
+      border: colors.divider,
+      notification: colors.accent
+    }
+  };
+}
