@@ -1,0 +1,59 @@
+import type { Records, Schemas } from "@trato/shared/api";
+import type { FakeServer } from "../fakeServer";
+import { buildPage } from "../recordStore";
+
+export const ORG_ID = "00000000-0000-4000-8000-000000000001";
+
+export function buildOrganization(): Records["organization"] {
+  return {
+    id: ORG_ID,
+    name: "Loja de Teste",
+    plan_features: ["ai", "instagram", "messenger", "documents"],
+    timezone: "America/Sao_Paulo",
+    currency: "BRL"
+  };
+}
+
+export function buildUser(
+  fields: Partial<Records["user"]> = {}
+): Records["user"] {
+  return {
+    id: crypto.randomUUID(),
+    org_id: ORG_ID,
+    name: "Bruno Lima",
+    email: "agent@example.com",
+    role: "agent",
+    avatar_url: null,
+    status: "online",
+    is_active: true,
+    notify_new_message: true,
+    notify_assignment: true,
+    notify_follow_up_due: true,
+    ...fields
+  };
+}
+
+function buildTokenPair(): Schemas["TokenPair"] {
+  return {
+    token_type: "Bearer",
+    access_token: crypto.randomUUID(),
+    refresh_token: crypto.randomUUID(),
+    expires_in: 900
+  };
+}
+
+export function addAccountRoutes({ http, records, userId }: FakeServer): void {
+  http.setRoute("post", "/auth/token", buildTokenPair);
+  http.setRoute("post", "/auth/revoke", () => undefined);
+  http.setRoute("get", "/users", () => buildPage(records.listRecords("user")));
+  http.setRoute("get", "/me", () => {
+    const user = records.getRecord("user", userId);
+    const organization = records.getRecord("organization", ORG_ID);
+    return {
+      user,
+      organization: user.is_active ? organization : null,
+      role: user.role,
+      plan_features: organization.plan_features
+    };
+  });
+}

@@ -1,0 +1,19 @@
+import type { ReactElement } from "react";
+import { AppRegistry, TextInput } from "react-native";
+import { App } from "../../src/app/App";
+import { createPreviewAdapters } from "./previewAdapters";
+
+// The bottom sheet calls currentlyFocusedInput, which react-native-web lacks.
+Object.assign(TextInput.State, {
+  currentlyFocusedInput: () => document.activeElement
+});
+
+void createPreviewAdapters().then(platformAdapters => {
+  function Root(): ReactElement {
+    return <App platformAdapters={platformAdapters} />;
+  }
+  AppRegistry.registerComponent("Trato", () => Root);
+  AppRegistry.runApplication("Trato", {
+    rootTag: document.getElementById("root")
+  });
+});
