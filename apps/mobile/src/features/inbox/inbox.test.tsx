@@ -1,0 +1,140 @@
+import { act, screen } from "@testing-library/react-native";
+import { subMinutes } from "date-fns/subMinutes";
+import { FakeServer } from "../../../dev/fakeServer/fakeServer";
+import {
+  buildChannel,
+  buildConversation
+} from "../../../dev/fakeServer/routes/conversations";
+import { buildContact } from "../../../dev/fakeServer/routes/records";
+import { renderSignedInApp } from "../../../test/fakeServerDevice";
+import { pressLabel, pressText } from "../../../test/interactions";
+
+let server;
+
+beforeEach(() => {
+  server = new FakeServer();
+});
+
+function addConversation(name, fields = {}) {
+  return server.records.saveRecord(
+    "conversation",
+    buildConversation({ contact: buildContact({ name }), ...fields })
+  );
+}
+
+async function openInbox() {
+  const device = await renderSignedInApp(server);
+  await pressLabel(/^Conversas/);
+  return device;
+}
+
+it("shows a skeleton during the first load", async () => {
+  server.http.setRoute(
+    "get",
+    "/conversations",
+    () => new Promise(() => undefined)
+  );
+
+  await openInbox();
+
+  expect(screen.getByLabelText("Carregando")).toBeOnTheScreen();
+});
+
+it("explains an empty inbox", async () => {
+  await openInbox();
+
+  expect(
+    await screen.findByText(/Nenhuma conversa por aqui/)
+  ).toBeOnTheScreen();
+});
+
+it("loads the list on Retry after an error", async () => {
+  addConversation("Ana Souza");
+  server.http.injectFaults("get", "/conversations", [{ status: 500 }]);
+  await openInbox();
+
+  await pressText("Tentar de novo");
+
+  expect(await screen.findByText("Ana Souza")).toBeOnTheScreen();
+});
+
+it("shows a conversation that arrives live, with its unread count", async () => {
+  await openInbox();
+
+  await act(async () =>
+    server.publishEvents({
+      type: "conversation.updated",
+      record_type: "conversation",
+      data: buildConversation({ unread_count: 2 })
+    })
+  );
+
+  expect(await screen.findByLabelText("2 não lidas")).toBeOnTheScreen();
+});
+
+it("keeps the cached list readable under the offline banner after a restart", async () => {
+  addConversation("Ana Souza");
+  const device = await openInbox();
+  await screen.findByText("Ana Souza");
+  await device.setNetworkMode("airplane");
+
+  device.stopApp();
+  await device.renderApp();
+  await pressLabel(/^Conversas/);
+
+  expect(screen.getByText("Ana Souza")).toBeOnTheScreen();
+  expect(screen.getByText(/Sem conexão/)).toBeOnTheScreen();
+});
+
+it.each([
+  ["Minhas", "Cliente própria"],
+  ["Sem responsável", "Cliente livre"],
+  ["Não lidas", "Cliente de colega"]
+])(
+  "lists only the matching conversation under %s",
+  async (chipLabel, expectedName) => {
+    addConversation("Cliente própria", { assignee_id: server.userId });
+    addConversation("Cliente livre");
+    addConversation("Cliente de colega", {
+      assignee_id: "colleague",
+      unread_count: 1
+    });
+    await openInbox();
+
+    await pressText(chipLabel);
+
+    expect(screen.getByText(/^Cliente /)).toHaveTextContent(expectedName);
+  }
+);
+
+it("filters by channel", async () => {
+  const channel = server.records.saveRecord(
+    "channel",
+    buildChannel({ display_name: "Filial" })
+  );
+  addConversation("Cliente da matriz");
+  addConversation("Cliente da filial", { channel_id: channel.id });
+  await openInbox();
+
+  await pressLabel("Filtrar por canal");
+  await pressText("Filial");
+
+  expect(screen.getByText(/^Cliente /)).toHaveTextContent("Cliente da filial");
+});
+
+it.each([
+  [90, "22 h"],
+  [23 * 60 + 30, "<1 h"],
+  [25 * 60, "Fechada"]
+])(
+  "labels the window %i minutes after the last inbound message as %s",
+  async (minutes, expected) => {
+    addConversation("Ana Souza", {
+      last_inbound_at: subMinutes(new Date(), minutes).toISOString()
+    });
+
+    await openInbox();
+
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
+  }
+);

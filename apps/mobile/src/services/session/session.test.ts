@@ -1,0 +1,133 @@
+import { waitFor } from "@testing-library/react-native";
+import { FakeServer } from "../../../dev/fakeServer/fakeServer";
+import {
+  createSignedInDevice,
+  waitUntilOnline
+} from "../../../test/fakeServerDevice";
+import { buildRequest } from "../api/requests";
+
+const UNAUTHORIZED = { status: 401 };
+
+let server, device;
+
+beforeEach(async () => {
+  server = new FakeServer();
+  device = await createSignedInDevice(server);
+});
+
+function requestUsers() {
+  return device.workspace.api.sendRequest(buildRequest("get", "/users", {}));
+}
+
+function enqueueUnansweredWrite() {
+  server.http.setRoute("patch", "/me", () => new Promise(() => undefined));
+  device.workspace.outbox.enqueueMutation({
+    request: buildRequest("patch", "/me", { body: {} }),
+    recordType: "user",
+    changes: [],
+    summary: "unsent"
+  });
+}
+
+async function expireSession() {
+  server.http.injectFaults("get", "/users", [UNAUTHORIZED]);
+  server.http.injectFaults("post", "/auth/token", [{ status: 400 }]);
+  await expect(requestUsers()).rejects.toThrow();
+}
+
+function listRefreshRequests() {
+  return server.http
+    .listRequests("post", "/auth/token")
+    .filter(request => request.body.includes("refresh_token"));
+}
+
+it("resumes the session after a restart with no network", async () => {
+  await device.setNetworkMode("airplane");
+
+  device.stopApp();
+
+  expect(device.session.store.getState().status).toBe("signedIn");
+});
+
+it("refreshes once for five concurrent 401 responses", async () => {
+  server.http.injectFaults("get", "/users", Array(5).fill(UNAUTHORIZED));
+
+  await Promise.all(Array.from({ length: 5 }, requestUsers));
+
+  expect(listRefreshRequests()).toHaveLength(1);
+});
+
+it.each(["lostResponse", { status: 503 }])(
+  "keeps the session when the refresh fails with %j",
+  async fault => {
+    server.http.injectFaults("get", "/users", [UNAUTHORIZED, UNAUTHORIZED]);
+    server.http.injectFaults("post", "/auth/token", [fault]);
+
+    await expect(requestUsers()).rejects.toThrow();
+
+    await expect(requestUsers()).resolves.toMatchObject({
+      data: { items: [{ id: server.userId }] }
+    });
+  }
+);
+
+it("returns to sign-in when the server rejects the refresh token", async () => {
+  await expireSession();
+
+  expect(device.session.store.getState()).toEqual({
+    status: "signedOut",
+    hasExpired: true
+  });
+});
+
+it("keeps the outbox when the session expires", async () => {
+  enqueueUnansweredWrite();
+  await expireSession();
+
+  await device.session.signIn();
+
+  expect(device.workspace.outbox.entries.getState()).toMatchObject([
+    { summary: "unsent" }
+  ]);
+});
+
+it("keeps the session and the outbox when the cache file is unreadable", async () => {
+  jest.spyOn(console, "warn").mockImplementationOnce(() => undefined);
+  enqueueUnansweredWrite();
+  device.stopApp();
+
+  device.platform.sqlite.files.set(
+    `cache-${server.userId}.sqlite`,
+    new Uint8Array(4096).fill(7)
+  );
+
+  expect(device.workspace.outbox.entries.getState()).toMatchObject([
+    { summary: "unsent" }
+  ]);
+  await waitUntilOnline(device);
+});
+
+it("erases the databases and the tokens at sign-out", async () => {
+  await device.session.signOut();
+
+  device.platform.sqlite.flushFiles();
+  expect(device.platform.sqlite.files.size).toBe(0);
+  expect(await device.platform.keystore.readSecret()).toBeNull();
+});
+
+it("revokes the refresh token at sign-out", async () => {
+  await device.session.signOut();
+
+  await waitFor(() =>
+    expect(server.http.listRequests("post", "/auth/revoke")).toHaveLength(1)
+  );
+});
+
+it("gives an expired session's client no token of the next session", async () => {
+  const expiredApi = device.workspace.api;
+  await expireSession();
+
+  await device.session.signIn();
+
+  await expect(expiredApi.tokens.getAccessToken()).rejects.toThrow();
+});

@@ -1,0 +1,38 @@
+const path = require("node:path");
+
+const ES_MODULE_PACKAGES = [
+  "@?react-native[^/]*",
+  "@react-navigation",
+  "@gorhom",
+  "@shopify",
+  "uuid"
+];
+
+/** Returns the Jest configuration that runs `testMatch` as `platform`, "ios" or "android". */
+function createJestProject(platform, testMatch) {
+  return {
+    displayName: platform,
+    rootDir: path.dirname(__dirname),
+    testMatch,
+    preset: "@react-native/jest-preset",
+    haste: {
+      defaultPlatform: platform,
+      platforms: ["android", "ios", "native"]
+    },
+    resolver: "react-native-worklets/jest/resolver",
+    moduleNameMapper: { "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src" },
+    transform: {
+      "\\.ttf$": "@react-native/jest-preset/jest/assetFileTransformer.js"
+    },
+    transformIgnorePatterns: [
+      `node_modules/(?!(${ES_MODULE_PACKAGES.join("|")})/)`
+    ],
+    setupFiles: [
+      "react-native-gesture-handler/jestSetup",
+      "@shopify/flash-list/jestSetup"
+    ],
+    setupFilesAfterEnv: ["<rootDir>/test/setup.js"]
+  };
+}
+
+module.exports = { createJestProject };

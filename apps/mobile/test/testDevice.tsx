@@ -1,0 +1,66 @@
+import { act, render } from "@testing-library/react-native";
+import initSqlJs from "sql.js";
+import { FakeNetwork } from "../dev/standIns/fakeNetwork";
+import { SqlJsDriver } from "../dev/standIns/sqlJsDriver";
+import {
+  createFakeKeystore,
+  createInMemoryKeyValueStore
+} from "../dev/standIns/storage";
+import { getAppServices } from "../src/services/appServices";
+
+const runningDevices = [];
+
+afterEach(() => runningDevices.splice(0).forEach(device => device.stopApp()));
+
+/** A phone whose storage outlives the app's process. */
+class TestDevice {
+  constructor(server, sqlJs) {
+    this.network = new FakeNetwork(server);
+    this.platform = {
+      apiUrl: server.apiUrl,
+      deviceLocale: "pt-BR",
+      httpAdapter: this.network.httpAdapter,
+      openSocket: this.network.openSocket,
+      connectivity: this.network,
+      browserSignIn: server.browserSignIn,
+      sqlite: new SqlJsDriver(sqlJs),
+      keyValueStore: createInMemoryKeyValueStore(),
+      keystore: createFakeKeystore(createInMemoryKeyValueStore()),
+      haptics: { triggerImpact: jest.fn() },
+      clipboard: { copyText: jest.fn() }
+    };
+    runningDevices.push(this);
+  }
+
+  get session() {
+    return getAppServices(this.platform).session;
+  }
+
+  get workspace() {
+    return this.session.store.getState().workspace;
+  }
+
+  async setNetworkMode(mode) {
+    await act(async () => this.network.setMode(mode));
+  }
+
+  async renderApp() {
+    // Required here so that tests of services do not load every screen.
+    const { App } = require("../src/app/App");
+    this.view = render(<App platformAdapters={this.platform} />);
+    await act(async () => undefined);
+  }
+
+  /** Ends the process. The next use of `session` or `renderApp` starts a new one. */
+  stopApp() {
+    this.view?.unmount();
+    this.view = undefined;
+    this.workspace?.close();
+    this.platform = { ...this.platform };
+  }
+}
+
+/** `server` has `apiUrl`, `httpAdapter`, `openSocket` and `browserSignIn`. */
+export async function createTestDevice(server) {
+  return new TestDevice(server, await initSqlJs());
+}
