@@ -1,0 +1,24 @@
+#!/usr/bin/env bash
+# Builds the release bundle of each platform, compiles it to Hermes bytecode, and fails if it
+# contains a module from dev/ or test/.
+set -euo pipefail
+cd "$(dirname "$0")/../apps/mobile"
+
+output_directory=$(mktemp -d)
+trap 'rm -rf "$output_directory"' EXIT
+case "$(uname)" in
+  Darwin) hermesc=../../node_modules/hermes-compiler/hermesc/osx-bin/hermesc ;;
+  *) hermesc=../../node_modules/hermes-compiler/hermesc/linux64-bin/hermesc ;;
+esac
+
+for platform in android ios; do
+  bundle=$output_directory/$platform.bundle
+  npx react-native bundle --platform "$platform" --dev false --minify false --entry-file index.js \
+    --bundle-output "$bundle" --sourcemap-output "$bundle.map" >/dev/null
+  if grep -oE 'apps/mobile/(dev|test)/[^"]+|node_modules/(sql\.js|react-native-web)/' "$bundle.map"; then
+    echo "the $platform release bundle contains the development modules above" >&2
+    exit 1
+  fi
+  "$hermesc" -O -w -emit-binary -output-source-map -out "$bundle.hbc" "$bundle"
+  echo "$platform: $(wc -c <"$bundle.hbc") bytes of Hermes bytecode"
+done
