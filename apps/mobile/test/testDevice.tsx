@@ -7,6 +7,7 @@ import {
   createInMemoryKeyValueStore
 } from "../dev/standIns/storage";
 import { getAppServices } from "../src/services/appServices";
+import { createTestMediaAdapters } from "./mediaAdapters";
 
 const runningDevices = [];
 
@@ -26,6 +27,7 @@ class TestDevice {
       sqlite: new SqlJsDriver(sqlJs),
       keyValueStore: createInMemoryKeyValueStore(),
       keystore: createFakeKeystore(createInMemoryKeyValueStore()),
+      media: createTestMediaAdapters(this.network),
       haptics: { triggerImpact: jest.fn() },
       clipboard: { copyText: jest.fn() }
     };

@@ -6,7 +6,12 @@ import {
   buildOrganization,
   buildUser
 } from "./routes/accounts";
+import { addAssistantRoutes } from "./routes/assistant";
 import { addConversationRoutes } from "./routes/conversations";
+import { addMediaRoutes } from "./routes/media";
+import { addMyDayRoutes } from "./routes/myDay";
+import { addPipelineRoutes } from "./routes/pipelines";
+import { addRecordRoutes } from "./routes/records";
 
 /** An in-memory Trato server with one signed-in user, for component tests. */
 export class FakeServer {
@@ -24,6 +29,11 @@ export class FakeServer {
     );
     addAccountRoutes(this);
     addConversationRoutes(this);
+    addAssistantRoutes(this);
+    addMediaRoutes(this);
+    addMyDayRoutes(this);
+    addPipelineRoutes(this);
+    addRecordRoutes(this);
   }
 
   /** Stores each event's record and replays the events, as a colleague's write would. */

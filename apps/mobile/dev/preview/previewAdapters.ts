@@ -4,6 +4,7 @@ import type { Connectivity } from "../../src/platform/connectivity";
 import { openNativeSocket } from "../../src/platform/native/socket";
 import { createBrowserSignIn } from "../standIns/browserSignIn";
 import { createFakeKeystore } from "../standIns/storage";
+import { createPreviewMediaAdapters } from "./media";
 import { createPersistentSqlite } from "./persistentSqlite";
 
 const POPUP_POLL_INTERVAL_MS = 300;
@@ -25,6 +26,7 @@ export async function createPreviewAdapters(): Promise<PlatformAdapters> {
     sqlite: await createPersistentSqlite(),
     keyValueStore: localStorage,
     keystore: createFakeKeystore(localStorage),
+    media: await createPreviewMediaAdapters(),
     haptics: { triggerImpact: () => undefined },
     clipboard: { copyText: text => void navigator.clipboard.writeText(text) }
   };

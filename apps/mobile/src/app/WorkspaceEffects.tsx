@@ -20,6 +20,18 @@ function useReferenceLists(): void {
     { recordType: "channel" },
     buildRequest("get", "/channels", {})
   );
+  useSyncedList(
+    { recordType: "template" },
+    buildRequest("get", "/templates", {})
+  );
+  useSyncedList(
+    { recordType: "quick_reply" },
+    buildRequest("get", "/quick-replies", {})
+  );
+  useSyncedList(
+    { recordType: "pipeline" },
+    buildRequest("get", "/pipelines", {})
+  );
 }
 
 function useForegroundReconnection(): void {

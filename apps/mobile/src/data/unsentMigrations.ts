@@ -7,6 +7,7 @@ export const UNSENT_MIGRATIONS: Migration[] = [
       position INTEGER PRIMARY KEY,
       id TEXT NOT NULL UNIQUE,
       entry TEXT NOT NULL
-    )`
+    )`,
+    `CREATE TABLE drafts (conversation_id TEXT PRIMARY KEY, draft TEXT NOT NULL)`
   ]
 ];

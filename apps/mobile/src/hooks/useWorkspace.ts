@@ -1,4 +1,4 @@
-import type { Records } from "@trato/shared/api";
+import type { Records, Schemas } from "@trato/shared/api";
 import { createContext } from "react";
 import { useStore } from "zustand";
 import type { Workspace } from "../services/workspace";
@@ -13,6 +13,13 @@ export function useWorkspace(): Workspace {
 export function useCurrentUser(): Records["user"] {
   const workspace = useWorkspace();
   return useStore(workspace.cache.revisions, () => workspace.getUser());
+}
+
+export function useHasPlanFeature(feature: Schemas["PlanFeature"]): boolean {
+  const workspace = useWorkspace();
+  return useStore(workspace.cache.revisions, () =>
+    workspace.getOrganization().plan_features.includes(feature)
+  );
 }
 
 export function useIsOffline(): boolean {

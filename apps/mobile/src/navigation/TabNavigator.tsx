@@ -6,7 +6,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon, type IconName } from "../components/ui/Icon";
+import { AssistantScreen } from "../features/assistant/AssistantScreen";
 import { InboxScreen } from "../features/inbox/InboxScreen";
+import { MyDayScreen } from "../features/myDay/MyDayScreen";
+import { PipelineScreen } from "../features/pipeline/PipelineScreen";
+import { SearchScreen } from "../features/search/SearchScreen";
 import { useTheme } from "../styles/useTheme";
 import type { TabParams } from "./routes";
 
@@ -33,9 +37,29 @@ export function TabNavigator(): ReactElement {
       }}
     >
       <Tab.Screen
+        name="MyDay"
+        component={MyDayScreen}
+        options={buildTabOptions(t("myDay.title"), "sun")}
+      />
+      <Tab.Screen
         name="Inbox"
         component={InboxScreen}
         options={buildTabOptions(t("inbox.title"), "message-circle")}
+      />
+      <Tab.Screen
+        name="Pipeline"
+        component={PipelineScreen}
+        options={buildTabOptions(t("pipeline.title"), "square-kanban")}
+      />
+      <Tab.Screen
+        name="Search"
+        component={SearchScreen}
+        options={buildTabOptions(t("search.title"), "search")}
+      />
+      <Tab.Screen
+        name="Assistant"
+        component={AssistantScreen}
+        options={buildTabOptions(t("assistant.title"), "sparkles")}
       />
     </Tab.Navigator>
   );

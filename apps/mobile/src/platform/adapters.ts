@@ -3,8 +3,9 @@ import type { BrowserSignIn } from "./browserSignIn";
 import type { Clipboard } from "./clipboard";
 import type { Connectivity } from "./connectivity";
 import type { Haptics } from "./haptics";
-import type { KeyValueStore } from "./keyValueStore";
 import type { Keystore } from "./keystore";
+import type { KeyValueStore } from "./keyValueStore";
+import type { MediaAdapters } from "./media";
 import type { SocketFactory } from "./socket";
 import type { SqliteDriver } from "./sqlite";
 
@@ -19,6 +20,7 @@ export interface PlatformAdapters {
   sqlite: SqliteDriver;
   keyValueStore: KeyValueStore;
   keystore: Keystore;
+  media: MediaAdapters;
   haptics: Haptics;
   clipboard: Clipboard;
 }

@@ -1,5 +1,6 @@
 import type { Records } from "@trato/shared/api";
 import { migrateDatabase } from "../data/database";
+import { DraftRepository } from "../data/draftRepository";
 import { RecordCache } from "../data/recordCache";
 import { UNSENT_MIGRATIONS } from "../data/unsentMigrations";
 import type { PlatformAdapters } from "../platform/adapters";
@@ -15,6 +16,7 @@ import { RealtimeConnection } from "./sync/realtimeConnection";
 /** One signed-in user's databases and connections. */
 export class Workspace {
   readonly cache: RecordCache;
+  readonly drafts: DraftRepository;
   readonly outbox: Outbox;
   readonly sync: EventSync;
   readonly realtime: RealtimeConnection;
@@ -47,6 +49,7 @@ export class Workspace {
       `unsent-${membership.user.id}.sqlite`
     );
     migrateDatabase(this.unsentDatabase, UNSENT_MIGRATIONS);
+    this.drafts = new DraftRepository(this.unsentDatabase);
     this.outbox = new Outbox(this.unsentDatabase, this.cache);
     this.outboxSender = new OutboxSender(this.outbox, api, this.cache);
 

@@ -78,6 +78,12 @@ export function addConversationRoutes({
   http.setRoute("get", "/channels", () =>
     buildPage(records.listRecords("channel"))
   );
+  http.setRoute("get", "/templates", () =>
+    buildPage(records.listRecords("template"))
+  );
+  http.setRoute("get", "/quick-replies", () =>
+    buildPage(records.listRecords("quick_reply"))
+  );
   http.setRoute("get", "/conversations", ({ query }) =>
     buildPage(records.listRecords("conversation"), query)
   );

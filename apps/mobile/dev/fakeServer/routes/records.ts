@@ -1,4 +1,6 @@
 import type { Records } from "@trato/shared/api";
+import type { FakeServer } from "../fakeServer";
+import { buildPage } from "../recordStore";
 import { ORG_ID } from "./accounts";
 
 export function buildContact(
@@ -16,4 +18,10 @@ export function buildContact(
     version: 1,
     ...fields
   };
+}
+
+export function addRecordRoutes({ http, records }: FakeServer): void {
+  http.setRoute("get", "/contacts", () =>
+    buildPage(records.listRecords("contact"))
+  );
 }

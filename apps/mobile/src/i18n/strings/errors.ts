@@ -9,7 +9,7 @@ export const errors = defineStrings({
     not_found: "Este item foi removido ou está com outra pessoa da equipe.",
     invalid_request: "O servidor não aceitou estes dados.",
     plan_feature_required:
-      "Este recurso não faz parte do plano da sua empresa.",
+      "Este recurso não faz parte do plano da sua empresa. Para usá-lo, fale com quem administra a conta.",
     already_assigned: "Outra pessoa assumiu esta conversa antes.",
     version_conflict:
       "Outra pessoa alterou este item antes. Ficou valendo a alteração dela.",
@@ -52,7 +52,8 @@ export const errors = defineStrings({
     network_error: "Couldn't reach the server. Check your connection.",
     not_found: "This item was removed or is with a teammate.",
     invalid_request: "The server didn't accept this data.",
-    plan_feature_required: "This feature isn't part of your company's plan.",
+    plan_feature_required:
+      "This feature isn't part of your company's plan. To upgrade, talk to whoever manages the account.",
     already_assigned: "Someone else took this conversation first.",
     version_conflict: "Someone else changed this first. Their change was kept.",
     already_in_pipeline: "Already in this pipeline",

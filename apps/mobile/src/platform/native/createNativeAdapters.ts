@@ -5,8 +5,9 @@ import Config from "react-native-config";
 import { trigger } from "react-native-haptic-feedback";
 import type { PlatformAdapters } from "../adapters";
 import { nativeBrowserSignIn } from "./browserSignIn";
-import { createNativeKeyValueStore } from "./keyValueStore";
 import { nativeKeystore } from "./keystore";
+import { createNativeKeyValueStore } from "./keyValueStore";
+import { createNativeMediaAdapters } from "./media";
 import { openNativeSocket } from "./socket";
 import { nativeSqlite } from "./sqlite";
 
@@ -30,6 +31,7 @@ export function createNativeAdapters(): PlatformAdapters {
     sqlite: nativeSqlite,
     keyValueStore: createNativeKeyValueStore(),
     keystore: nativeKeystore,
+    media: createNativeMediaAdapters(),
     haptics: {
       triggerImpact: strength =>
         trigger(strength === "heavy" ? "impactHeavy" : "impactLight")

@@ -1,0 +1,5 @@
+import type { FakeServer } from "../fakeServer";
+
+export function addAssistantRoutes(server: FakeServer): void {
+  void server;
+}

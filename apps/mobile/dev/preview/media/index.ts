@@ -1,0 +1,5 @@
+import type { MediaAdapters } from "../../../src/platform/media";
+
+export function createPreviewMediaAdapters(): Promise<MediaAdapters> {
+  return Promise.resolve({});
+}

@@ -1,0 +1,3 @@
+export function ContactScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DocumentsScreen(): null {
+  return null;
+}

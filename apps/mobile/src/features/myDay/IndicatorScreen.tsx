@@ -1,0 +1,3 @@
+export function IndicatorScreen(): null {
+  return null;
+}

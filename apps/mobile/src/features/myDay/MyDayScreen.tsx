@@ -1,0 +1,3 @@
+export function MyDayScreen(): null {
+  return null;
+}

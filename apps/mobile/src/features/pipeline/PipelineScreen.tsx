@@ -1,0 +1,3 @@
+export function PipelineScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RecordScreen(): null {
+  return null;
+}

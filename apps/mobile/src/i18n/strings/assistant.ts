@@ -1,0 +1,6 @@
+import { defineStrings } from "../defineStrings";
+
+export const assistant = defineStrings({
+  "pt-BR": { title: "Assistente" },
+  en: { title: "Assistant" }
+});

@@ -1,0 +1,6 @@
+import { defineStrings } from "../defineStrings";
+
+export const followUps = defineStrings({
+  "pt-BR": {},
+  en: {}
+});

@@ -1,0 +1,6 @@
+import { defineStrings } from "../defineStrings";
+
+export const media = defineStrings({
+  "pt-BR": {},
+  en: {}
+});

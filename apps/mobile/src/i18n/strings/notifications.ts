@@ -1,0 +1,6 @@
+import { defineStrings } from "../defineStrings";
+
+export const notifications = defineStrings({
+  "pt-BR": {},
+  en: {}
+});

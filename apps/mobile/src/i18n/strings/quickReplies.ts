@@ -1,0 +1,6 @@
+import { defineStrings } from "../defineStrings";
+
+export const quickReplies = defineStrings({
+  "pt-BR": {},
+  en: {}
+});

@@ -1,0 +1,6 @@
+import { defineStrings } from "../defineStrings";
+
+export const records = defineStrings({
+  "pt-BR": {},
+  en: {}
+});

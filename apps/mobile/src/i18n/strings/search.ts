@@ -1,0 +1,6 @@
+import { defineStrings } from "../defineStrings";
+
+export const search = defineStrings({
+  "pt-BR": { title: "Busca" },
+  en: { title: "Search" }
+});

@@ -1,0 +1,6 @@
+import { defineStrings } from "../defineStrings";
+
+export const templates = defineStrings({
+  "pt-BR": {},
+  en: {}
+});

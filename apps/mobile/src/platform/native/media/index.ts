@@ -1,0 +1,5 @@
+import type { MediaAdapters } from "../../media";
+
+export function createNativeMediaAdapters(): MediaAdapters {
+  return {};
+}

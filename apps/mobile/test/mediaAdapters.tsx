@@ -1,0 +1,3 @@
+export function createTestMediaAdapters(network) {
+  return { network };
+}
