@@ -1,6 +1,15 @@
 """The generated column and indexes that make a table searchable."""
 
-from sqlalchemy import Computed, Index
+from sqlalchemy import (
+    ColumnElement,
+    Computed,
+    Index,
+    SQLColumnExpression,
+    Text,
+    column,
+    func,
+    literal_column,
+)
 from sqlalchemy.orm import MappedColumn, mapped_column
 
 # A generated column needs immutable functions, which array_to_string is not. The text of a
@@ -12,13 +21,21 @@ def build_search_column(source_sql: str) -> MappedColumn[str]:
     """Return a column with `source_sql` in lower case, without accents, after a leading space."""
     single_line = rf"translate(coalesce({source_sql}, ''), E'\n\t\u00a0', '   ')"
     unaccented = rf"regexp_replace(normalize({single_line}, NFD), '[\u0300-\u036f]', '', 'g')"
-    return mapped_column(Computed(f"' ' || lower({unaccented})", persisted=True), deferred=True)
+    computed = Computed(f"' ' || lower({unaccented})", persisted=True)
+    # With the C collation a B-tree index serves LIKE 'prefix%'.
+    return mapped_column(Text(collation="C"), computed, deferred=True)
 
 
 def build_record_search_column(*nullable_column_names: str) -> MappedColumn[str]:
     """Return the search column of `name`, then `nullable_column_names`, then `tags`."""
     parts = ["name", *(f"coalesce({name}, '')" for name in nullable_column_names), _TAGS_SQL]
+    # Two spaces end the name, so that "Ana" sorts before "Ana Souza".
     return build_search_column(" || '  ' || ".join(parts))
+
+
+def build_sort_key(search_text: SQLColumnExpression[str]) -> ColumnElement[str]:
+    """Return the start of `search_text`, which always fits in a B-tree entry."""
+    return func.left(search_text, literal_column("64"), type_=Text)
 
 
 def build_search_index(table_name: str) -> Index:
@@ -33,4 +50,8 @@ def build_search_index(table_name: str) -> Index:
 
 def build_record_indexes(table_name: str) -> list[Index]:
     """Return the indexes of a table that is searched, and listed by name."""
-    return [build_search_index(table_name), Index(f"ix_{table_name}_name", "org_id", "name", "id")]
+    return [
+        build_search_index(table_name),
+        Index(f"ix_{table_name}_search_prefix", "org_id", build_sort_key(column("search_text"))),
+        Index(f"ix_{table_name}_name", "org_id", "name", "id"),
+    ]

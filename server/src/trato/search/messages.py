@@ -1,0 +1,54 @@
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from trato.activities.messages import load_conversation_messages, select_visible_messages
+from trato.activities.schemas import ConversationMessage
+from trato.auth.actor import Actor
+from trato.conversations.models import Conversation
+from trato.conversations.visibility import build_visibility_filter
+from trato.messages.models import Message
+from trato.search.terms import Alternatives, build_match_filter
+
+RECENT_MESSAGE_COUNT = 10_000
+
+_NEWEST_FIRST = (Message.created_at.desc(), Message.sequence.desc())
+
+
+def search_messages(
+    session: Session, actor: Actor, alternatives: Alternatives, limit: int
+) -> list[ConversationMessage]:
+    """Return the newest `limit` matches that `actor` may see.
+
+    The trigram index has no order, so it is slow for a common term. A scan of the recent messages
+    fills the list for such a term; otherwise the term is rare, and the index is fast.
+    """
+    messages = select(
+        Message.id, Message.conversation_id, Message.created_at, Message.sequence
+    ).where(Message.org_id == actor.org_id)
+    recent = (
+        messages.add_columns(Message.search_text)
+        .order_by(*_NEWEST_FIRST)
+        .limit(RECENT_MESSAGE_COUNT)
+        .subquery()
+    )
+    recent_matches = select(recent).where(build_match_filter(recent.c.search_text, alternatives))
+    # MATERIALIZED keeps the planner from scanning every message in time order.
+    indexed = (
+        messages.where(build_match_filter(Message.search_text, alternatives))
+        .cte()
+        .prefix_with("MATERIALIZED")
+    )
+    # Sorting before the join means that only the newest matches need their conversation.
+    all_matches = select(indexed).order_by(indexed.c.created_at.desc(), indexed.c.sequence.desc())
+    for matches in (recent_matches.subquery(), all_matches.subquery()):
+        message_ids = session.scalars(
+            select(matches.c.id)
+            .join(Conversation, Conversation.id == matches.c.conversation_id)
+            .where(build_visibility_filter(actor))
+            .order_by(matches.c.created_at.desc(), matches.c.sequence.desc())
+            .limit(limit)
+        ).all()
+        if len(message_ids) == limit:
+            break
+    statement = select_visible_messages(actor).where(Message.id.in_(message_ids))
+    return load_conversation_messages(session, statement.order_by(*_NEWEST_FIRST))
