@@ -45,5 +45,6 @@ class Card(Versioned, NamedSubjectRecord):
             select(func.min(FollowUp.due_at))
             .filter_by(subject_type=cls.subject_type, subject_id=cls.subject_id, done_at=None)
             .correlate_except(FollowUp)
-            .scalar_subquery()
+            .scalar_subquery(),
+            expire_on_flush=False,
         )

@@ -7,13 +7,12 @@ from sqlalchemy.orm import Session
 
 from trato.activities.recording import record_stage_moves
 from trato.auth.actor import Actor
-from trato.cards.events import CardEvent, publish_card
+from trato.cards.events import publish_card
 from trato.cards.models import Card
 from trato.cards.schemas import CardMove, CardOut
 from trato.core.clock import get_current_time
 from trato.core.errors import ConflictError, InvalidFieldError
 from trato.core.records import increment_version, load_record
-from trato.events.publishing import publish_event
 from trato.pipelines.models import Pipeline, Stage, StageKind
 from trato.subjects.service import load_subject
 
@@ -64,7 +63,6 @@ def move_stage_cards(
         # Merging two stages of one kind must not make an old sale count as won this month.
         if destination.kind != source.kind:
             card.stage_entered_at, card.lost_reason = moved_at, None
-        # publish_card would flush and reload each card.
-        payload = CardEvent(type="card.moved", data=CardOut.model_validate(card))
-        publish_event(session, card.org_id, payload)
     record_stage_moves(session, actor, cards, pipeline, source, destination, moved_at)
+    for card in cards:
+        publish_card(session, card, "card.moved")

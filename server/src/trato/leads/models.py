@@ -13,9 +13,11 @@ class Lead(Versioned, TenantModel):
     __tablename__ = "leads"
     __table_args__ = (
         build_tenant_key(),
-        build_tenant_foreign_key("contact_id", "contacts"),
-        build_tenant_foreign_key("company_id", "companies"),
-        build_tenant_foreign_key("source_conversation_id", "conversations"),
+        build_tenant_foreign_key("contact_id", "contacts", "SET NULL (contact_id)"),
+        build_tenant_foreign_key("company_id", "companies", "SET NULL (company_id)"),
+        build_tenant_foreign_key(
+            "source_conversation_id", "conversations", "SET NULL (source_conversation_id)"
+        ),
         *build_record_indexes("leads"),
     )
 

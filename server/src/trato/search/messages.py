@@ -9,7 +9,7 @@ from trato.conversations.visibility import build_visibility_filter
 from trato.messages.models import Message
 from trato.search.terms import Alternatives, build_match_filter
 
-RECENT_MESSAGE_COUNT = 10_000
+RECENT_MESSAGE_COUNT = 3000
 
 _NEWEST_FIRST = (Message.created_at.desc(), Message.sequence.desc())
 

@@ -55,7 +55,8 @@ class NamedSubjectRecord(SubjectRecord):
             case(
                 (cls.subject_type == SubjectType.LEAD, lead_name.scalar_subquery()),
                 else_=company_name.scalar_subquery(),
-            )
+            ),
+            expire_on_flush=False,
         )
 
 

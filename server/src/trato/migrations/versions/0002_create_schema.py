@@ -62,7 +62,7 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column(
             "search_text",
-            sa.Text(),
+            sa.Text(collation="C"),
             sa.Computed(
                 "' ' || lower(regexp_replace(normalize(translate(coalesce(name || '  ' || coalesce(tax_id, '') || '  ' || coalesce(phone, '') || '  ' || coalesce(email, '') || '  ' || regexp_replace(array_to_tsvector(array_remove(tags, ''))::text, '''(''?)', '\\1', 'g'), ''), E'\\n\\t\\u00a0', '   '), NFD), '[\\u0300-\\u036f]', '', 'g'))",
                 persisted=True,
@@ -84,6 +84,12 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_index(
+        "ix_companies_search_prefix",
+        "companies",
+        ["org_id", sa.literal_column("left(search_text, 64)")],
+        unique=False,
     )
     op.create_table(
         "event_counters",
@@ -258,7 +264,7 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column(
             "search_text",
-            sa.Text(),
+            sa.Text(collation="C"),
             sa.Computed(
                 "' ' || lower(regexp_replace(normalize(translate(coalesce(name || '  ' || coalesce(phone, '') || '  ' || coalesce(email, '') || '  ' || regexp_replace(array_to_tsvector(array_remove(tags, ''))::text, '''(''?)', '\\1', 'g'), ''), E'\\n\\t\\u00a0', '   '), NFD), '[\\u0300-\\u036f]', '', 'g'))",
                 persisted=True,
@@ -287,6 +293,12 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_index(
+        "ix_contacts_search_prefix",
+        "contacts",
+        ["org_id", sa.literal_column("left(search_text, 64)")],
+        unique=False,
     )
     op.create_table(
         "device_sessions",
@@ -724,7 +736,7 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column(
             "search_text",
-            sa.Text(),
+            sa.Text(collation="C"),
             sa.Computed(
                 "' ' || lower(regexp_replace(normalize(translate(coalesce(name || '  ' || regexp_replace(array_to_tsvector(array_remove(tags, ''))::text, '''(''?)', '\\1', 'g'), ''), E'\\n\\t\\u00a0', '   '), NFD), '[\\u0300-\\u036f]', '', 'g'))",
                 persisted=True,
@@ -736,16 +748,19 @@ def upgrade() -> None:
             ["org_id", "company_id"],
             ["companies.org_id", "companies.id"],
             name=op.f("fk_leads_org_id_company_id"),
+            ondelete="SET NULL (company_id)",
         ),
         sa.ForeignKeyConstraint(
             ["org_id", "contact_id"],
             ["contacts.org_id", "contacts.id"],
             name=op.f("fk_leads_org_id_contact_id"),
+            ondelete="SET NULL (contact_id)",
         ),
         sa.ForeignKeyConstraint(
             ["org_id", "source_conversation_id"],
             ["conversations.org_id", "conversations.id"],
             name=op.f("fk_leads_org_id_source_conversation_id"),
+            ondelete="SET NULL (source_conversation_id)",
         ),
         sa.ForeignKeyConstraint(
             ["org_id"], ["organizations.id"], name=op.f("fk_leads_org_id"), ondelete="CASCADE"
@@ -763,6 +778,12 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_index(
+        "ix_leads_search_prefix",
+        "leads",
+        ["org_id", sa.literal_column("left(search_text, 64)")],
+        unique=False,
     )
     op.create_index(
         op.f("ix_leads_source_conversation_id"), "leads", ["source_conversation_id"], unique=False
@@ -806,7 +827,7 @@ def upgrade() -> None:
         sa.Column("body", sa.Text(), nullable=True),
         sa.Column(
             "search_text",
-            sa.Text(),
+            sa.Text(collation="C"),
             sa.Computed(
                 "' ' || lower(regexp_replace(normalize(translate(coalesce(body, ''), E'\\n\\t\\u00a0', '   '), NFD), '[\\u0300-\\u036f]', '', 'g'))",
                 persisted=True,
@@ -937,6 +958,9 @@ def upgrade() -> None:
         ["conversation_id", "sequence"],
         unique=False,
         postgresql_where=sa.text("status = 'queued'"),
+    )
+    op.create_index(
+        "ix_messages_recent", "messages", ["org_id", "created_at", "sequence"], unique=False
     )
     op.create_index(
         "ix_messages_reply_to_message_id",
