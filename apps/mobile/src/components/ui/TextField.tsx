@@ -5,9 +5,8 @@ import {
   type FieldPathByValue,
   type FieldValues
 } from "react-hook-form";
-import { View, type TextInputProps } from "react-native";
-import { createThemedStyles } from "../../styles/useTheme";
-import { Text } from "./Text";
+import { StyleSheet, type TextInputProps } from "react-native";
+import { FieldFrame, useFieldStyles } from "./FieldFrame";
 import { TextInput } from "./TextInput";
 
 interface Props<Values extends FieldValues, Output> extends TextInputProps {
@@ -23,13 +22,10 @@ export function TextField<Values extends FieldValues, Output>({
   label,
   ...inputProps
 }: Props<Values, Output>): ReactElement {
-  const styles = useStyles();
+  const fieldStyles = useFieldStyles();
   const { field, fieldState } = useController({ control, name });
   return (
-    <View style={styles.field}>
-      <Text variant="notice" color="textSecondary">
-        {label}
-      </Text>
+    <FieldFrame label={label} errorMessage={fieldState.error?.message}>
       <TextInput
         aria-label={label}
         value={field.value}
@@ -37,35 +33,20 @@ export function TextField<Values extends FieldValues, Output>({
         onBlur={field.onBlur}
         {...inputProps}
         style={[
-          styles.input,
+          fieldStyles.box,
           inputProps.multiline && styles.multiline,
-          fieldState.invalid && styles.invalid
+          fieldState.invalid && fieldStyles.invalid
         ]}
       />
-      {fieldState.error && (
-        <Text role="alert" aria-live="polite" variant="notice" color="danger">
-          {fieldState.error.message}
-        </Text>
-      )}
-    </View>
+    </FieldFrame>
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
-  field: { gap: 6 },
-  input: {
-    minHeight: 48,
-    paddingHorizontal: 14,
-    borderRadius: 14,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.muted
-  },
+const styles = StyleSheet.create({
   multiline: {
     minHeight: 112,
     maxHeight: 200,
     paddingVertical: 12,
     textAlignVertical: "top"
-  },
-  invalid: { borderColor: colors.danger }
-}));
+  }
+});
