@@ -14,7 +14,7 @@ from trato.core.runtime import Runtime
 from trato.core.task_queue import enqueue_task
 from trato.events.publishing import publish_removal
 from trato.message_templates.events import publish_template
-from trato.message_templates.models import MessageTemplate
+from trato.message_templates.models import MessageTemplate, TemplateStatus
 from trato.message_templates.parsing import parse_template
 from trato.message_templates.schemas import TemplateDefinition
 from trato.providers.graph_api import GraphApiClient
@@ -93,6 +93,7 @@ def _store_template(
     definition: TemplateDefinition,
     template: MessageTemplate | None,
 ) -> None:
+    was_approved = template is not None and template.status == TemplateStatus.APPROVED
     if template is None:
         template = MessageTemplate(org_id=channel.org_id, channel_id=channel.id)
     else:
@@ -105,7 +106,8 @@ def _store_template(
     for name, value in definition.model_dump().items():
         setattr(template, name, value)
     session.add(template)
-    publish_template(session, template)
+    if was_approved or template.status == TemplateStatus.APPROVED:
+        publish_template(session, template)
 
 
 def _fetch_listing(runtime: Runtime, channel: Channel) -> list[PayloadNode]:

@@ -68,15 +68,25 @@ def _process_next_webhook(runtime: Runtime, channel_id: UUID) -> bool:
         if webhook is None:
             return False
         channel = session.get_one(Channel, channel_id)
-        items = get_provider(channel.type).parse_webhook(channel, parse_payload(webhook.body))
-        results = [_apply_item(runtime, channel, item, webhook.received_at) for item in items]
+        is_applied = _apply_webhook(runtime, channel, webhook)
         webhook.next_attempt_at = None
-        if all(results):
+        if is_applied:
             # The body would otherwise keep content that a customer later deletes.
             webhook.body = b""
         else:
             _schedule_retry(webhook)
         return True
+
+
+def _apply_webhook(runtime: Runtime, channel: Channel, webhook: Webhook) -> bool:
+    """Return whether every item was applied. A parser error must not block later webhooks."""
+    items = get_provider(channel.type).parse_webhook(channel, parse_payload(webhook.body))
+    try:
+        results = [_apply_item(runtime, channel, item, webhook.received_at) for item in items]
+    except Exception:
+        logger.exception("webhook_parsing_failed", channel_id=str(channel.id))
+        return False
+    return all(results)
 
 
 def _apply_item(
