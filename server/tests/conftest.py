@@ -8,12 +8,14 @@ from sqlalchemy import delete
 from dev.fakes.graph_api.state import FakeGraphApi
 from dev.fakes_app import create_fakes_app
 from dev.storage import clear_redis_namespace, create_temporary_environment, open_runtime
-from dev.tenants import create_test_tenant
+from dev.tenants import create_page_channel, create_test_tenant
 from tests.support.api_clients import ApiClient
+from tests.support.messenger import MessengerDriver
 from tests.support.waiting import wait_until
 from tests.support.whatsapp import WhatsAppDriver
 from tests.support.worker import InlineWorker
 from trato.app import create_app
+from trato.channels.models import ChannelType
 from trato.core.orm import Base
 
 
@@ -118,3 +120,23 @@ def other_manager(client, other_tenant):
 @pytest.fixture
 def whatsapp(client, worker, tenant):
     return WhatsAppDriver(client, worker, tenant.whatsapp)
+
+
+@pytest.fixture
+def create_messenger_driver(client, runtime, worker, tenant):
+    def create_messenger_driver(channel_type):
+        with runtime.sessions.begin() as session:
+            channel = create_page_channel(session, tenant.organization.id, channel_type)
+        return MessengerDriver(client, worker, channel)
+
+    return create_messenger_driver
+
+
+@pytest.fixture
+def messenger(create_messenger_driver):
+    return create_messenger_driver(ChannelType.MESSENGER)
+
+
+@pytest.fixture
+def instagram(create_messenger_driver):
+    return create_messenger_driver(ChannelType.INSTAGRAM)

@@ -58,3 +58,16 @@ def test_next_page_starts_after_the_cursor(manager, ids):
     cursor = manager.get_json("/conversations", limit=2)["next_cursor"]
 
     assert manager.list_ids("/conversations", cursor=cursor) == [ids.colleagues]
+
+
+def test_unanswered_pages_start_with_the_longest_wait(whatsapp, agent):
+    recent_id, oldest_id, answered_id = (
+        whatsapp.receive_text(wa_id=f"551199999000{hours}", sent_at=get_past_time(hours=hours))
+        for hours in (1, 2, 3)
+    )
+    agent.send_text(answered_id)
+
+    page = agent.get_json("/conversations", filter="unanswered", limit=1)
+    next_ids = agent.list_ids("/conversations", filter="unanswered", cursor=page["next_cursor"])
+
+    assert [page["items"][0]["id"], *next_ids] == [oldest_id, recent_id]

@@ -38,3 +38,16 @@ def test_reply_clears_unanswered_since(whatsapp, agent):
     agent.send_text(conversation_id)
 
     assert agent.get_conversation(conversation_id)["unanswered_since"] is None
+
+
+def test_transfer_makes_unanswered_messages_unread(whatsapp, agent, second_agent):
+    conversation_id = whatsapp.receive_text(sent_at=get_past_time(minutes=1))
+    agent.claim_conversation(conversation_id)
+    agent.send_text(conversation_id)
+    whatsapp.receive_text()
+    whatsapp.receive_text()
+
+    transfer = {"assignee_id": second_agent.id, "expected_assignee_id": agent.id}
+    agent.post(f"/conversations/{conversation_id}/assign", json=transfer)
+
+    assert second_agent.get_conversation(conversation_id)["unread_count"] == 2

@@ -3,6 +3,7 @@ import pytest
 from sqlalchemy import update
 
 from dev.fakes.graph_api.state import SendFault
+from tests.support.drafts import list_outcomes
 from tests.support.times import get_past_time
 from tests.support.waiting import run_concurrently, wait_until
 from trato.conversations.models import Conversation
@@ -39,12 +40,6 @@ def failed_message_path(agent, conversation_id, whatsapp, sent_message):
     whatsapp.post_status(sent_message, "failed", error_code=131026)
     message_id = agent.list_messages(conversation_id)[-1]["id"]
     return f"/conversations/{conversation_id}/messages/{message_id}"
-
-
-def list_outcomes(user, conversation_id):
-    """Return the error, or else the status, of each outbound message."""
-    messages = user.list_messages(conversation_id)
-    return [item["error"] or item["status"] for item in messages if item["direction"] == "out"]
 
 
 def list_sent_bodies(graph_api):

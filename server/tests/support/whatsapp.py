@@ -1,26 +1,11 @@
-from sqlalchemy import select
-
-from dev.webhook_payloads import (
-    build_status,
-    build_text_webhook,
-    build_whatsapp_envelope,
-    sign_webhook,
-)
-from trato.messages.models import Message
+from dev.webhook_payloads import build_status, build_text_webhook, build_whatsapp_envelope
+from tests.support.webhooks import WebhookDriver
 
 
-class WhatsAppDriver:
-    """Posts signed webhooks for one channel and runs the tasks that they cause."""
-
-    def __init__(self, client, worker, channel):
-        self._client = client
-        self._worker = worker
-        self.phone_number_id = channel.external_id
-
-    def post_envelope(self, envelope):
-        body, headers = sign_webhook(envelope)
-        self._client.post("/webhooks/meta", content=body, headers=headers).raise_for_status()
-        self._worker.run_queued_tasks()
+class WhatsAppDriver(WebhookDriver):
+    @property
+    def phone_number_id(self):
+        return self.channel.external_id
 
     def post_value(self, **value):
         self.post_envelope(build_whatsapp_envelope(self.phone_number_id, **value))
@@ -31,6 +16,10 @@ class WhatsAppDriver:
     def receive_text(self, text="Olá", **options):
         """Return the conversation id. `options` are those of `build_text_webhook`."""
         self.post_envelope(build_text_webhook(self.phone_number_id, text, **options))
-        with self._client.app.state.runtime.sessions() as session:
-            newest_first = select(Message.conversation_id).order_by(Message.sequence.desc())
-            return str(session.scalar(newest_first.limit(1)))
+        return self.get_newest_conversation_id()
+
+    def receive_messages(self, *messages):
+        """Post one webhook for each of `messages`, and return the conversation id."""
+        for message in messages:
+            self.post_value(messages=[message])
+        return self.get_newest_conversation_id()
