@@ -4,7 +4,6 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import BigInteger, Identity, Index, UniqueConstraint, text
-from sqlalchemy.ext.associationproxy import association_proxy
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from trato.core.orm import TenantModel, build_tenant_foreign_key, build_tenant_key
@@ -74,6 +73,11 @@ class MessageError(StrEnum):
     REJECTED = "rejected"
 
 
+def _build_media_property(column_name: str) -> property:
+    # association_proxy does the same, but slows the serialization of a page.
+    return property(lambda message: message.media_id and getattr(message.media, column_name))
+
+
 class Message(TenantModel):
     __tablename__ = "messages"
     __table_args__ = (
@@ -141,12 +145,12 @@ class Message(TenantModel):
         join_depth=1,
         viewonly=True,
     )
-    media_file_name = association_proxy("media", "file_name")
-    media_mime = association_proxy("media", "mime")
-    media_size = association_proxy("media", "size")
-    media_width = association_proxy("media", "width")
-    media_height = association_proxy("media", "height")
-    duration_s = association_proxy("media", "duration_s")
+    media_file_name = _build_media_property("file_name")
+    media_mime = _build_media_property("mime")
+    media_size = _build_media_property("size")
+    media_width = _build_media_property("width")
+    media_height = _build_media_property("height")
+    duration_s = _build_media_property("duration_s")
 
     @property
     def media_url(self) -> str | None:
