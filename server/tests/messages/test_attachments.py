@@ -1,7 +1,7 @@
 import pytest
-from tests.support.media_files import upload_file
 
 from tests.support.drafts import post_draft, upload_sample
+from tests.support.media_files import upload_file
 
 
 @pytest.mark.parametrize(
