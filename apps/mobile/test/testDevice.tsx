@@ -1,6 +1,8 @@
 import { act, render } from "@testing-library/react-native";
+import { Platform } from "react-native";
 import initSqlJs from "sql.js";
 import { FakeNetwork } from "../dev/standIns/fakeNetwork";
+import { FakePushService } from "../dev/standIns/fakePushService";
 import { SqlJsDriver } from "../dev/standIns/sqlJsDriver";
 import {
   createFakeKeystore,
@@ -17,6 +19,7 @@ afterEach(() => runningDevices.splice(0).forEach(device => device.stopApp()));
 class TestDevice {
   constructor(server, sqlJs) {
     this.network = new FakeNetwork(server);
+    this.push = new FakePushService(Platform.OS);
     this.platform = {
       apiUrl: server.apiUrl,
       deviceLocale: "pt-BR",
@@ -28,6 +31,7 @@ class TestDevice {
       keyValueStore: createInMemoryKeyValueStore(),
       keystore: createFakeKeystore(createInMemoryKeyValueStore()),
       media: createTestMediaAdapters(this.network),
+      push: this.push,
       haptics: { triggerImpact: jest.fn() },
       clipboard: { copyText: jest.fn() }
     };

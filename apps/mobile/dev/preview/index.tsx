@@ -9,6 +9,9 @@ Object.assign(TextInput.State, {
 });
 
 void createPreviewAdapters().then(platformAdapters => {
+  // For the browser's console: pushService.emitNotification({ url: "trato://settings" }).
+  Object.assign(window, { pushService: platformAdapters.push });
+
   function Root(): ReactElement {
     return <App platformAdapters={platformAdapters} />;
   }

@@ -6,6 +6,7 @@ import { createBrowserSignIn } from "../standIns/browserSignIn";
 import { createFakeKeystore } from "../standIns/storage";
 import { createPreviewMediaAdapters } from "./media";
 import { createPersistentSqlite } from "./persistentSqlite";
+import { PreviewPushService } from "./previewPushService";
 
 const POPUP_POLL_INTERVAL_MS = 300;
 
@@ -27,6 +28,7 @@ export async function createPreviewAdapters(): Promise<PlatformAdapters> {
     keyValueStore: localStorage,
     keystore: createFakeKeystore(localStorage),
     media: await createPreviewMediaAdapters(),
+    push: new PreviewPushService(),
     haptics: { triggerImpact: () => undefined },
     clipboard: { copyText: text => void navigator.clipboard.writeText(text) }
   };

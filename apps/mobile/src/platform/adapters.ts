@@ -6,6 +6,7 @@ import type { Haptics } from "./haptics";
 import type { Keystore } from "./keystore";
 import type { KeyValueStore } from "./keyValueStore";
 import type { MediaAdapters } from "./media";
+import type { PushService } from "./pushService";
 import type { SocketFactory } from "./socket";
 import type { SqliteDriver } from "./sqlite";
 
@@ -21,6 +22,7 @@ export interface PlatformAdapters {
   keyValueStore: KeyValueStore;
   keystore: Keystore;
   media: MediaAdapters;
+  push: PushService;
   haptics: Haptics;
   clipboard: Clipboard;
 }

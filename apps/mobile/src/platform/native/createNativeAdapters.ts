@@ -8,6 +8,7 @@ import { nativeBrowserSignIn } from "./browserSignIn";
 import { nativeKeystore } from "./keystore";
 import { createNativeKeyValueStore } from "./keyValueStore";
 import { createNativeMediaAdapters } from "./media";
+import { NativePushService } from "./pushService";
 import { openNativeSocket } from "./socket";
 import { nativeSqlite } from "./sqlite";
 
@@ -18,6 +19,7 @@ export function createNativeAdapters(): PlatformAdapters {
     );
   // NetInfo's reachability check would call a Google host; the app talks only to its own server.
   NetInfo.configure({ reachabilityShouldRun: () => false });
+  const keyValueStore = createNativeKeyValueStore();
   return {
     apiUrl: Config.API_URL,
     deviceLocale: Intl.DateTimeFormat().resolvedOptions().locale,
@@ -29,9 +31,10 @@ export function createNativeAdapters(): PlatformAdapters {
     },
     browserSignIn: nativeBrowserSignIn,
     sqlite: nativeSqlite,
-    keyValueStore: createNativeKeyValueStore(),
+    keyValueStore,
     keystore: nativeKeystore,
     media: createNativeMediaAdapters(),
+    push: new NativePushService(keyValueStore),
     haptics: {
       triggerImpact: strength =>
         trigger(strength === "heavy" ? "impactHeavy" : "impactLight")
