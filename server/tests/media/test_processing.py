@@ -64,6 +64,12 @@ def test_undecodable_file_is_kept(agent, content, name, mime):
     assert agent.get(media["url"]).content == content
 
 
+def test_photo_with_damaged_exif_is_kept(agent):
+    content = build_image().replace(b"Exif\0\0MM\0*", b"Exif\0\0MM\0+")
+
+    assert agent.get(upload_file(agent, content, "a.jpg", "image/jpeg")["url"]).content == content
+
+
 def test_playlist_does_not_open_the_file_that_it_names(agent, tmp_path, monkeypatch):
     (tmp_path / "private.ogg").write_bytes(build_audio())
     monkeypatch.chdir(tmp_path)

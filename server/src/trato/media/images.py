@@ -44,7 +44,8 @@ def inspect_image(source: IO[bytes]) -> ImageDetails | None:
                 width, height = height, width
             mime = _MIME_BY_FORMAT[str(image.format)]
             return ImageDetails(mime, width, height, _render_thumbnail(image))
-    except (OSError, SyntaxError, ValueError, Image.DecompressionBombError):
+    except Exception:
+        # Pillow has no common error type: damaged EXIF raises IndexError or struct.error.
         return None
 
 
