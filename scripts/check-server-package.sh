@@ -53,4 +53,4 @@ fi
 
 check_requirement wheel "$wheel_path"
 commit=$(git -C "$repository_directory" rev-parse HEAD)
-check_requirement git "trato @ git+file://$repository_directory@$commit#subdirectory=server"
+check_requirement git "git+file://$repository_directory@$commit#subdirectory=server"

@@ -13,8 +13,8 @@ from structlog.typing import EventDict, ExcInfo, Processor, WrappedLogger
 _QUERY_STRING_PATTERN = re.compile(r"\?[^\s\"']+")
 # The request log and the task log replace these, which print query strings and exception text.
 _DISABLED_LOGGER_NAMES = ["uvicorn.access", "celery.app.trace"]
-# At INFO, httpx prints signed media URLs and the others print a line for each task.
-_WARNING_LOGGER_NAMES = ["httpx", "celery.beat", "celery.worker.strategy"]
+# At INFO, httpx prints signed media URLs and the others print routine progress.
+_WARNING_LOGGER_NAMES = ["httpx", "alembic", "celery.beat", "celery.worker.strategy"]
 
 
 def configure_logging() -> None:
