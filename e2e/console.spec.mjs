@@ -92,6 +92,16 @@ test("keeps a quick reply when its deletion is not confirmed", async ({
   await expect(page.getByRole("link", { name: "Boas-vindas" })).toBeVisible();
 });
 
+test("asks before leaving a form with typed text", async ({ page }) => {
+  await page.goto("/console/quick-replies/new");
+  await page.getByLabel("Título").fill("Chave Pix");
+  page.once("dialog", dialog => dialog.dismiss());
+
+  await page.getByRole("link", { name: "Cancelar" }).click();
+
+  await expect(page.getByLabel("Título")).toHaveValue("Chave Pix");
+});
+
 test("copies the webhook URL", async ({ baseURL, context, page }) => {
   await context.grantPermissions(["clipboard-read", "clipboard-write"]);
   await page.goto("/console/channels");

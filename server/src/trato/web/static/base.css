@@ -95,12 +95,20 @@ textarea {
   font: inherit;
 }
 
+select {
+  padding-right: 44px;
+  background: var(--muted) url("select-arrow.svg") right 14px center no-repeat;
+  text-overflow: ellipsis;
+  appearance: none;
+}
+
 textarea {
   display: block;
   resize: vertical;
 }
 
 input[readonly] {
+  text-overflow: ellipsis;
   background: none;
   color: var(--text-secondary);
 }
@@ -143,6 +151,10 @@ input[readonly] {
   border-radius: 14px;
   font-size: 15px;
   cursor: pointer;
+}
+
+legend + .choice {
+  margin-top: 0;
 }
 
 .choice:has(:checked) {

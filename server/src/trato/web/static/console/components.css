@@ -26,7 +26,7 @@ h2 {
   padding: clamp(16px, 4vw, 24px);
 }
 
-.card > .field:first-of-type:not(h2 ~ *, p ~ *) {
+.card > .field:not(:not([type="hidden"]) ~ *) {
   margin-top: 0;
 }
 
@@ -168,6 +168,16 @@ h2 {
   color: var(--accent);
 }
 
+@media (max-width: 599px) {
+  .chips.scrolling {
+    flex-wrap: nowrap;
+    margin-inline: -16px;
+    padding: 4px 16px;
+    overflow-x: auto;
+    scrollbar-width: none;
+  }
+}
+
 .masked {
   -webkit-text-security: disc;
 }
@@ -199,7 +209,7 @@ h2 {
 
 .copy-field {
   display: flex;
-  gap: 12px;
+  gap: 8px 12px;
   align-items: center;
   padding: 8px 8px 8px 14px;
   border-radius: 14px;
@@ -209,7 +219,24 @@ h2 {
 .copy-field code {
   flex: 1;
   font-size: 13px;
+  word-break: break-all;
   user-select: all;
+}
+
+@media (max-width: 599px) {
+  .copy-field {
+    flex-direction: column;
+    align-items: stretch;
+    padding: 12px;
+  }
+
+  .actions > * {
+    flex: 1 1 auto;
+  }
+
+  .actions form button {
+    width: 100%;
+  }
 }
 
 /* Wraps a table that may be wider than the page. */

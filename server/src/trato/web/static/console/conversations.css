@@ -13,11 +13,7 @@
 }
 
 .chips.filters {
-  flex-wrap: nowrap;
-  margin: -4px -16px 10px;
-  padding: 4px 16px;
-  overflow-x: auto;
-  scrollbar-width: none;
+  margin-block: 0 12px;
 }
 
 .conversation-summary {

@@ -1,7 +1,17 @@
-// Enhancements of the console's forms: each one is selected by a data attribute.
+// Enhancements of the console's forms: every form also works without them.
 
 const COPY_FEEDBACK_MS = 2000;
 const RESUBMISSION_DELAY_MS = 5000;
+
+let hasUnsavedInput = false;
+
+document.addEventListener("input", event => {
+  hasUnsavedInput ||= event.target.form?.method === "post";
+});
+
+window.addEventListener("beforeunload", event => {
+  if (hasUnsavedInput) event.preventDefault();
+});
 
 document.addEventListener("submit", event => {
   const form = event.target;
@@ -10,6 +20,7 @@ document.addEventListener("submit", event => {
     event.preventDefault();
     return;
   }
+  hasUnsavedInput = false;
   form.ariaBusy = "true";
   // The page stays open when the response is a download or the navigation is cancelled.
   setTimeout(() => (form.ariaBusy = null), RESUBMISSION_DELAY_MS);

@@ -54,6 +54,11 @@
   background: rgb(0 0 0 / 40%);
 }
 
+/* A popover's backdrop lets the tap that dismisses it reach the page. */
+body:has(#menu:popover-open) :is(main, .organization) {
+  pointer-events: none;
+}
+
 #menu > a {
   display: flex;
   flex: none;

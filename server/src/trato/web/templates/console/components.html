@@ -8,7 +8,7 @@
 {%- endmacro %}
 
 {% macro avatar(name) -%}
-<span class="avatar color-{{ name | length % 5 }}" aria-hidden="true">
+<span class="avatar color-{{ name.encode() | sum % 5 }}" aria-hidden="true">
   {{- name[0] | upper if name[:1].isalpha() else icon("user") -}}
 </span>
 {%- endmacro %}

@@ -3,7 +3,8 @@
 {% block subtitle %}Por onde os clientes falam com a sua empresa. Tudo chega na mesma caixa de entrada.{% endblock %}
 {% block content %}
 {% call(channel) ui.titled_list("Conectados", channels) %}
-{{ ui.row(channel.display_name, labels.channel_types[channel.type],
+{% set type_label = labels.channel_types[channel.type] %}
+{{ ui.row(channel.display_name, type_label if type_label not in channel.display_name,
   "/console/channels/%s/%s" | format("webchat" if channel.type == "webchat" else "meta", channel.id), ui.tile(channel.type)) }}
 {% endcall %}
 <h2 class="section-title">Conectar um canal</h2>

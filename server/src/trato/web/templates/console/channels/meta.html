@@ -20,7 +20,7 @@
   <ol class="steps">
     {% for step in steps %}
     {% if loop.index0 < passed_count %}
-    {{ ui.row(step_labels[step], "Confirmado pela Meta", leading=ui.tile("check")) }}
+    {{ ui.row(step_labels[step], "Verificado", leading=ui.tile("check")) }}
     {% elif loop.index0 == passed_count %}
     {{ ui.row(step_labels[step], failure_message, leading=ui.tile("alert", "danger")) }}
     {% else %}

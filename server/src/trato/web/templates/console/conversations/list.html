@@ -2,7 +2,7 @@
 {% block title %}Conversas{% endblock %}
 {% block subtitle %}Acompanhe o atendimento ao vivo. Para responder, use o aplicativo.{% endblock %}
 {% block live_content %}
-<nav class="chips filters" aria-label="Filtros">
+<nav class="chips scrolling filters" aria-label="Filtros">
   {% for query, label in [
     ("", "Em aberto"), ("filter=unanswered", "Sem resposta"), ("filter=unassigned", "Sem responsável"), ("status=closed", "Resolvidas"),
   ] %}

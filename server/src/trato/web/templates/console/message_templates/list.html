@@ -6,8 +6,9 @@
 {% if page.items %}
 {% for channel_id, templates in page.items | groupby("channel_id") %}
 {% call(template) ui.titled_list(channel_names[channel_id], templates) %}
-{{ ui.row(template.name, template.body, "/console/templates/" ~ template.id,
-  trailing=ui.badge("Indisponível", "warning") if template.unsupported_reason else ui.badge(template.language)) }}
+{{ ui.row(template.name | replace("_", " ") | capitalize, template.body, "/console/templates/" ~ template.id,
+  trailing=ui.badge("Indisponível", "warning") if template.unsupported_reason
+    else ui.badge(template.language) if template.language != "pt_BR") }}
 {% endcall %}
 {% endfor %}
 {{ ui.next_page_link(request, page, "Ver mais modelos") }}

@@ -7,7 +7,7 @@
 {{ forms.input("title", "Título", maxlength=80) }}
 {{ forms.input("shortcut", "Atalho", hint="O que se digita depois da barra, como pix em /pix.", maxlength=40, autocapitalize="none") }}
 {{ forms.textarea("body", "Mensagem", hint="Insira uma variável para o aplicativo preencher sozinho:", rows=5) }}
-<div class="chips">
+<div class="chips scrolling">
   {% for variable, label in labels.variables.items() %}
   <button type="button" class="chip" data-insert="{{ '{' ~ variable ~ '}' }}" aria-controls="body">{{ label }}</button>
   {% endfor %}

@@ -5,7 +5,7 @@
 {% block content %}
 {% for role, heading in [("manager", "Gerentes"), ("agent", "Atendentes")] %}
 {% call(user) ui.titled_list(heading, users | selectattr("is_active") | selectattr("role", "eq", role) | list) %}
-{{ ui.row(user.name, user.email, "/console/team/" ~ user.id, ui.avatar(user.name), ui.badge("Você") if user.id == profile.user.id) }}
+{{ ui.row(user.name ~ (" (você)" if user.id == profile.user.id), user.email, "/console/team/" ~ user.id, ui.avatar(user.name)) }}
 {% endcall %}
 {% endfor %}
 {% call(invitation) ui.titled_list("Convites pendentes", invitations) %}
