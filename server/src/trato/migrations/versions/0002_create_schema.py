@@ -229,6 +229,57 @@ def upgrade() -> None:
         postgresql_where=sa.text("is_active"),
     )
     op.create_table(
+        "assistant_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("user", "assistant", name="assistantrole", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("question_id", sa.Uuid(), nullable=True),
+        sa.Column("query_names", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("suggested_questions", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("citations", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("cited_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("conversation_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["org_id", "question_id"],
+            ["assistant_messages.org_id", "assistant_messages.id"],
+            name=op.f("fk_assistant_messages_org_id_question_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "user_id"],
+            ["users.org_id", "users.id"],
+            name=op.f("fk_assistant_messages_org_id_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"],
+            ["organizations.id"],
+            name=op.f("fk_assistant_messages_org_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_assistant_messages")),
+        sa.UniqueConstraint("org_id", "id", name=op.f("uq_assistant_messages_org_id_id")),
+        sa.UniqueConstraint("question_id", name=op.f("uq_assistant_messages_question_id")),
+    )
+    op.create_index(
+        "ix_assistant_messages_cited_ids",
+        "assistant_messages",
+        ["cited_ids"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_index(
+        "ix_assistant_messages_history", "assistant_messages", ["user_id", "sequence"], unique=False
+    )
+    op.create_table(
         "authorization_codes",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
