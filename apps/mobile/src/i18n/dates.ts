@@ -35,3 +35,12 @@ export function formatTimeOrDay(
     ? formatTime(date)
     : formatDay(t, date, now);
 }
+
+/** Returns a text such as "Amanhã, 09:00". */
+export function formatDayAndTime(
+  t: TFunction,
+  date: Date | string,
+  now: Date
+): string {
+  return `${formatDay(t, date, now)}, ${formatTime(date)}`;
+}

@@ -1,6 +1,60 @@
 import { defineStrings } from "../defineStrings";
 
 export const followUps = defineStrings({
-  "pt-BR": {},
-  en: {}
+  "pt-BR": {
+    createTitle: "Novo follow-up",
+    editTitle: "Editar follow-up",
+    titleField: "O que fazer",
+    defaultTitle: "Retornar contato",
+    titleRequired: "Escreva o que precisa ser feito.",
+    when: "Quando",
+    date: "Data",
+    dateInputPattern: "dd/MM/yyyy",
+    invalidDate: "Use uma data como 25/03.",
+    time: "Hora",
+    invalidTime: "Use uma hora como 14:30.",
+    presets: {
+      inOneHour: "Em 1 hora",
+      tomorrow: "Amanhã 9h",
+      monday: "Segunda 9h",
+      inOneWeek: "Em 1 semana"
+    },
+    pastDue: "Este horário já passou. O follow-up ficará como atrasado.",
+    scheduled: "Follow-up agendado: {{time}}",
+    complete: "Concluir {{title}}",
+    completed: "Follow-up concluído",
+    actions: "Opções de {{title}}",
+    reschedule: "Reagendar",
+    chooseTime: "Outra data ou editar",
+    deleteTitle: "Excluir este follow-up?",
+    deleteMessage: "“{{title}}” será excluído para toda a equipe."
+  },
+  en: {
+    createTitle: "New follow-up",
+    editTitle: "Edit follow-up",
+    titleField: "What to do",
+    defaultTitle: "Get back in touch",
+    titleRequired: "Write what needs to be done.",
+    when: "When",
+    date: "Date",
+    dateInputPattern: "MM/dd/yyyy",
+    invalidDate: "Use a date like 03/25.",
+    time: "Time",
+    invalidTime: "Use a time like 14:30.",
+    presets: {
+      inOneHour: "In 1 hour",
+      tomorrow: "Tomorrow 9:00",
+      monday: "Monday 9:00",
+      inOneWeek: "In 1 week"
+    },
+    pastDue: "This time has passed. The follow-up will be overdue.",
+    scheduled: "Follow-up scheduled: {{time}}",
+    complete: "Complete {{title}}",
+    completed: "Follow-up completed",
+    actions: "Options for {{title}}",
+    reschedule: "Reschedule",
+    chooseTime: "Another date, or edit",
+    deleteTitle: "Delete this follow-up?",
+    deleteMessage: "“{{title}}” will be deleted for the whole team."
+  }
 });

@@ -1,0 +1,81 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { Records } from "@trato/shared/api";
+import { formatBrlAmount } from "@trato/shared/money";
+import type { ReactElement } from "react";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import * as z from "zod/mini";
+import { Button } from "../../components/ui/Button";
+import { useConfirm } from "../../components/ui/ConfirmProvider";
+import { FormSheet } from "../../components/ui/FormSheet";
+import { useWorkspace } from "../../hooks/useWorkspace";
+import { buildValueSchema, OwnerField, ValueField } from "./cardFields";
+import { deleteCard, updateCard } from "./cardMutations";
+
+interface Props {
+  card: Records["card"];
+  onClose: () => void;
+}
+
+export function CardEditSheet({ card, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const workspace = useWorkspace();
+  const confirmAction = useConfirm();
+  const {
+    control,
+    handleSubmit,
+    formState: { isDirty, dirtyFields }
+  } = useForm({
+    defaultValues: {
+      value_cents:
+        card.value_cents > 0 ? formatBrlAmount(card.value_cents) : "",
+      owner_id: card.owner_id
+    },
+    resolver: zodResolver(
+      z.object({ value_cents: buildValueSchema(t), owner_id: z.string() })
+    )
+  });
+
+  // Only the changed fields are sent, so a colleague's change to the other one is kept.
+  const submitForm = handleSubmit(({ value_cents, owner_id }) => {
+    if (isDirty) {
+      updateCard(workspace, card, {
+        ...(dirtyFields.value_cents && { value_cents }),
+        ...(dirtyFields.owner_id && { owner_id })
+      });
+    }
+    onClose();
+  });
+
+  function confirmRemoval(): void {
+    confirmAction({
+      title: t("pipeline.removeTitle"),
+      message: t("pipeline.removeMessage", { name: card.subject_name }),
+      confirmLabel: t("pipeline.removeConfirm"),
+      isDestructive: true,
+      onConfirm() {
+        onClose();
+        deleteCard(workspace, card);
+      }
+    });
+  }
+
+  return (
+    <FormSheet
+      title={t("pipeline.editTitle")}
+      submitLabel={t("common.save")}
+      hasUnsavedInput={isDirty}
+      onSubmit={() => void submitForm()}
+      onClose={onClose}
+    >
+      <ValueField control={control} name="value_cents" />
+      <OwnerField control={control} name="owner_id" />
+      <Button
+        isCompact
+        variant="danger"
+        label={t("pipeline.remove")}
+        onPress={confirmRemoval}
+      />
+    </FormSheet>
+  );
+}

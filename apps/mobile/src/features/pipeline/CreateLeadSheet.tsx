@@ -1,0 +1,163 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { Records } from "@trato/shared/api";
+import type { ReactElement } from "react";
+import { useForm, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import * as z from "zod/mini";
+import { Banner } from "../../components/ui/Banner";
+import { FormSheet } from "../../components/ui/FormSheet";
+import {
+  SelectField,
+  type SelectOption
+} from "../../components/ui/SelectField";
+import { TextField } from "../../components/ui/TextField";
+import { useToast } from "../../components/ui/ToastProvider";
+import { useRecords } from "../../hooks/useRecords";
+import { useWorkspace } from "../../hooks/useWorkspace";
+import { CompanyField } from "../companies/CompanyField";
+import { getFieldProps } from "../records/fieldProps";
+import { buildNameSchema } from "../records/fieldSchemas";
+import { buildValueSchema, OwnerField, ValueField } from "./cardFields";
+import {
+  buildContactLeadsQuery,
+  createLead,
+  type LeadContact
+} from "./leadMutations";
+import { useOpenSubject } from "./useOpenSubject";
+import {
+  getFirstStage,
+  usePipelines,
+  useSelectedPipeline
+} from "./usePipelines";
+
+interface Props {
+  conversation?: Records["conversation"];
+  contact?: LeadContact;
+  /** Default: the pipeline that the user last selected on the board. */
+  initialPipeline?: Records["pipeline"];
+  /** Default: the contact's name. */
+  initialName?: string;
+  onClose: () => void;
+}
+
+export function CreateLeadSheet({
+  conversation,
+  contact = conversation?.contact,
+  initialPipeline,
+  initialName = contact?.name ?? "",
+  onClose
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const workspace = useWorkspace();
+  const showToast = useToast();
+  const openSubject = useOpenSubject();
+  const pipelines = usePipelines();
+  const selectedPipeline = useSelectedPipeline();
+  const defaultPipeline = initialPipeline ?? selectedPipeline;
+  const contactId = contact?.id ?? null;
+  const [existingLead] = useRecords(buildContactLeadsQuery(contactId));
+  const { control, handleSubmit, formState, setValue } = useForm({
+    defaultValues: {
+      name: initialName,
+      pipeline_id: defaultPipeline?.id ?? "",
+      stage_id: defaultPipeline ? getFirstStage(defaultPipeline).id : "",
+      value_cents: "",
+      company_id: contact?.company_id ?? null,
+      owner_id: workspace.getUser().id
+    },
+    resolver: zodResolver(
+      z.object({
+        name: buildNameSchema(t),
+        pipeline_id: z.string(),
+        stage_id: z.string(),
+        value_cents: buildValueSchema(t),
+        company_id: z.nullable(z.string()),
+        owner_id: z.string()
+      })
+    )
+  });
+  const pipelineId = useWatch({ control, name: "pipeline_id" });
+  const pipeline = pipelines.find(({ id }) => id === pipelineId);
+
+  function selectFirstStage(newPipelineId: string): void {
+    const newPipeline = pipelines.find(({ id }) => id === newPipelineId);
+    if (newPipeline) setValue("stage_id", getFirstStage(newPipeline).id);
+  }
+
+  const submitForm = handleSubmit(({ name, company_id, ...cardFields }) => {
+    const lead = createLead(
+      workspace,
+      {
+        name,
+        company_id,
+        contact_id: contactId,
+        source_conversation_id: conversation?.id ?? null
+      },
+      pipeline && cardFields
+    );
+    showToast({
+      text: t("pipeline.leadCreated"),
+      action: { label: t("common.open"), onPress: () => openSubject(lead) }
+    });
+    onClose();
+  });
+
+  return (
+    <FormSheet
+      title={t("pipeline.newLead")}
+      submitLabel={t("pipeline.createLead")}
+      hasUnsavedInput={formState.isDirty}
+      onSubmit={() => void submitForm()}
+      onClose={onClose}
+    >
+      {existingLead && (
+        <Banner
+          tone="warning"
+          icon="info"
+          text={t("pipeline.contactHasLead", { name: existingLead.name })}
+          onPress={() => {
+            onClose();
+            openSubject({ ...existingLead, type: "lead" });
+          }}
+        />
+      )}
+      <TextField control={control} {...getFieldProps(t, "name")} />
+      {pipeline && (
+        <>
+          <View style={styles.row}>
+            <View style={styles.column}>
+              <SelectField
+                control={control}
+                name="pipeline_id"
+                label={t("pipeline.title")}
+                options={pipelines.map(buildOption)}
+                onChange={selectFirstStage}
+              />
+            </View>
+            <View style={styles.column}>
+              <SelectField
+                control={control}
+                name="stage_id"
+                label={t("pipeline.stage")}
+                options={pipeline.stages.map(buildOption)}
+              />
+            </View>
+          </View>
+          <ValueField control={control} name="value_cents" />
+        </>
+      )}
+      <CompanyField control={control} name="company_id" />
+      {pipeline && <OwnerField control={control} name="owner_id" />}
+    </FormSheet>
+  );
+}
+
+function buildOption({ id, name }: { id: string; name: string }): SelectOption {
+  return { value: id, label: name };
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", gap: 16 },
+  column: { flexGrow: 1, flexShrink: 1, flexBasis: 150 }
+});

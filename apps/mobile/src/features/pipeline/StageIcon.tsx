@@ -1,0 +1,17 @@
+import type { Schemas } from "@trato/shared/api";
+import type { ReactElement } from "react";
+import { Icon } from "../../components/ui/Icon";
+
+const STAGE_ICONS = {
+  open: { name: "circle-dot", color: "textSecondary" },
+  won: { name: "trophy", color: "success" },
+  lost: { name: "circle-x", color: "danger" }
+} as const;
+
+export function StageIcon({
+  kind
+}: {
+  kind: Schemas["StageKind"];
+}): ReactElement {
+  return <Icon {...STAGE_ICONS[kind]} size={18} />;
+}

@@ -1,0 +1,41 @@
+import type { Records, Schemas } from "@trato/shared/api";
+import { useEffect } from "react";
+import type { RecordQuery } from "../../data/recordReader";
+import { useRecords } from "../../hooks/useRecords";
+import { useServices } from "../../hooks/useServices";
+
+const SELECTED_PIPELINE_KEY = "selectedPipelineId";
+
+export const PIPELINES_QUERY: RecordQuery<"pipeline"> = {
+  recordType: "pipeline",
+  orderBy: "julianday(payload ->> 'created_at'), id"
+};
+
+export function usePipelines(): Records["pipeline"][] {
+  return useRecords(PIPELINES_QUERY);
+}
+
+/** Returns the pipeline `requestedId` and remembers it; without one, the remembered or the oldest. */
+export function useSelectedPipeline(
+  requestedId?: string
+): Records["pipeline"] | undefined {
+  const { keyValueStore } = useServices().platform;
+  const pipelines = usePipelines();
+  const selectedId =
+    requestedId ?? keyValueStore.getItem(SELECTED_PIPELINE_KEY);
+
+  useEffect(() => {
+    if (requestedId) keyValueStore.setItem(SELECTED_PIPELINE_KEY, requestedId);
+  }, [keyValueStore, requestedId]);
+
+  return pipelines.find(({ id }) => id === selectedId) ?? pipelines[0];
+}
+
+/** Returns the stage where a new card starts. */
+export function getFirstStage(
+  pipeline: Records["pipeline"]
+): Schemas["StageOut"] {
+  const stage = pipeline.stages.find(({ kind }) => kind === "open");
+  if (!stage) throw new Error(`pipeline ${pipeline.id} has no open stage`);
+  return stage;
+}
