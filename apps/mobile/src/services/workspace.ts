@@ -1,23 +1,31 @@
 import type { Records } from "@trato/shared/api";
 import { migrateDatabase } from "../data/database";
 import { DraftRepository } from "../data/draftRepository";
+import { MediaFileRepository } from "../data/mediaFileRepository";
 import { RecordCache } from "../data/recordCache";
 import { UNSENT_MIGRATIONS } from "../data/unsentMigrations";
 import type { PlatformAdapters } from "../platform/adapters";
 import type { SqliteDatabase } from "../platform/sqlite";
 import type { ApiClient } from "./api/apiClient";
 import { logWarning } from "./logger";
+import { AudioPlayback } from "./media/audioPlayback";
+import { MediaStore } from "./media/mediaStore";
+import { MediaUploader } from "./media/mediaUploader";
+import { TransferClient } from "./media/transferClient";
 import { Outbox } from "./outbox/outbox";
 import { OutboxSender } from "./outbox/outboxSender";
 import type { Membership } from "./session/session";
 import { EventSync } from "./sync/eventSync";
 import { RealtimeConnection } from "./sync/realtimeConnection";
 
-/** One signed-in user's databases and connections. */
+/** One signed-in user's databases, files and connections. */
 export class Workspace {
   readonly cache: RecordCache;
   readonly drafts: DraftRepository;
   readonly outbox: Outbox;
+  readonly media: MediaStore;
+  readonly uploader: MediaUploader;
+  readonly audio: AudioPlayback;
   readonly sync: EventSync;
   readonly realtime: RealtimeConnection;
   private readonly cacheDatabase: SqliteDatabase;
@@ -51,7 +59,25 @@ export class Workspace {
     migrateDatabase(this.unsentDatabase, UNSENT_MIGRATIONS);
     this.drafts = new DraftRepository(this.unsentDatabase);
     this.outbox = new Outbox(this.unsentDatabase, this.cache);
-    this.outboxSender = new OutboxSender(this.outbox, api, this.cache);
+
+    const { files } = platform.media;
+    const transfers = new TransferClient(platform.apiUrl, api, files);
+    this.media = new MediaStore(
+      membership.user.id,
+      files,
+      transfers,
+      new MediaFileRepository(this.cacheDatabase),
+      this.cache,
+      this.outbox
+    );
+    this.audio = new AudioPlayback(this.media);
+    this.uploader = new MediaUploader(transfers, this.outbox);
+    this.outboxSender = new OutboxSender(
+      this.outbox,
+      api,
+      this.cache,
+      this.uploader
+    );
 
     this.sync = new EventSync(api, this.cache, () => this.getAccessScope());
     this.realtime = new RealtimeConnection(platform, api.tokens, this.sync);
@@ -96,6 +122,7 @@ export class Workspace {
     this.stopNetworking();
     this.cacheDatabase.deleteFile();
     this.unsentDatabase.deleteFile();
+    this.media.eraseFiles();
   }
 
   private getAccessScope(): string {
@@ -108,5 +135,7 @@ export class Workspace {
   private stopNetworking(): void {
     this.realtime.close();
     this.outboxSender.close();
+    this.uploader.close();
+    this.media.close();
   }
 }

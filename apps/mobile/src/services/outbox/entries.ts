@@ -2,9 +2,20 @@ import type { RecordType } from "@trato/shared/api";
 import type { LocalChange } from "../../data/localChanges";
 import type { ApiRequest } from "../api/requests";
 
+/** A file that `MediaStore.importFile` has stored. */
+export interface Upload {
+  mediaId: string;
+  path: string;
+  fileName: string;
+  mime: string;
+  size: number;
+}
+
 /** One write, as plain data. */
 export interface Mutation {
   request: ApiRequest;
+  /** Sent to `POST /media` before `request`, which refers to its `mediaId`. */
+  upload?: Upload;
   /** The type of the record in the response, and in the `current` of a 409. */
   recordType: RecordType;
   /** What screens show until the server answers. */
@@ -33,6 +44,10 @@ export function listVisibleChanges(entry: OutboxEntry): LocalChange[] {
   return entry.changes.filter(
     change => entry.errorCode === null || change.action === "create"
   );
+}
+
+export function listUploads(entries: OutboxEntry[]): Upload[] {
+  return entries.flatMap(entry => entry.upload ?? []);
 }
 
 export function listRecordIds(entry: OutboxEntry): string[] {

@@ -2,6 +2,7 @@ import type { RecordCache } from "../../data/recordCache";
 import type { ApiClient } from "../api/apiClient";
 import { ApiError, getErrorCode } from "../api/errors";
 import { getBackoffDelayMs } from "../backoff";
+import type { MediaUploader } from "../media/mediaUploader";
 import { listSendableEntries, type OutboxEntry } from "./entries";
 import type { Outbox } from "./outbox";
 
@@ -22,7 +23,8 @@ export class OutboxSender {
   constructor(
     private readonly outbox: Outbox,
     private readonly api: ApiClient,
-    private readonly cache: RecordCache
+    private readonly cache: RecordCache,
+    private readonly uploader: MediaUploader
   ) {
     outbox.entries.subscribe(() => this.sendReadyEntries());
     this.sendReadyEntries();
@@ -58,6 +60,10 @@ export class OutboxSender {
   }
 
   private async sendEntry(entry: OutboxEntry): Promise<void> {
+    if (entry.upload) {
+      await this.uploader.uploadFile(entry.upload);
+      if (!this.isActive(entry)) return;
+    }
     const headers = { "Idempotency-Key": entry.id };
     const { data, sequence } = await this.api.sendRequest(entry.request, {
       headers
@@ -76,7 +82,7 @@ export class OutboxSender {
     const isDeferred =
       DEFERRAL_STATUSES.includes(status) ||
       (!isClientError && !(await this.api.transport.isServerReachable()));
-    if (this.isClosed) return;
+    if (!this.isActive(entry)) return;
     if (isDeferred) {
       this.pauseSending();
     } else if (
@@ -89,6 +95,14 @@ export class OutboxSender {
       this.pauseSending();
       this.countAttempt(entry, getErrorCode(error));
     }
+  }
+
+  /** Returns false once the sender is closed or the user has discarded `entry`. */
+  private isActive(entry: OutboxEntry): boolean {
+    return (
+      !this.isClosed &&
+      this.outbox.entries.getState().some(({ id }) => id === entry.id)
+    );
   }
 
   private countAttempt(entry: OutboxEntry, errorCode: string): void {

@@ -1,0 +1,140 @@
+import type { Records } from "@trato/shared/api";
+import type { TFunction } from "i18next";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Banner } from "../../components/ui/Banner";
+import { OptionRow } from "../../components/ui/OptionRow";
+import { Sheet } from "../../components/ui/Sheet";
+import { useToast } from "../../components/ui/ToastProvider";
+import { useServices } from "../../hooks/useServices";
+import { useHasPlanFeature, useWorkspace } from "../../hooks/useWorkspace";
+import { PermissionDeniedError, type PickedFile } from "../../platform/media";
+import { GUTTER } from "../../styles/theme";
+import { DocumentOptions } from "../documents/DocumentOptions";
+import {
+  attachDocument,
+  attachPickedFile,
+  type Attachment,
+  type AttachmentRefusal
+} from "./attachments";
+import { formatFileSize } from "./fileDescriptions";
+
+// A JPEG of this size is well under 5 MB, the smallest image limit of any channel.
+const PHOTO_OPTIONS = { maxCount: 10, maxDimension: 1600 };
+
+interface Props {
+  channel: Records["channel"];
+  /** Receives at least one attachment. `onClose` follows. */
+  onSelect: (attachments: Attachment[]) => void;
+  onClose: () => void;
+}
+
+export function AttachmentSheet({
+  channel,
+  onSelect,
+  onClose
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const { pickers } = useServices().platform.media;
+  const mediaStore = useWorkspace().media;
+  const hasDocuments = useHasPlanFeature("documents");
+  const showToast = useToast();
+  const [isChoosingDocument, setIsChoosingDocument] = useState(false);
+  const [isPicking, setIsPicking] = useState(false);
+  const [errorText, setErrorText] = useState("");
+  const limits = channel.limits.media;
+
+  function finishSelection(results: (Attachment | AttachmentRefusal)[]): void {
+    const attachments = results.filter(result => "media" in result);
+    const refusalText = results
+      .filter(result => "reason" in result)
+      .map(refusal => describeRefusal(t, refusal))
+      .join("\n");
+    if (attachments.length === 0) return setErrorText(refusalText);
+    if (refusalText) showToast({ text: refusalText });
+    onSelect(attachments);
+    onClose();
+  }
+
+  async function attachFiles(selection: Promise<PickedFile[]>): Promise<void> {
+    setIsPicking(true);
+    try {
+      const files = await selection;
+      finishSelection(
+        await Promise.all(
+          files.map(file => attachPickedFile(mediaStore, limits, file))
+        )
+      );
+    } catch (error) {
+      setErrorText(
+        t(
+          error instanceof PermissionDeniedError
+            ? "media.permissionDenied"
+            : "media.pickerFailed"
+        )
+      );
+    } finally {
+      setIsPicking(false);
+    }
+  }
+
+  return (
+    <Sheet
+      title={t(isChoosingDocument ? "media.library" : "media.attachTitle")}
+      onClose={onClose}
+    >
+      {errorText !== "" && (
+        <View style={styles.error}>
+          <Banner icon="circle-alert" tone="danger" text={errorText} />
+        </View>
+      )}
+      {isChoosingDocument ? (
+        <DocumentOptions
+          onSelect={document =>
+            finishSelection([attachDocument(limits, document)])
+          }
+        />
+      ) : (
+        <>
+          <OptionRow
+            icon="images"
+            label={t("media.photos")}
+            isDisabled={isPicking}
+            onPress={() => void attachFiles(pickers.pickPhotos(PHOTO_OPTIONS))}
+          />
+          <OptionRow
+            icon="file"
+            label={t("media.files")}
+            isDisabled={isPicking}
+            onPress={() => void attachFiles(pickers.pickFiles())}
+          />
+          {hasDocuments && (
+            <OptionRow
+              icon="folder-open"
+              label={t("media.library")}
+              isDisabled={isPicking}
+              onPress={() => {
+                setErrorText("");
+                setIsChoosingDocument(true);
+              }}
+            />
+          )}
+        </>
+      )}
+    </Sheet>
+  );
+}
+
+function describeRefusal(t: TFunction, refusal: AttachmentRefusal): string {
+  const { fileName } = refusal;
+  if (refusal.reason !== "tooLarge")
+    return t(`media.refusals.${refusal.reason}`, { fileName });
+  return t("media.refusals.tooLarge", {
+    fileName,
+    size: formatFileSize(t, refusal.size),
+    maxSize: formatFileSize(t, refusal.maxSize)
+  });
+}
+
+const styles = StyleSheet.create({ error: { paddingHorizontal: GUTTER } });
