@@ -1,5 +1,6 @@
 import type { Records } from "@trato/shared/api";
 import { createSearchMatcher } from "@trato/shared/search";
+import { buildEmptyConversation } from "../../../src/features/contacts/buildEmptyConversation";
 import type { FakeServer } from "../fakeServer";
 import { buildPage } from "../recordStore";
 import { ORG_ID } from "./accounts";
@@ -108,6 +109,21 @@ export function addRecordRoutes({ http, records, userId }: FakeServer): void {
         .listRecords("conversation")
         .filter(conversation => conversation.contact_id === path.contact_id)
     )
+  );
+
+  http.setRoute(
+    "post",
+    "/contacts/{contact_id}/conversations",
+    ({ path, body }) =>
+      records.saveRecord(
+        "conversation",
+        buildEmptyConversation({
+          ...body,
+          contact: records.getRecord("contact", path.contact_id),
+          assignee_id: userId,
+          last_message_at: new Date().toISOString()
+        })
+      )
   );
 
   http.setRoute("get", "/companies", ({ query }) =>

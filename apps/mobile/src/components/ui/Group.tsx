@@ -3,7 +3,9 @@ import { View } from "react-native";
 import { Divider } from "react-native-paper";
 import { GUTTER } from "../../styles/theme";
 import { createThemedStyles } from "../../styles/useTheme";
+import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
+import { Touchable } from "./Touchable";
 
 export function SectionHeading({ title }: { title: string }): ReactElement {
   return (
@@ -32,6 +34,71 @@ export function Group({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
+export function IconTile({
+  icon,
+  isTinted
+}: {
+  icon: IconName;
+  isTinted?: boolean;
+}): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.tile, isTinted && styles.tintedTile]}>
+      <Icon
+        name={icon}
+        size={18}
+        color={isTinted ? "accent" : "textSecondary"}
+      />
+    </View>
+  );
+}
+
+interface RowProps {
+  title: string;
+  onPress: () => void;
+  detail?: ReactNode;
+  icon?: IconName;
+  /** Shown instead of `icon`, such as an avatar. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** True for a row that adds or starts something; it takes the accent color. */
+  isAction?: boolean;
+  accessibilityHint?: string;
+}
+
+/** A row of a Group, or of a plain section. */
+export function GroupRow({
+  title,
+  detail,
+  icon,
+  leading,
+  trailing,
+  isAction,
+  ...touchableProps
+}: RowProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable feedback="fill" style={styles.row} {...touchableProps}>
+      {icon ? <IconTile icon={icon} isTinted={isAction} /> : leading}
+      <View style={styles.texts}>
+        <Text
+          variant="title"
+          color={isAction ? "accent" : "text"}
+          numberOfLines={2}
+        >
+          {title}
+        </Text>
+        {!!detail && (
+          <Text variant="detail" color="textSecondary" numberOfLines={2}>
+            {detail}
+          </Text>
+        )}
+      </View>
+      {trailing}
+    </Touchable>
+  );
+}
+
 const useStyles = createThemedStyles(colors => ({
   heading: { paddingHorizontal: GUTTER, paddingTop: 18, paddingBottom: 8 },
   card: {
@@ -41,5 +108,23 @@ const useStyles = createThemedStyles(colors => ({
     borderWidth: 1,
     borderColor: colors.divider,
     backgroundColor: colors.surface
-  }
+  },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+    minHeight: 62,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 8
+  },
+  texts: { flex: 1 },
+  tile: {
+    alignItems: "center",
+    justifyContent: "center",
+    width: 40,
+    height: 40,
+    borderRadius: 12,
+    backgroundColor: colors.muted
+  },
+  tintedTile: { backgroundColor: colors.accentTint }
 }));

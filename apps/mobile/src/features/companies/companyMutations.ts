@@ -3,6 +3,7 @@ import { v4 as createUuid } from "uuid";
 import { buildRequest } from "../../services/api/requests";
 import type { Workspace } from "../../services/workspace";
 import { summarizeFields } from "../records/formatFields";
+import { listRenameChanges } from "../records/subject";
 
 type Company = Records["company"];
 type CompanyFields = Pick<
@@ -49,7 +50,8 @@ export function updateCompany(
     }),
     recordType: "company",
     changes: [
-      { action: "update", recordType: "company", id: company.id, fields }
+      { action: "update", recordType: "company", id: company.id, fields },
+      ...listRenameChanges(workspace, company.id, fields.name)
     ],
     summary: summarizeFields({ name: company.name, ...fields })
   });

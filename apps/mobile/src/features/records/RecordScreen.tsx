@@ -1,3 +1,118 @@
-export function RecordScreen(): null {
-  return null;
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { LoadPlaceholder } from "../../components/LoadPlaceholder";
+import { StackScreen } from "../../components/StackScreen";
+import { IconButton } from "../../components/ui/IconButton";
+import { TabStrip } from "../../components/ui/TabStrip";
+import type { StackRouteProps } from "../../navigation/routes";
+import { CompanyFormSheet } from "../companies/CompanyFormSheet";
+import { CompanyActions, ContactActions } from "../contacts/ContactActions";
+import { useRememberRecord } from "../search/recentRecords";
+import { ContactsTab } from "./ContactsTab";
+import { FailedEditBanner } from "./FailedEditBanner";
+import { FollowUpsTab } from "./FollowUpsTab";
+import { HistoryTab } from "./HistoryTab";
+import { LeadFormSheet } from "./LeadFormSheet";
+import { NotesTab } from "./NotesTab";
+import { PipelineCards } from "./PipelineCards";
+import { ProfileHeader } from "./ProfileHeader";
+import { useSubjectProfile } from "./useSubjectProfile";
+
+const TABS = ["contacts", "notes", "followUps", "history"] as const;
+const TAB_STRIP_INDEX = 1;
+
+export function RecordScreen({
+  route
+}: StackRouteProps<"Record">): ReactElement {
+  const { subjectType, subjectId } = route.params;
+  const { t } = useTranslation();
+  const [tab, setTab] = useState<(typeof TABS)[number]>("contacts");
+  const [isEditing, setIsEditing] = useState(false);
+  const { source, subject, lead, company, contact } = useSubjectProfile(
+    subjectType,
+    subjectId
+  );
+  useRememberRecord(subjectType, source.record?.id);
+  const title = t(`records.types.${subjectType}`);
+  const openForm = (): void => setIsEditing(true);
+  const closeForm = (): void => setIsEditing(false);
+
+  if (!subject) {
+    return (
+      <StackScreen title={title}>
+        <LoadPlaceholder
+          source={source}
+          emptyIcon="search-x"
+          emptyText={t("errors.not_found")}
+        />
+      </StackScreen>
+    );
+  }
+  return (
+    <StackScreen
+      title={title}
+      actions={
+        <IconButton
+          icon="pencil"
+          label={t(`records.${subjectType}.edit`)}
+          isDisabled={!source.record}
+          onPress={openForm}
+        />
+      }
+    >
+      <FailedEditBanner recordId={subject.id} onReview={openForm} />
+      {contact && (
+        <FailedEditBanner recordId={contact.id} onReview={openForm} />
+      )}
+      <ScrollView stickyHeaderIndices={[TAB_STRIP_INDEX]}>
+        <View>
+          <ProfileHeader
+            name={subject.name}
+            subtitle={lead && company?.name}
+            tags={source.record?.tags}
+          />
+          {contact ? (
+            <ContactActions contact={contact} />
+          ) : (
+            <CompanyActions company={lead?.contact_id ? undefined : company} />
+          )}
+          <PipelineCards subject={subject} />
+        </View>
+        <TabStrip
+          tabs={TABS.map(key => ({ key, label: t(`records.tabs.${key}`) }))}
+          selectedKey={tab}
+          onSelect={setTab}
+        />
+        <View style={styles.tabContent}>
+          {tab === "contacts" &&
+            (source.record ? (
+              <ContactsTab
+                lead={lead}
+                company={company}
+                onEditLead={openForm}
+              />
+            ) : (
+              <LoadPlaceholder
+                source={source}
+                emptyIcon="users"
+                emptyText={t("records.contact.empty")}
+              />
+            ))}
+          {tab === "notes" && <NotesTab subject={subject} />}
+          {tab === "followUps" && <FollowUpsTab subject={subject} />}
+          {tab === "history" && <HistoryTab subject={subject} />}
+        </View>
+      </ScrollView>
+      {isEditing && lead && <LeadFormSheet lead={lead} onClose={closeForm} />}
+      {isEditing && !lead && company && (
+        <CompanyFormSheet company={company} onClose={closeForm} />
+      )}
+    </StackScreen>
+  );
 }
+
+const styles = StyleSheet.create({
+  // The minimum height keeps the tabs from jumping when a shorter one is selected.
+  tabContent: { minHeight: 360, paddingBottom: 24 }
+});

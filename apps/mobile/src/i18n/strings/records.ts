@@ -19,6 +19,8 @@ export const records = defineStrings({
     },
     validation: {
       nameRequired: "Informe o nome.",
+      phoneRequired: "Informe o telefone.",
+      noteRequired: "Escreva a nota.",
       tooLong: "Use no máximo {{maxLength}} caracteres.",
       phone: "Telefone inválido. Informe o DDD, como em (11) 98765-4321.",
       email: "E-mail inválido. Use o formato nome@empresa.com.br.",
@@ -32,7 +34,86 @@ export const records = defineStrings({
       none: "Sem empresa",
       notCached: "Empresa atual",
       notFound: "Nenhuma empresa encontrada."
-    }
+    },
+    lead: {
+      plural: "Leads",
+      create: "Criar lead",
+      edit: "Editar lead",
+      linkCompany: "Vincular a uma empresa",
+      linkCompanyReason: "Para adicionar outros contatos"
+    },
+    contact: {
+      create: "Novo contato",
+      add: "Adicionar contato",
+      edit: "Editar contato",
+      empty: "Nenhum contato ainda. Adicione a pessoa com quem você negocia.",
+      conversations: "Conversas",
+      knownOpen: "Já tem este telefone. Toque para abrir.",
+      knownUse: "Já tem este telefone. Toque para usar este contato.",
+      openExisting: "Abrir contato",
+      useExisting: "Usar contato"
+    },
+    actions: {
+      call: "Ligar",
+      email: "E-mail",
+      whatsApp: "WhatsApp",
+      noApp: "Este aparelho não tem um aplicativo para isso."
+    },
+    whatsApp: {
+      newConversation: "Nova conversa",
+      start: "Iniciar conversa",
+      optional: "Opcional",
+      knownContact: "Já está nos contatos",
+      templateHint:
+        "No WhatsApp, a primeira mensagem precisa ser um modelo aprovado.",
+      chooseChannel: "Conversar por qual número?",
+      noChannel: "Nenhum WhatsApp conectado. Peça ao gerente para conectar um."
+    },
+    card: {
+      add: "Adicionar a um funil",
+      move: "Mover",
+      edit: "Editar valor e responsável",
+      owner: "Responsável: {{name}}"
+    },
+    tabs: {
+      contacts: "Contatos",
+      notes: "Notas",
+      followUps: "Follow-ups",
+      history: "Histórico"
+    },
+    note: {
+      add: "Adicionar nota",
+      create: "Nova nota",
+      edit: "Editar nota",
+      delete: "Excluir nota",
+      body: "Nota",
+      placeholder: "Só a sua equipe vê as notas.",
+      unsent: "Ainda não enviada",
+      empty:
+        "Nenhuma nota. Anote o que a equipe precisa saber sobre este cliente.",
+      deleteTitle: "Excluir esta nota?",
+      deleteMessage: "Ela será excluída para toda a equipe."
+    },
+    followUp: {
+      add: "Adicionar follow-up",
+      completed: "Concluídos",
+      empty: "Nenhum follow-up. Agende o próximo passo com este cliente."
+    },
+    history: {
+      empty:
+        "Mensagens, mudanças de etapa, notas e follow-ups concluídos aparecem aqui.",
+      created: "Lead criado",
+      createdFromConversation:
+        "Lead criado a partir de uma conversa no {{channel}}",
+      entered: "Entrou no funil em {{to}}",
+      moved: "Movido de {{from}} para {{to}}",
+      followUpDone: "Follow-up concluído"
+    },
+    details: "Dados",
+    copy: "Copiar",
+    copied: "Copiado",
+    showMore: "Mostrar mais",
+    reviewFailedEdit: "Toque para rever o que você digitou."
   },
   en: {
     types: { lead: "Lead", company: "Company", contact: "Contact" },
@@ -52,6 +133,8 @@ export const records = defineStrings({
     },
     validation: {
       nameRequired: "Enter a name.",
+      phoneRequired: "Enter a phone number.",
+      noteRequired: "Write the note.",
       tooLong: "Use at most {{maxLength}} characters.",
       phone: "Invalid phone. Include the area code, as in (11) 98765-4321.",
       email: "Invalid e-mail. Use the format name@company.com.",
@@ -65,6 +148,85 @@ export const records = defineStrings({
       none: "No company",
       notCached: "Current company",
       notFound: "No companies found."
-    }
+    },
+    lead: {
+      plural: "Leads",
+      create: "Create lead",
+      edit: "Edit lead",
+      linkCompany: "Link to a company",
+      linkCompanyReason: "To add other contacts"
+    },
+    contact: {
+      create: "New contact",
+      add: "Add contact",
+      edit: "Edit contact",
+      empty: "No contacts yet. Add the person you deal with.",
+      conversations: "Conversations",
+      knownOpen: "Already has this number. Tap to open.",
+      knownUse: "Already has this number. Tap to use this contact.",
+      openExisting: "Open contact",
+      useExisting: "Use contact"
+    },
+    actions: {
+      call: "Call",
+      email: "E-mail",
+      whatsApp: "WhatsApp",
+      noApp: "This device has no app for that."
+    },
+    whatsApp: {
+      newConversation: "New conversation",
+      start: "Start conversation",
+      optional: "Optional",
+      knownContact: "Already a contact",
+      templateHint:
+        "On WhatsApp, the first message must be an approved template.",
+      chooseChannel: "Message from which number?",
+      noChannel: "No WhatsApp is connected. Ask your manager to connect one."
+    },
+    card: {
+      add: "Add to a pipeline",
+      move: "Move",
+      edit: "Edit value and owner",
+      owner: "Owner: {{name}}"
+    },
+    tabs: {
+      contacts: "Contacts",
+      notes: "Notes",
+      followUps: "Follow-ups",
+      history: "History"
+    },
+    note: {
+      add: "Add note",
+      create: "New note",
+      edit: "Edit note",
+      delete: "Delete note",
+      body: "Note",
+      placeholder: "Only your team sees notes.",
+      unsent: "Not sent yet",
+      empty:
+        "No notes. Write down what the team should know about this customer.",
+      deleteTitle: "Delete this note?",
+      deleteMessage: "It will be deleted for the whole team."
+    },
+    followUp: {
+      add: "Add follow-up",
+      completed: "Completed",
+      empty: "No follow-ups. Schedule the next step with this customer."
+    },
+    history: {
+      empty:
+        "Messages, stage moves, notes and completed follow-ups appear here.",
+      created: "Lead created",
+      createdFromConversation:
+        "Lead created from a conversation on {{channel}}",
+      entered: "Entered the pipeline at {{to}}",
+      moved: "Moved from {{from}} to {{to}}",
+      followUpDone: "Follow-up completed"
+    },
+    details: "Details",
+    copy: "Copy",
+    copied: "Copied",
+    showMore: "Show more",
+    reviewFailedEdit: "Tap to review what you typed."
   }
 });

@@ -1,0 +1,73 @@
+import type { Records } from "@trato/shared/api";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { LoadPlaceholder } from "../../components/LoadPlaceholder";
+import { GroupRow, SectionHeading } from "../../components/ui/Group";
+import { useChildList } from "../../hooks/useChildList";
+import { useCurrentTime } from "../../hooks/useCurrentTime";
+import type { SyncedList } from "../../hooks/useSyncedList";
+import { buildRequest } from "../../services/api/requests";
+import { FollowUpRow } from "../followUps/FollowUpRow";
+import { FollowUpSheet } from "../followUps/FollowUpSheet";
+import { PAGE_SIZE, ShowMoreButton } from "./ShowMoreButton";
+import { getSubjectKeys, type Subject } from "./subject";
+
+export function FollowUpsTab({ subject }: { subject: Subject }): ReactElement {
+  const { t } = useTranslation();
+  const now = useCurrentTime();
+  const [isAdding, setIsAdding] = useState(false);
+  const open = useFollowUps(subject, true);
+  const completed = useFollowUps(subject, false);
+
+  function renderRow(followUp: Records["follow_up"]): ReactElement {
+    return <FollowUpRow key={followUp.id} followUp={followUp} now={now} />;
+  }
+
+  return (
+    <>
+      <GroupRow
+        isAction
+        icon="plus"
+        title={t("records.followUp.add")}
+        onPress={() => setIsAdding(true)}
+      />
+      {open.items.map(renderRow)}
+      <ShowMoreButton list={open} />
+      {open.items.length + completed.items.length === 0 && (
+        <LoadPlaceholder
+          source={open}
+          emptyIcon="calendar-check"
+          emptyText={t("records.followUp.empty")}
+        />
+      )}
+      {completed.items.length > 0 && (
+        <SectionHeading title={t("records.followUp.completed")} />
+      )}
+      {completed.items.map(renderRow)}
+      <ShowMoreButton list={completed} />
+      {isAdding && (
+        <FollowUpSheet subject={subject} onClose={() => setIsAdding(false)} />
+      )}
+    </>
+  );
+}
+
+function useFollowUps(
+  subject: Subject,
+  isOpen: boolean
+): SyncedList<Records["follow_up"]> {
+  return useChildList(
+    subject.id,
+    {
+      recordType: "follow_up",
+      where:
+        "payload ->> 'subject_id' = ? AND (payload ->> 'done_at' IS NULL) = ?",
+      params: [subject.id, Number(isOpen)],
+      orderBy: "julianday(payload ->> 'due_at'), id",
+      limit: PAGE_SIZE
+    },
+    buildRequest("get", "/follow-ups", {
+      query: { ...getSubjectKeys(subject), is_open: isOpen, limit: PAGE_SIZE }
+    })
+  );
+}

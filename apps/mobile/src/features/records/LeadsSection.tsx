@@ -1,0 +1,55 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Group, GroupRow, SectionHeading } from "../../components/ui/Group";
+import { useChildList } from "../../hooks/useChildList";
+import { buildRequest } from "../../services/api/requests";
+import { RecordRow } from "./RecordRow";
+import { PAGE_SIZE, ShowMoreButton } from "./ShowMoreButton";
+
+interface Props {
+  parentField: "contact_id" | "company_id";
+  parentId: string;
+  onCreate?: () => void;
+}
+
+/** The leads of a contact or company. */
+export function LeadsSection({
+  parentField,
+  parentId,
+  onCreate
+}: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const leads = useChildList(
+    parentId,
+    {
+      recordType: "lead",
+      where: `payload ->> '${parentField}' = ?`,
+      params: [parentId],
+      orderBy: "payload ->> 'name' COLLATE NOCASE",
+      limit: PAGE_SIZE
+    },
+    buildRequest("get", "/leads", {
+      query: { [parentField]: parentId, limit: PAGE_SIZE }
+    })
+  );
+  if (leads.items.length === 0 && !onCreate) return null;
+  return (
+    <>
+      <SectionHeading title={t("records.lead.plural")} />
+      <Group>
+        {leads.items.map(lead => (
+          <RecordRow key={lead.id} type="lead" id={lead.id} />
+        ))}
+        {onCreate && (
+          <GroupRow
+            isAction
+            icon="plus"
+            title={t("records.lead.create")}
+            onPress={onCreate}
+          />
+        )}
+      </Group>
+      <ShowMoreButton list={leads} />
+    </>
+  );
+}

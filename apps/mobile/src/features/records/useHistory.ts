@@ -1,0 +1,59 @@
+import type { Records } from "@trato/shared/api";
+import { useEffect, useRef } from "react";
+import { useChildList } from "../../hooks/useChildList";
+import { useRecords } from "../../hooks/useRecords";
+import type { SyncedList } from "../../hooks/useSyncedList";
+import { buildRequest } from "../../services/api/requests";
+import { PAGE_SIZE } from "./ShowMoreButton";
+import { getSubjectKeys, type Subject } from "./subject";
+
+// A conversation that the user may no longer see stays in the cache with a null payload.
+const IS_HIDDEN_MESSAGE = `payload ->> 'kind' = 'message'
+  AND payload ->> '$.payload.conversation_id' IN (
+    SELECT id FROM records WHERE record_type = 'conversation' AND payload IS NULL
+  )`;
+
+// The conversations of a lead's contact, or of the contacts of a company and of its leads.
+const IS_SUBJECT_CONVERSATION = `payload ->> '$.contact.company_id' = ?
+  OR payload ->> 'contact_id' IN (
+    SELECT payload ->> 'contact_id' FROM records
+    WHERE record_type = 'lead' AND ? IN (id, payload ->> 'company_id')
+  )`;
+
+/** Returns the subject's timeline, newest first. */
+export function useHistory(subject: Subject): SyncedList<Records["activity"]> {
+  const history = useChildList(
+    subject.id,
+    {
+      recordType: "activity",
+      where: `payload ->> 'subject_id' = ? AND NOT (${IS_HIDDEN_MESSAGE})`,
+      params: [subject.id],
+      orderBy:
+        "julianday(payload ->> 'at') DESC, payload ->> 'sequence' DESC, id DESC",
+      limit: PAGE_SIZE
+    },
+    buildRequest("get", "/activities", {
+      query: { ...getSubjectKeys(subject), limit: PAGE_SIZE }
+    })
+  );
+  useReloadOnConversationChange(subject.id, history.reload);
+  return history;
+}
+
+/** A message has no activity event, but it changes its conversation. */
+function useReloadOnConversationChange(
+  subjectId: string,
+  reload: () => Promise<void>
+): void {
+  const conversations = useRecords({
+    recordType: "conversation",
+    where: IS_SUBJECT_CONVERSATION,
+    params: [subjectId, subjectId]
+  });
+  const loadedConversationsRef = useRef(conversations);
+  useEffect(() => {
+    if (loadedConversationsRef.current === conversations) return;
+    loadedConversationsRef.current = conversations;
+    void reload();
+  }, [conversations, reload]);
+}
