@@ -42,3 +42,22 @@ export function readStoredText(device, uri) {
     .get(uri.replace("file:///", ""))
     .text();
 }
+
+/** Makes the next call of `method`, "downloadFile" or "uploadFile", wait until it is aborted. */
+export function suspendNextTransfer(device, method) {
+  let transfer;
+  jest
+    .spyOn(device.platform.media.files, method)
+    .mockImplementationOnce(startedTransfer => {
+      transfer = startedTransfer;
+      return new Promise((_resolve, reject) =>
+        transfer.signal.addEventListener("abort", () =>
+          reject(new Error("aborted"))
+        )
+      );
+    });
+  return {
+    reportProgress: byteCount => transfer.onProgress(byteCount),
+    isAborted: () => transfer.signal.aborted
+  };
+}

@@ -42,6 +42,13 @@ export class MediaFileRepository {
     ]);
   }
 
+  deleteFile({ mediaId, variant }: StoredFile): void {
+    this.database.execute(
+      "DELETE FROM media_files WHERE media_id = ? AND variant = ?",
+      [mediaId, variant]
+    );
+  }
+
   /** Deletes and returns the rows whose `media_id` is in no cached record. */
   deleteUnreferencedFiles(): StoredFile[] {
     // The unary plus removes the column's TEXT affinity, which would rule out records_by_media.

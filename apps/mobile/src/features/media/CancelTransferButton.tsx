@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useConfirm } from "../../components/ui/ConfirmProvider";
 import { IconButton } from "../../components/ui/IconButton";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import type { MediaReference } from "../../services/media/mediaReference";
@@ -15,6 +16,7 @@ interface Props {
 export function CancelTransferButton({ media, fallback }: Props): ReactNode {
   const { t } = useTranslation();
   const { media: mediaStore, outbox } = useWorkspace();
+  const confirmAction = useConfirm();
   const { state } = useMediaFile(media);
   const isUploading = useUploadProgress(media) !== undefined;
 
@@ -25,12 +27,22 @@ export function CancelTransferButton({ media, fallback }: Props): ReactNode {
     if (entry) outbox.discardEntry(entry.id);
   }
 
+  function confirmDiscard(): void {
+    confirmAction({
+      title: t("media.cancelUploadTitle"),
+      message: t("media.cancelUploadMessage"),
+      confirmLabel: t("common.discard"),
+      isDestructive: true,
+      onConfirm: discardUpload
+    });
+  }
+
   if (isUploading)
     return (
       <IconButton
         icon="x"
         label={t("media.cancelUpload")}
-        onPress={discardUpload}
+        onPress={confirmDiscard}
       />
     );
   if (state.status !== "downloading") return fallback;

@@ -13,6 +13,8 @@ export const media = defineStrings({
     uploading: "Enviando…",
     cancelDownload: "Cancelar download",
     cancelUpload: "Cancelar envio",
+    cancelUploadTitle: "Descartar este envio?",
+    cancelUploadMessage: "O arquivo e a legenda não serão enviados.",
     downloadFailed: "Não baixou. Toque para tentar de novo.",
     largeDownloadTitle: "Baixar arquivo grande?",
     largeDownloadMessage:
@@ -65,6 +67,8 @@ export const media = defineStrings({
     uploading: "Sending…",
     cancelDownload: "Cancel download",
     cancelUpload: "Cancel sending",
+    cancelUploadTitle: "Discard this message?",
+    cancelUploadMessage: "The file and its caption won't be sent.",
     downloadFailed: "Download failed. Tap to retry.",
     largeDownloadTitle: "Download a large file?",
     largeDownloadMessage:

@@ -208,9 +208,11 @@ export class MediaStore {
   /** Deletes what an earlier process left behind, and forgets files that are no longer on disk. */
   private async reconcileDirectory(knownFiles: StoredFile[]): Promise<void> {
     const storedIds = new Set(await this.files.listDirectory(this.userId));
-    this.unpublishFiles(
-      knownFiles.filter(file => !storedIds.has(file.mediaId))
+    const missingFiles = knownFiles.filter(
+      file => !storedIds.has(file.mediaId)
     );
+    missingFiles.forEach(file => this.repository.deleteFile(file));
+    this.unpublishFiles(missingFiles);
     knownFiles.forEach(file => storedIds.delete(file.mediaId));
     for (const mediaId of storedIds)
       await this.files.deletePath(`${this.userId}/${mediaId}`);

@@ -25,7 +25,7 @@ export const nativeFileStorage: FileStorage = {
   },
 
   async getFileSize(path) {
-    return Number((await BlobUtil.fs.stat(getAbsolutePath(path))).size);
+    return (await BlobUtil.fs.stat(getAbsolutePath(path))).size;
   },
 
   async importFile(sourceUri, path) {
