@@ -25,6 +25,25 @@ export const CACHE_MIGRATIONS: Migration[] = [
       julianday(payload ->> 'created_at'),
       payload ->> 'sequence'
     ) WHERE record_type = 'message'`,
+    `CREATE INDEX cards_by_stage ON records (
+      record_type, payload ->> 'stage_id', julianday(payload ->> 'stage_entered_at'), id
+    ) WHERE record_type = 'card'`,
+    `CREATE INDEX records_by_subject ON records (record_type, payload ->> 'subject_id', id)
+     WHERE payload ->> 'subject_id' IS NOT NULL`,
+    // record_types is a JSON array of the types that the response was computed from.
+    `CREATE TABLE aggregates (
+      request_key TEXT PRIMARY KEY,
+      record_types TEXT NOT NULL,
+      response TEXT NOT NULL
+    )`,
+    // A record's server_payload before its first local change that the response does not include.
+    `CREATE TABLE aggregate_baselines (
+      request_key TEXT NOT NULL,
+      record_type TEXT NOT NULL,
+      id TEXT NOT NULL,
+      baseline_payload TEXT,
+      PRIMARY KEY (request_key, record_type, id)
+    )`,
     `CREATE TABLE event_cursor (id INTEGER PRIMARY KEY CHECK (id = 1), sequence INTEGER NOT NULL)`
   ]
 ];

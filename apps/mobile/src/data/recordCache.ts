@@ -1,6 +1,7 @@
 import type { Records, RecordType } from "@trato/shared/api";
 import { createStore } from "zustand/vanilla";
 import type { SqliteDatabase } from "../platform/sqlite";
+import { AggregateCache } from "./aggregateCache";
 import { CACHE_MIGRATIONS } from "./cacheMigrations";
 import { migrateDatabase, runTransaction } from "./database";
 import { applyLocalChange, type LocalChange } from "./localChanges";
@@ -20,6 +21,7 @@ export class RecordCache {
   readonly revisions = createStore<Partial<Record<RecordType, number>>>(
     () => ({})
   );
+  readonly aggregates: AggregateCache;
   private readonly reader: RecordReader;
   private localChanges: LocalChange[] = [];
 
@@ -31,6 +33,9 @@ export class RecordCache {
       "UPDATE records SET local_payload = NULL WHERE local_payload IS NOT NULL"
     );
     this.reader = new RecordReader(database);
+    this.aggregates = new AggregateCache(database, () =>
+      this.announceChanges([])
+    );
   }
 
   listRecords<Type extends RecordType>(
@@ -89,18 +94,22 @@ export class RecordCache {
     ];
     this.localChanges = changes;
     runTransaction(this.database, () =>
-      differences.forEach(change => this.writeLocalPayload(change))
+      differences.forEach(change => {
+        this.writeLocalPayload(change);
+        this.aggregates.saveBaseline(change.recordType, change.id);
+      })
     );
     this.announceChanges(differences.map(change => change.recordType));
   }
 
-  /** Forgets the server's records, and continues from event `sequence`. */
+  /** Forgets the server's records and aggregates, and continues from event `sequence`. */
   resetRecords(sequence: number): void {
     const rows = this.database.execute<{ record_type: RecordType }>(
       "SELECT DISTINCT record_type FROM records"
     );
     runTransaction(this.database, () => {
       this.database.execute("DELETE FROM records");
+      this.aggregates.deleteAggregates();
       this.localChanges.forEach(change => this.writeLocalPayload(change));
       this.writeEventCursor(sequence);
     });
@@ -165,6 +174,7 @@ export class RecordCache {
     const revisions = { ...this.revisions.getState() };
     for (const recordType of new Set(recordTypes)) {
       this.reader.invalidateResults(recordType);
+      this.aggregates.invalidateResults(recordType);
       revisions[recordType] = (revisions[recordType] ?? 0) + 1;
     }
     this.revisions.setState(revisions);

@@ -1,6 +1,6 @@
 import { addDays } from "date-fns/addDays";
 import { lightFormat } from "date-fns/lightFormat";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useWatch, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -68,7 +68,7 @@ export function DueFields({ form, now }: Props): ReactElement {
         <Text variant="notice" color="textSecondary">
           {t("followUps.when")}
         </Text>
-        <View style={styles.presets}>
+        <ChipScroller>
           {listDuePresets(now).map(preset => {
             const values = formatDueInput(t, preset.dueAt);
             return (
@@ -82,7 +82,7 @@ export function DueFields({ form, now }: Props): ReactElement {
               />
             );
           })}
-        </View>
+        </ChipScroller>
       </View>
       {FIELD_NAMES.map(name => (
         <View key={name}>
@@ -94,13 +94,7 @@ export function DueFields({ form, now }: Props): ReactElement {
             autoCorrect={false}
             selectTextOnFocus
           />
-          <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            keyboardShouldPersistTaps="handled"
-            style={styles.options}
-            contentContainerStyle={styles.optionsContent}
-          >
+          <ChipScroller>
             {options[name].map(({ label, value }) => (
               <Chip
                 key={value}
@@ -109,7 +103,7 @@ export function DueFields({ form, now }: Props): ReactElement {
                 onPress={() => setField(name, value)}
               />
             ))}
-          </ScrollView>
+          </ChipScroller>
         </View>
       ))}
       {dueAt && dueAt < now && (
@@ -121,8 +115,21 @@ export function DueFields({ form, now }: Props): ReactElement {
   );
 }
 
+function ChipScroller({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.options}
+      contentContainerStyle={styles.optionsContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 const styles = StyleSheet.create({
-  presets: { flexDirection: "row", flexWrap: "wrap", columnGap: 8 },
   options: { marginHorizontal: -GUTTER, marginBottom: -8 },
   optionsContent: { gap: 8, paddingHorizontal: GUTTER }
 });

@@ -2,6 +2,7 @@ import type { Records } from "@trato/shared/api";
 import { memo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { Divider } from "react-native-paper";
 import { Icon } from "../../components/ui/Icon";
 import { IconButton } from "../../components/ui/IconButton";
 import { Text } from "../../components/ui/Text";
@@ -16,6 +17,8 @@ import { useOpenSubject } from "../pipeline/useOpenSubject";
 import { FollowUpActionsSheet } from "./FollowUpActionsSheet";
 import { updateFollowUp } from "./followUpMutations";
 import { isOverdue } from "./isOverdue";
+
+const CHECKBOX_WIDTH = 56;
 
 interface Props {
   followUp: Records["follow_up"];
@@ -117,7 +120,13 @@ export const FollowUpRow = memo(function FollowUpRow({
   );
 });
 
+/** The hairline between two FollowUpRows. */
+export function FollowUpDivider(): ReactElement {
+  return <Divider style={styles.divider} />;
+}
+
 const styles = StyleSheet.create({
+  divider: { marginLeft: CHECKBOX_WIDTH },
   row: {
     flexDirection: "row",
     alignItems: "center",
@@ -128,7 +137,7 @@ const styles = StyleSheet.create({
     alignSelf: "stretch",
     alignItems: "center",
     justifyContent: "center",
-    width: 56
+    width: CHECKBOX_WIDTH
   },
   texts: { flex: 1, gap: 2, paddingVertical: 10, paddingRight: 4 },
   details: {

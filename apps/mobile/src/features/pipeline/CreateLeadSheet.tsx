@@ -34,8 +34,6 @@ import {
 interface Props {
   conversation?: Records["conversation"];
   contact?: LeadContact;
-  /** Default: the pipeline that the user last selected on the board. */
-  initialPipeline?: Records["pipeline"];
   /** Default: the contact's name. */
   initialName?: string;
   onClose: () => void;
@@ -44,7 +42,6 @@ interface Props {
 export function CreateLeadSheet({
   conversation,
   contact = conversation?.contact,
-  initialPipeline,
   initialName = contact?.name ?? "",
   onClose
 }: Props): ReactElement {
@@ -53,8 +50,7 @@ export function CreateLeadSheet({
   const showToast = useToast();
   const openSubject = useOpenSubject();
   const pipelines = usePipelines();
-  const selectedPipeline = useSelectedPipeline();
-  const defaultPipeline = initialPipeline ?? selectedPipeline;
+  const defaultPipeline = useSelectedPipeline();
   const contactId = contact?.id ?? null;
   const [existingLead] = useRecords(buildContactLeadsQuery(contactId));
   const { control, handleSubmit, formState, setValue } = useForm({

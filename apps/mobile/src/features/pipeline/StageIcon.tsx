@@ -8,10 +8,11 @@ const STAGE_ICONS = {
   lost: { name: "circle-x", color: "danger" }
 } as const;
 
-export function StageIcon({
-  kind
-}: {
+interface Props {
   kind: Schemas["StageKind"];
-}): ReactElement {
-  return <Icon {...STAGE_ICONS[kind]} size={18} />;
+  size?: number;
+}
+
+export function StageIcon({ kind, size = 18 }: Props): ReactElement {
+  return <Icon {...STAGE_ICONS[kind]} size={size} />;
 }

@@ -1,0 +1,122 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Banner } from "../../components/ui/Banner";
+import { Icon, type IconName } from "../../components/ui/Icon";
+import { Text } from "../../components/ui/Text";
+import { Touchable } from "../../components/ui/Touchable";
+import { useIsOffline } from "../../hooks/useWorkspace";
+import { GUTTER, type ColorName } from "../../styles/theme";
+import { createThemedStyles } from "../../styles/useTheme";
+import type { Indicator, Indicators } from "./useIndicators";
+import type { Scope } from "./useScopeOwnerId";
+
+interface Tile {
+  indicator: Indicator;
+  icon: IconName;
+  /** The color of a count above zero. */
+  color: ColorName;
+}
+
+const TILE_ROWS: Tile[][] = [
+  [
+    { indicator: "open_conversations", icon: "message-circle", color: "text" },
+    { indicator: "unread_conversations", icon: "mail", color: "accent" },
+    {
+      indicator: "unanswered_conversations",
+      icon: "hourglass",
+      color: "warning"
+    }
+  ],
+  [
+    { indicator: "overdue_follow_ups", icon: "alarm-clock", color: "danger" },
+    { indicator: "won_this_month", icon: "trophy", color: "success" }
+  ]
+];
+const MAX_COUNT_BESIDE_ICON = 999;
+
+interface Props {
+  indicators: Indicators;
+  scope: Scope;
+}
+
+export function IndicatorGrid({ indicators, scope }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const styles = useStyles();
+  const isOffline = useIsOffline();
+
+  function renderTile({ indicator, icon, color }: Tile): ReactElement {
+    const count = indicators.counts?.[indicator];
+    const name = t(`myDay.indicators.${indicator}`);
+    const countColor = count ? color : "textTertiary";
+    const isLong = (count ?? 0) > MAX_COUNT_BESIDE_ICON;
+    return (
+      <Touchable
+        key={indicator}
+        feedback="fill"
+        aria-label={`${count ?? t("common.loading")}, ${name}`}
+        onPress={() => navigation.navigate("Indicator", { indicator, scope })}
+        style={styles.tile}
+      >
+        <View style={styles.countLine}>
+          <Text
+            variant={isLong ? "heading" : "display"}
+            color={countColor}
+            maxFontSizeMultiplier={1.2}
+          >
+            {count ?? "–"}
+          </Text>
+          {!isLong && <Icon name={icon} size={18} color={countColor} />}
+        </View>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={1.2}
+        >
+          {name}
+        </Text>
+      </Touchable>
+    );
+  }
+
+  return (
+    <View style={styles.grid}>
+      {TILE_ROWS.map((tiles, index) => (
+        <View key={index} style={styles.row}>
+          {tiles.map(renderTile)}
+        </View>
+      ))}
+      {indicators.errorCode !== null && !isOffline && (
+        <Banner
+          tone="warning"
+          icon="circle-alert"
+          text={t("myDay.indicatorsFailed")}
+          onPress={() => void indicators.reload()}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  grid: { gap: 8, paddingHorizontal: GUTTER, paddingTop: 8 },
+  row: { flexDirection: "row", gap: 8 },
+  tile: {
+    flex: 1,
+    paddingHorizontal: 10,
+    paddingTop: 8,
+    paddingBottom: 12,
+    borderRadius: 18,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface
+  },
+  countLine: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    minHeight: 40
+  }
+}));

@@ -1,0 +1,126 @@
+import { FlashList } from "@shopify/flash-list";
+import type { Records, Schemas } from "@trato/shared/api";
+import { formatBrlAmount } from "@trato/shared/money";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { LoadPlaceholder } from "../../components/LoadPlaceholder";
+import { Text } from "../../components/ui/Text";
+import { usePullToRefresh } from "../../hooks/usePullToRefresh";
+import { useSyncedList } from "../../hooks/useSyncedList";
+import { buildRequest } from "../../services/api/requests";
+import { useTheme } from "../../styles/useTheme";
+import { joinDetails } from "../records/formatFields";
+import { PipelineCard } from "./PipelineCard";
+import { StageIcon } from "./StageIcon";
+
+const PAGE_SIZE = 25;
+
+/** The order of GET /cards. */
+export const CARD_ORDER =
+  "julianday(payload ->> 'stage_entered_at') DESC, id DESC";
+
+interface Props {
+  stage: Schemas["StageOut"];
+  total: Schemas["StageTotal"] | undefined;
+  emptyText: string;
+  width: number;
+  now: Date;
+  onMove: (card: Records["card"]) => void;
+  onRefresh: () => Promise<void>;
+}
+
+export function StageColumn({
+  stage,
+  total,
+  emptyText,
+  width,
+  now,
+  onMove,
+  onRefresh
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const { colors, isDark } = useTheme();
+  // In both themes the column is darker than its cards.
+  const backgroundColor = isDark ? colors.wallpaper : colors.muted;
+  const cards = useSyncedList(
+    {
+      recordType: "card",
+      where: "payload ->> 'stage_id' = ?",
+      params: [stage.id],
+      orderBy: CARD_ORDER,
+      limit: PAGE_SIZE
+    },
+    buildRequest("get", "/cards", {
+      query: { stage_id: stage.id, limit: PAGE_SIZE }
+    })
+  );
+  const refreshProps = usePullToRefresh(() =>
+    Promise.all([cards.reload(), onRefresh()])
+  );
+
+  return (
+    <View
+      role="group"
+      aria-label={t("pipeline.columnLabel", { stage: stage.name })}
+      style={[styles.column, { width, backgroundColor }]}
+    >
+      <View style={styles.header}>
+        <View style={styles.nameLine}>
+          {stage.kind !== "open" && <StageIcon kind={stage.kind} />}
+          <Text
+            role="heading"
+            variant="title"
+            numberOfLines={1}
+            style={styles.name}
+          >
+            {stage.name}
+          </Text>
+        </View>
+        <Text variant="caption" color="textSecondary">
+          {total
+            ? joinDetails([
+                t("pipeline.cardCount", { count: total.card_count }),
+                formatBrlAmount(total.value_cents)
+              ])
+            : "–"}
+        </Text>
+      </View>
+      <FlashList
+        data={cards.items}
+        keyExtractor={card => card.id}
+        renderItem={({ item }) => (
+          <PipelineCard
+            card={item}
+            isOpen={stage.kind === "open"}
+            now={now}
+            onMove={onMove}
+          />
+        )}
+        ListEmptyComponent={
+          <LoadPlaceholder
+            // A cached count of zero shows that the stage is empty, without waiting for its page.
+            source={
+              total?.card_count === 0
+                ? { ...cards, isLoading: false, errorCode: null }
+                : cards
+            }
+            emptyIcon="kanban"
+            emptyText={emptyText}
+          />
+        }
+        // Anchoring would hide a card that arrives at the top.
+        maintainVisibleContentPosition={{ disabled: true }}
+        onEndReached={cards.showMore}
+        {...refreshProps}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { overflow: "hidden", borderRadius: 20 },
+  header: { gap: 2, paddingHorizontal: 16, paddingTop: 12, paddingBottom: 10 },
+  nameLine: { flexDirection: "row", alignItems: "center", gap: 6 },
+  name: { flex: 1 }
+});
