@@ -22,6 +22,11 @@ export interface SyncedList<Item> extends Reloadable {
   showMore: () => void;
 }
 
+export interface PagedList<Item> extends SyncedList<Item> {
+  /** Whether `showMore` would show another page now. */
+  hasMore: boolean;
+}
+
 /**
  * Returns the cached rows of `query` at once, while `request` refreshes them in the background.
  * Both select the same rows in the same order. `query.limit` is the page size; omit it for a list
@@ -30,7 +35,7 @@ export interface SyncedList<Item> extends Reloadable {
 export function useSyncedList<Type extends RecordType>(
   query: RecordQuery<Type>,
   request: ApiRequest<RecordPage<Type>>
-): SyncedList<Records[Type]> {
+): PagedList<Records[Type]> {
   const { sync } = useWorkspace();
   const stableRequest = useStableRequest(request);
   const loader = useMemo(
@@ -43,11 +48,13 @@ export function useSyncedList<Type extends RecordType>(
   const reload = useCallback(() => loader.reloadPages(), [loader]);
   useAutomaticLoad(reload, errorCode !== null);
 
+  const canFetchMore =
+    !isLoading && errorCode === null && loader.hasUnloadedPages();
+  const hasMore = items.length === limit || canFetchMore;
+
   function showMore(): void {
-    const canFetchMore =
-      !isLoading && errorCode === null && loader.hasUnloadedPages();
-    if (items.length === limit || canFetchMore) loader.showNextPage();
+    if (hasMore) loader.showNextPage();
   }
 
-  return { items, isLoading, errorCode, reload, showMore };
+  return { items, isLoading, errorCode, reload, hasMore, showMore };
 }

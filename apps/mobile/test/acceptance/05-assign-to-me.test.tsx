@@ -14,7 +14,7 @@ it("shows the user as the assignee and lists the conversation under Mine", async
   await sendCustomerMessage(tenant);
   await openConversation("Ana Souza");
 
-  await pressLabel("Assumir");
+  await pressText("Assumir");
 
   await waitFor(() =>
     expect(

@@ -53,6 +53,42 @@ export function buildConversation(
   };
 }
 
+export function buildTemplate(
+  fields: Partial<Records["template"]> = {}
+): Records["template"] {
+  return {
+    id: crypto.randomUUID(),
+    org_id: ORG_ID,
+    channel_id: WHATSAPP_CHANNEL_ID,
+    name: "retomar_atendimento",
+    language: "pt_BR",
+    status: "approved",
+    category: "utility",
+    header: null,
+    body: "Podemos continuar?",
+    footer: null,
+    buttons: [],
+    parameters: [],
+    param_count: fields.parameters?.length ?? 0,
+    unsupported_reason: null,
+    ...fields
+  };
+}
+
+export function buildQuickReply(
+  fields: Partial<Records["quick_reply"]> = {}
+): Records["quick_reply"] {
+  return {
+    id: crypto.randomUUID(),
+    org_id: ORG_ID,
+    shortcut: "oi",
+    title: "Saudação",
+    body: "Oi {contact.first_name}",
+    version: 1,
+    ...fields
+  };
+}
+
 /** Builds a received text message. */
 export function buildMessage(
   fields: Pick<Records["message"], "conversation_id"> &
@@ -103,6 +139,14 @@ export function addConversationRoutes({
         assignee_id: body.assignee_id
       })
   );
+  http.setRoute(
+    "post",
+    "/conversations/{conversation_id}/status",
+    ({ path, body }) =>
+      records.updateRecord("conversation", path.conversation_id, {
+        status: body.status
+      })
+  );
 
   http.setRoute("get", THREAD_PATH, ({ path, query }) => {
     const thread = records
@@ -117,6 +161,8 @@ export function addConversationRoutes({
         ...path,
         id: body.id,
         body: body.body ?? null,
+        ...(body.is_note && { kind: "note" }),
+        ...(body.template && { kind: "template" }),
         direction: "out",
         sender_user_id: userId,
         status: "queued"

@@ -1,5 +1,5 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
-import { useContext, type ReactElement } from "react";
+import { useContext, type ReactElement, type Ref } from "react";
 import {
   TextInput as NativeTextInput,
   type TextInputProps
@@ -8,24 +8,25 @@ import { MIN_TARGET_SIZE } from "../../styles/theme";
 import { createThemedStyles, useTheme } from "../../styles/useTheme";
 import { IsInSheetContext } from "./Sheet";
 
+interface Props extends TextInputProps {
+  /** Set only outside a sheet. */
+  ref?: Ref<NativeTextInput>;
+}
+
 /** A themed input without a frame, for screens and sheets. */
-export function TextInput({
-  style,
-  ...inputProps
-}: TextInputProps): ReactElement {
+export function TextInput({ ref, style, ...inputProps }: Props): ReactElement {
   const { colors, isDark } = useTheme();
-  const styles = useStyles();
-  const Input = useContext(IsInSheetContext)
-    ? BottomSheetTextInput
-    : NativeTextInput;
-  return (
-    <Input
-      placeholderTextColor={colors.textTertiary}
-      cursorColor={colors.accent}
-      keyboardAppearance={isDark ? "dark" : "light"}
-      {...inputProps}
-      style={[styles.input, style]}
-    />
+  const themedProps: TextInputProps = {
+    placeholderTextColor: colors.textTertiary,
+    cursorColor: colors.accent,
+    keyboardAppearance: isDark ? "dark" : "light",
+    ...inputProps,
+    style: [useStyles().input, style]
+  };
+  return useContext(IsInSheetContext) ? (
+    <BottomSheetTextInput {...themedProps} />
+  ) : (
+    <NativeTextInput ref={ref} {...themedProps} />
   );
 }
 

@@ -1,9 +1,11 @@
+import { useNavigation } from "@react-navigation/native";
 import type { Records } from "@trato/shared/api";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ChannelAvatar } from "../../components/ChannelIcon";
 import { Text } from "../../components/ui/Text";
+import { Touchable } from "../../components/ui/Touchable";
 import { WindowBadge } from "../../components/WindowBadge";
 import { useRecord } from "../../hooks/useRecords";
 import { useCurrentUser } from "../../hooks/useWorkspace";
@@ -15,6 +17,7 @@ interface Props {
 
 export function ConversationTitle({ conversation, now }: Props): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const user = useCurrentUser();
   const assignee = useRecord("user", conversation.assignee_id);
 
@@ -28,7 +31,13 @@ export function ConversationTitle({ conversation, now }: Props): ReactElement {
   }
 
   return (
-    <View style={styles.title}>
+    <Touchable
+      accessibilityHint={t("conversation.menu.openContact")}
+      onPress={() =>
+        navigation.navigate("Contact", { contactId: conversation.contact_id })
+      }
+      style={styles.title}
+    >
       <ChannelAvatar
         name={conversation.contact.name}
         channelType={conversation.channel_type}
@@ -43,7 +52,7 @@ export function ConversationTitle({ conversation, now }: Props): ReactElement {
         </Text>
       </View>
       <WindowBadge conversation={conversation} now={now} />
-    </View>
+    </Touchable>
   );
 }
 

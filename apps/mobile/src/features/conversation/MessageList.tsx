@@ -1,37 +1,77 @@
-import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list";
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItemInfo
+} from "@shopify/flash-list";
 import type { Records } from "@trato/shared/api";
 import { isSameDay } from "date-fns/isSameDay";
-import { useMemo, type ReactElement } from "react";
+import { useEffect, useMemo, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { LoadPlaceholder } from "../../components/LoadPlaceholder";
+import type { NativeScrollEvent, NativeSyntheticEvent } from "react-native";
 import { Text } from "../../components/ui/Text";
+import type { SyncedList } from "../../hooks/useSyncedList";
 import { formatDay } from "../../i18n/dates";
-import { MessageBubble } from "./MessageBubble";
-import { useThread } from "./useThread";
+import { createThemedStyles } from "../../styles/useTheme";
+import { MessageBubble } from "./bubble/MessageBubble";
+import { JumpToLatestButton } from "./JumpToLatestButton";
+import { OlderMessagesStatus } from "./OlderMessagesStatus";
+import { getLastSequence } from "./useThread";
 
-const CHAT_ANCHORING = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: 0.2
-};
+const JUMP_BUTTON_DISTANCE = 300;
+const AUTOSCROLL_THRESHOLD = 0.2;
+
+type Message = Records["message"];
 
 interface Props {
-  conversation: Records["conversation"];
+  thread: SyncedList<Message>;
+  /** The message to scroll to and highlight. */
+  targetId: string | undefined;
   now: Date;
 }
 
-export function MessageList({ conversation, now }: Props): ReactElement {
+export function MessageList({ thread, targetId, now }: Props): ReactElement {
   const { t } = useTranslation();
-  const thread = useThread(conversation);
+  const styles = useStyles();
+  const listRef = useRef<FlashListRef<Message>>(null);
+  const [hasLayout, setHasLayout] = useState(false);
+  // The thread's last sequence when the user scrolled away from its end; null at the end.
+  const [seenSequence, setSeenSequence] = useState<number | null>(null);
   const messages = useMemo(() => [...thread.items].reverse(), [thread.items]);
+  const targetIndex = messages.findIndex(message => message.id === targetId);
+  const [newestMessage] = thread.items;
+  const unsentId = newestMessage?.sequence === 0 ? newestMessage.id : null;
+
+  useEffect(() => {
+    if (unsentId) void listRef.current?.scrollToEnd({ animated: true });
+  }, [unsentId]);
+
+  useEffect(() => {
+    if (!hasLayout || targetIndex < 0) return;
+    void listRef.current?.scrollToIndex({
+      index: targetIndex,
+      viewPosition: 0.5
+    });
+  }, [hasLayout, targetIndex]);
+
+  function trackScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const { contentSize, contentOffset, layoutMeasurement } = event.nativeEvent;
+    const distance =
+      contentSize.height - contentOffset.y - layoutMeasurement.height;
+    if (distance < JUMP_BUTTON_DISTANCE) setSeenSequence(null);
+    else if (seenSequence === null) setSeenSequence(getLastSequence(messages));
+  }
 
   function renderMessage({
     item,
     index
-  }: ListRenderItemInfo<Records["message"]>): ReactElement {
+  }: ListRenderItemInfo<Message>): ReactElement {
     const previous = messages[index - 1];
     const startsDay =
       !previous || !isSameDay(previous.created_at, item.created_at);
+    const startsGroup =
+      startsDay ||
+      previous.direction !== item.direction ||
+      previous.sender_user_id !== item.sender_user_id;
     return (
       <>
         {startsDay && (
@@ -44,36 +84,60 @@ export function MessageList({ conversation, now }: Props): ReactElement {
             {formatDay(t, item.created_at, now)}
           </Text>
         )}
-        <MessageBubble message={item} />
+        <MessageBubble
+          message={item}
+          startsGroup={startsGroup}
+          isHighlighted={item.id === targetId}
+        />
       </>
     );
   }
 
-  if (messages.length === 0) {
-    return (
-      <View style={styles.placeholder}>
-        <LoadPlaceholder
-          source={thread}
-          emptyIcon="message-circle"
-          emptyText={t("conversation.empty")}
-        />
-      </View>
-    );
-  }
   return (
-    <FlashList
-      aria-label={t("conversation.title")}
-      data={messages}
-      keyExtractor={message => message.id}
-      renderItem={renderMessage}
-      maintainVisibleContentPosition={CHAT_ANCHORING}
-      onStartReached={thread.showMore}
-      keyboardShouldPersistTaps="handled"
-    />
+    <>
+      <FlashList
+        ref={listRef}
+        aria-label={t("conversation.title")}
+        data={messages}
+        keyExtractor={message => message.id}
+        getItemType={message => message.kind}
+        renderItem={renderMessage}
+        ListHeaderComponent={<OlderMessagesStatus thread={thread} />}
+        maintainVisibleContentPosition={{
+          startRenderingFromBottom: true,
+          autoscrollToBottomThreshold: AUTOSCROLL_THRESHOLD
+        }}
+        onLoad={() => setHasLayout(true)}
+        onScroll={trackScroll}
+        onStartReached={thread.showMore}
+        onStartReachedThreshold={1}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+      />
+      {seenSequence !== null && (
+        <JumpToLatestButton
+          newMessageCount={
+            messages.filter(
+              message =>
+                message.direction === "in" && message.sequence > seenSequence
+            ).length
+          }
+          onPress={() => void listRef.current?.scrollToEnd({ animated: false })}
+        />
+      )}
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  placeholder: { flex: 1, overflow: "hidden" },
-  day: { paddingVertical: 8, textAlign: "center" }
-});
+const useStyles = createThemedStyles(colors => ({
+  day: {
+    alignSelf: "center",
+    overflow: "hidden",
+    marginTop: 10,
+    marginBottom: 2,
+    paddingHorizontal: 10,
+    paddingVertical: 4,
+    borderRadius: 8,
+    backgroundColor: colors.surface
+  }
+}));

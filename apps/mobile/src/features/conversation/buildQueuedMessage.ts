@@ -1,4 +1,4 @@
-import type { Records } from "@trato/shared/api";
+import type { Records, Schemas } from "@trato/shared/api";
 import { v4 as createUuid } from "uuid";
 
 type Message = Records["message"];
@@ -31,6 +31,23 @@ export function buildQueuedMessage(
     customer_reaction: null,
     business_reaction: null,
     edited_at: null,
+    ...fields
+  };
+}
+
+export function buildMessageDetails(
+  fields: Partial<Schemas["MessageDetails"]>
+): Schemas["MessageDetails"] {
+  return {
+    location: null,
+    contact_cards: [],
+    order_items: [],
+    links: [],
+    template: null,
+    number_change: null,
+    is_forwarded: false,
+    is_voice_note: false,
+    is_button_reply: false,
     ...fields
   };
 }

@@ -31,6 +31,30 @@ export function assignConversation(
   });
 }
 
+export function setConversationStatus(
+  workspace: Workspace,
+  conversation: Conversation,
+  status: Conversation["status"]
+): void {
+  workspace.outbox.enqueueMutation({
+    request: buildRequest("post", "/conversations/{conversation_id}/status", {
+      path: { conversation_id: conversation.id },
+      body: { status, expected_last_inbound_at: conversation.last_inbound_at }
+    }),
+    recordType: "conversation",
+    changes: [
+      {
+        action: "update",
+        recordType: "conversation",
+        id: conversation.id,
+        fields: { status }
+      }
+    ],
+    summary: conversation.contact.name,
+    onRejection: "revert"
+  });
+}
+
 export function markConversationRead(
   workspace: Workspace,
   conversation: Conversation,

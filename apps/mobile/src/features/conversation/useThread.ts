@@ -1,18 +1,42 @@
 import { useIsFocused } from "@react-navigation/native";
 import type { Records } from "@trato/shared/api";
-import { useEffect, useRef } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useIsForeground } from "../../hooks/useIsForeground";
-import { useSyncedList, type SyncedList } from "../../hooks/useSyncedList";
+import { useSyncedList, type PagedList } from "../../hooks/useSyncedList";
 import { useWorkspace } from "../../hooks/useWorkspace";
-import { buildRequest } from "../../services/api/requests";
+import { buildRequest, type ApiRequest } from "../../services/api/requests";
+import type { RecordPage } from "../../services/sync/pageLoader";
 import { markConversationRead } from "./conversationMutations";
 
-const PAGE_SIZE = 40;
+export const THREAD_PAGE_SIZE = 40;
+// The server's maximum, which reaches an old message in the fewest requests.
+const TARGETED_PAGE_SIZE = 200;
+
+export function buildThreadRequest(
+  conversationId: string,
+  pageSize: number
+): ApiRequest<RecordPage<"message">> {
+  return buildRequest("get", "/conversations/{conversation_id}/messages", {
+    path: { conversation_id: conversationId },
+    query: { limit: pageSize }
+  });
+}
+
+export function getLastSequence(messages: Records["message"][]): number {
+  return messages.reduce(
+    (maximum, message) => Math.max(maximum, message.sequence),
+    0
+  );
+}
 
 /** Returns the messages, newest first, and marks them as read while the user sees them. */
 export function useThread(
-  conversation: Records["conversation"]
-): SyncedList<Records["message"]> {
+  conversation: Records["conversation"],
+  opensAtMessage: boolean
+): PagedList<Records["message"]> {
+  const [pageSize] = useState(
+    opensAtMessage ? TARGETED_PAGE_SIZE : THREAD_PAGE_SIZE
+  );
   const thread = useSyncedList(
     {
       recordType: "message",
@@ -22,20 +46,11 @@ export function useThread(
       orderBy: `server_payload IS NULL DESC,
         julianday(payload ->> 'created_at') DESC,
         payload ->> 'sequence' DESC`,
-      limit: PAGE_SIZE
+      limit: pageSize
     },
-    buildRequest("get", "/conversations/{conversation_id}/messages", {
-      path: { conversation_id: conversation.id },
-      query: { limit: PAGE_SIZE }
-    })
+    buildThreadRequest(conversation.id, pageSize)
   );
-  useReadMarker(
-    conversation,
-    thread.items.reduce(
-      (maximum, message) => Math.max(maximum, message.sequence),
-      0
-    )
-  );
+  useReadMarker(conversation, getLastSequence(thread.items));
   return thread;
 }
 

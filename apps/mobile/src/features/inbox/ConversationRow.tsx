@@ -11,31 +11,41 @@ import { Touchable } from "../../components/ui/Touchable";
 import { WindowBadge } from "../../components/WindowBadge";
 import { formatTimeOrDay } from "../../i18n/dates";
 import { GUTTER } from "../../styles/theme";
+import {
+  buildAccessibilityProps,
+  type RowAction
+} from "../conversation/rowActions";
+import { STATUS_ICONS } from "../conversation/useConversationActions";
+import { ConversationSnippet } from "./ConversationSnippet";
+import { WaitTime } from "./WaitTime";
 
 interface Props {
   conversation: Records["conversation"];
   now: Date;
+  /** Shows how long the customer has waited instead of the last message's time. */
+  showsWait?: boolean;
+  /** Offered to screen readers. */
+  actions?: RowAction[];
 }
 
 export const ConversationRow = memo(function ConversationRow({
   conversation,
-  now
+  now,
+  showsWait,
+  actions = []
 }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const {
-    contact,
-    unread_count: count,
-    last_message_kind: kind
-  } = conversation;
+  const { id, contact, status, unread_count: count } = conversation;
 
   return (
     <Touchable
       feedback="fill"
       style={styles.row}
       onPress={() =>
-        navigation.navigate("Conversation", { conversationId: conversation.id })
+        navigation.navigate("Conversation", { conversationId: id })
       }
+      {...buildAccessibilityProps(actions)}
     >
       <ChannelAvatar
         name={contact.name}
@@ -47,25 +57,24 @@ export const ConversationRow = memo(function ConversationRow({
           <Text variant="title" numberOfLines={1} style={styles.fill}>
             {contact.name}
           </Text>
-          <Text
-            variant={count > 0 ? "notice" : "caption"}
-            color={count > 0 ? "accent" : "textTertiary"}
-          >
-            {formatTimeOrDay(t, conversation.last_message_at, now)}
-          </Text>
+          {status !== "open" && (
+            <View role="img" aria-label={t(`conversation.banner.${status}`)}>
+              <Icon name={STATUS_ICONS[status]} size={14} />
+            </View>
+          )}
+          {showsWait && conversation.unanswered_since ? (
+            <WaitTime since={conversation.unanswered_since} now={now} />
+          ) : (
+            <Text
+              variant={count > 0 ? "notice" : "caption"}
+              color={count > 0 ? "accent" : "textTertiary"}
+            >
+              {formatTimeOrDay(t, conversation.last_message_at, now)}
+            </Text>
+          )}
         </View>
         <View style={styles.line}>
-          {conversation.last_message_direction === "out" && (
-            <Icon name="reply" size={14} />
-          )}
-          <Text
-            variant="detail"
-            color="textSecondary"
-            numberOfLines={1}
-            style={styles.fill}
-          >
-            {conversation.snippet || (kind && t(`conversation.kinds.${kind}`))}
-          </Text>
+          <ConversationSnippet conversation={conversation} />
           <WindowBadge conversation={conversation} now={now} />
           {count > 0 && (
             <Badge

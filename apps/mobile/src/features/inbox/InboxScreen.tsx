@@ -8,10 +8,20 @@ import { RowDivider } from "../../components/ui/Divider";
 import { IconButton } from "../../components/ui/IconButton";
 import { useCurrentTime } from "../../hooks/useCurrentTime";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
+import { useRecord } from "../../hooks/useRecords";
 import type { TabRouteProps } from "../../navigation/routes";
-import { ChannelFilterSheet } from "./ChannelFilterSheet";
-import { ConversationRow } from "./ConversationRow";
-import { useConversationList, type InboxFilter } from "./useConversationList";
+import { TransferSheet } from "../conversation/TransferSheet";
+import { ActiveFilterBar } from "./ActiveFilterBar";
+import { InboxFilterSheet } from "./InboxFilterSheet";
+import { InboxRow } from "./InboxRow";
+import {
+  useConversationList,
+  type InboxFilter,
+  type InboxScope
+} from "./useConversationList";
+import { useThreadPrefetch } from "./useThreadPrefetch";
+
+const DEFAULT_SCOPE: InboxScope = { channelId: null, status: null };
 
 const FILTERS: InboxFilter[] = [
   "all",
@@ -27,9 +37,14 @@ export function InboxScreen({
 }: TabRouteProps<"Inbox">): ReactElement {
   const { t } = useTranslation();
   const filter = route.params?.filter ?? "all";
-  const [channelId, setChannelId] = useState<string | null>(null);
-  const [isChoosingChannel, setIsChoosingChannel] = useState(false);
-  const conversations = useConversationList(filter, channelId);
+  const [scope, setScope] = useState(DEFAULT_SCOPE);
+  const isScoped = scope.channelId !== null || scope.status !== null;
+  const [isChoosingScope, setIsChoosingScope] = useState(false);
+  const [transferId, setTransferId] = useState<string | null>(null);
+  const transferConversation = useRecord("conversation", transferId);
+  const [swipedId, setSwipedId] = useState<string | null>(null);
+  const conversations = useConversationList(filter, scope);
+  useThreadPrefetch(conversations.items);
   const refreshProps = usePullToRefresh(conversations.reload);
   const now = useCurrentTime();
 
@@ -39,9 +54,9 @@ export function InboxScreen({
       actions={
         <IconButton
           icon="list-filter"
-          variant={channelId ? "tinted" : "outlined"}
-          label={t("inbox.channelFilter")}
-          onPress={() => setIsChoosingChannel(true)}
+          variant={isScoped ? "tinted" : "outlined"}
+          label={t("inbox.filter")}
+          onPress={() => setIsChoosingScope(true)}
         />
       }
     >
@@ -55,31 +70,51 @@ export function InboxScreen({
           />
         ))}
       </ChipRow>
+      {isScoped && (
+        <ActiveFilterBar
+          scope={scope}
+          onClear={() => setScope(DEFAULT_SCOPE)}
+        />
+      )}
       <FlashList
-        key={`${filter}:${channelId}`}
+        key={`${filter}:${scope.channelId}:${scope.status}`}
         data={conversations.items}
         keyExtractor={conversation => conversation.id}
         renderItem={({ item }) => (
-          <ConversationRow conversation={item} now={now} />
+          <InboxRow
+            conversation={item}
+            now={now}
+            showsWait={filter === "unanswered"}
+            isSwiped={item.id === swipedId}
+            onSwipe={setSwipedId}
+            onTransfer={setTransferId}
+          />
         )}
         ItemSeparatorComponent={RowDivider}
         ListEmptyComponent={
           <LoadPlaceholder
             source={conversations}
             emptyIcon="message-circle"
-            emptyText={t(`inbox.empty.${filter}`)}
+            emptyText={t(`inbox.empty.${isScoped ? "scoped" : filter}`)}
           />
         }
         // Anchoring would hide a conversation that moves to the top.
         maintainVisibleContentPosition={{ disabled: true }}
+        onScrollBeginDrag={() => setSwipedId(null)}
         onEndReached={conversations.showMore}
         {...refreshProps}
       />
-      {isChoosingChannel && (
-        <ChannelFilterSheet
-          selectedId={channelId}
-          onSelect={setChannelId}
-          onClose={() => setIsChoosingChannel(false)}
+      {isChoosingScope && (
+        <InboxFilterSheet
+          scope={scope}
+          onChange={setScope}
+          onClose={() => setIsChoosingScope(false)}
+        />
+      )}
+      {transferConversation && (
+        <TransferSheet
+          conversation={transferConversation}
+          onClose={() => setTransferId(null)}
         />
       )}
     </TabScreen>

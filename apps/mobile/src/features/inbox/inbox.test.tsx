@@ -1,6 +1,11 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { subMinutes } from "date-fns/subMinutes";
+import {
+  fireGestureHandler,
+  getByGestureTestId
+} from "react-native-gesture-handler/jest-utils";
 import { FakeServer } from "../../../dev/fakeServer/fakeServer";
+import { buildUser } from "../../../dev/fakeServer/routes/accounts";
 import {
   buildChannel,
   buildConversation
@@ -116,7 +121,7 @@ it("filters by channel", async () => {
   addConversation("Cliente da filial", { channel_id: channel.id });
   await openInbox();
 
-  await pressLabel("Filtrar por canal");
+  await pressLabel("Filtrar conversas");
   await pressText("Filial");
 
   expect(screen.getByText(/^Cliente /)).toHaveTextContent("Cliente da filial");
@@ -138,3 +143,100 @@ it.each([
     expect(await screen.findByText(expected)).toBeOnTheScreen();
   }
 );
+
+it("strips formatting from the snippet", async () => {
+  addConversation("Ana Souza", { snippet: "É *urgente*,\n_por favor_" });
+
+  await openInbox();
+
+  expect(await screen.findByText("É urgente, por favor")).toBeOnTheScreen();
+});
+
+it("shows each wait under Unanswered, longest first", async () => {
+  for (const minutes of [5, 3000, 130]) {
+    addConversation("Ana Souza", {
+      unanswered_since: subMinutes(new Date(), minutes + 0.5).toISOString()
+    });
+  }
+  await openInbox();
+
+  await pressText("Sem resposta");
+
+  expect(screen.getAllByText(/^há /).map(text => text.props.children)).toEqual([
+    "há 2 dias",
+    "há 2 h",
+    "há 5 min"
+  ]);
+});
+
+describe("status filter", () => {
+  async function filterByResolved() {
+    addConversation("Cliente ativa");
+    addConversation("Cliente atendida", { status: "closed" });
+    await openInbox();
+    await pressLabel("Filtrar conversas");
+    await pressText("Resolvidas");
+  }
+
+  it("lists only resolved conversations", async () => {
+    await filterByResolved();
+
+    expect(screen.getByText(/^Cliente /)).toHaveTextContent("Cliente atendida");
+  });
+
+  it("returns to the default list when it is cleared", async () => {
+    await filterByResolved();
+
+    await pressLabel("Limpar filtros");
+
+    expect(screen.getByText(/^Cliente /)).toHaveTextContent("Cliente ativa");
+  });
+});
+
+describe("row actions", () => {
+  async function performRowAction(actionName) {
+    addConversation("Ana Souza");
+    await openInbox();
+    const row = await screen.findByText("Ana Souza");
+    await act(async () =>
+      fireEvent(row, "accessibilityAction", { nativeEvent: { actionName } })
+    );
+  }
+
+  it("resolves a conversation from the buttons that a swipe reveals", async () => {
+    addConversation("Ana Souza");
+    await openInbox();
+    await screen.findByText("Ana Souza");
+
+    await act(async () =>
+      fireGestureHandler(getByGestureTestId("swipe-row"), [
+        { velocityX: -1000 }
+      ])
+    );
+    await pressText("Resolver");
+
+    expect(screen.queryByText("Ana Souza")).toBeNull();
+  });
+
+  it("restores a resolved conversation on Undo", async () => {
+    await performRowAction("closed");
+
+    await pressText("Desfazer");
+
+    expect(await screen.findByText("Ana Souza")).toBeOnTheScreen();
+  });
+
+  it("offers only active colleagues for a transfer", async () => {
+    server.records.saveRecord("user", buildUser({ name: "Colega ativa" }));
+    server.records.saveRecord(
+      "user",
+      buildUser({ name: "Colega inativa", is_active: false })
+    );
+
+    await performRowAction("transfer");
+
+    expect(await screen.findByText(/^Colega /)).toHaveTextContent(
+      "Colega ativa"
+    );
+  });
+});

@@ -8,11 +8,17 @@ const PAGE_SIZE = 40;
 
 export type InboxFilter = Schemas["InboxFilter"];
 
+export interface InboxScope {
+  channelId: string | null;
+  /** Null selects the conversations that are not closed. */
+  status: Schemas["ConversationStatus"] | null;
+}
+
 type Condition = [sql: string, ...params: SqlValue[]];
 
 export function useConversationList(
   filter: InboxFilter,
-  channelId: string | null
+  { channelId, status }: InboxScope
 ): SyncedList<Records["conversation"]> {
   const filterConditions: Record<InboxFilter, Condition> = {
     all: ["TRUE"],
@@ -22,7 +28,9 @@ export function useConversationList(
     unanswered: ["payload ->> 'unanswered_since' IS NOT NULL"]
   };
   const conditions: Condition[] = [
-    ["payload ->> 'status' <> 'closed'"],
+    status
+      ? ["payload ->> 'status' = ?", status]
+      : ["payload ->> 'status' <> 'closed'"],
     filterConditions[filter]
   ];
   if (channelId) conditions.push(["payload ->> 'channel_id' = ?", channelId]);
@@ -39,7 +47,7 @@ export function useConversationList(
       limit: PAGE_SIZE
     },
     buildRequest("get", "/conversations", {
-      query: { filter, channel_id: channelId, limit: PAGE_SIZE }
+      query: { filter, status, channel_id: channelId, limit: PAGE_SIZE }
     })
   );
 }

@@ -6,15 +6,24 @@ import { useConfirm } from "../../components/ui/ConfirmProvider";
 import { Text } from "../../components/ui/Text";
 import { describeError } from "../../i18n/describeError";
 
+export interface RecoveryAction {
+  label: string;
+  onPress: () => void;
+}
+
 interface Props {
   errorCode: string;
-  onRetry: () => void;
+  /** An action that helps more than Retry. */
+  recoveryAction?: RecoveryAction;
+  /** Omitted when a retry cannot succeed. */
+  onRetry?: () => void;
   onDiscard: () => void;
 }
 
 /** Why a write failed, with Retry and Discard. */
 export function FailureActions({
   errorCode,
+  recoveryAction,
   onRetry,
   onDiscard
 }: Props): ReactElement {
@@ -37,12 +46,15 @@ export function FailureActions({
         {describeError(t, errorCode)}
       </Text>
       <View style={styles.buttons}>
-        <Button
-          isCompact
-          variant="secondary"
-          label={t("common.retry")}
-          onPress={onRetry}
-        />
+        {recoveryAction && <Button isCompact {...recoveryAction} />}
+        {onRetry && (
+          <Button
+            isCompact
+            variant="secondary"
+            label={t("common.retry")}
+            onPress={onRetry}
+          />
+        )}
         <Button
           isCompact
           variant="neutral"

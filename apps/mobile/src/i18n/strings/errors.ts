@@ -45,6 +45,18 @@ export const errors = defineStrings({
       "O cliente já recebeu muitas mensagens de marketing. Aguarde 24 horas.",
     media_rejected: "O canal não aceitou este arquivo. Tente outro formato.",
     template_rejected: "O WhatsApp não aceitou este modelo. Escolha outro.",
+    template_unavailable:
+      "Este modelo não está mais disponível. Escolha outro.",
+    template_parameter_required:
+      "Este modelo mudou e agora pede outros campos.",
+    template_media_mismatch: "Este modelo pede outro tipo de anexo.",
+    text_too_long:
+      "O texto é longo demais para este canal. Copie e envie em partes.",
+    caption_too_long:
+      "A legenda é longa demais. Envie o texto separado do anexo.",
+    media_type_unsupported: "Este canal não aceita este tipo de arquivo.",
+    media_too_large: "O arquivo é grande demais para este canal.",
+    no_app_for_url: "Nenhum aplicativo deste aparelho abre este link.",
     rejected: "O canal recusou esta mensagem."
   },
   en: {
@@ -87,6 +99,18 @@ export const errors = defineStrings({
       "The customer has had too many marketing messages. Wait 24 hours.",
     media_rejected: "The channel didn't accept this file. Try another format.",
     template_rejected: "WhatsApp didn't accept this template. Choose another.",
+    template_unavailable:
+      "This template is no longer available. Choose another.",
+    template_parameter_required:
+      "This template changed and now needs other fields.",
+    template_media_mismatch: "This template needs another kind of attachment.",
+    text_too_long:
+      "The text is too long for this channel. Copy it and send it in parts.",
+    caption_too_long:
+      "The caption is too long. Send the text apart from the attachment.",
+    media_type_unsupported: "This channel doesn't accept this type of file.",
+    media_too_large: "The file is too large for this channel.",
+    no_app_for_url: "No app on this phone opens this link.",
     rejected: "The channel refused this message."
   }
 });

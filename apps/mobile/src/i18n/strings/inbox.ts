@@ -15,9 +15,27 @@ export const inbox = defineStrings({
       mine: "Nenhuma conversa com você. Abra uma sem responsável e toque em Assumir.",
       unassigned: "Todas as conversas já têm responsável.",
       unread: "Tudo lido por aqui.",
-      unanswered: "Nenhum cliente esperando resposta."
+      unanswered: "Nenhum cliente esperando resposta.",
+      scoped: "Nenhuma conversa com estes filtros."
     },
-    channelFilter: "Filtrar por canal",
+    filter: "Filtrar conversas",
+    clearFilter: "Limpar filtros",
+    status: "Situação",
+    statuses: {
+      unresolved: "Abertas e pendentes",
+      open: "Abertas",
+      pending: "Pendentes",
+      closed: "Resolvidas"
+    },
+    changeStatus: { open: "Reabrir", pending: "Pendente", closed: "Resolver" },
+    draft: "Rascunho:",
+    wait: {
+      minutes: "há {{count}} min",
+      hours: "há {{count}} h",
+      days_one: "há {{count}} dia",
+      days_other: "há {{count}} dias"
+    },
+    channel: "Canal",
     allChannels: "Todos os canais",
     channelTypes: {
       whatsapp: "WhatsApp",
@@ -42,9 +60,27 @@ export const inbox = defineStrings({
       mine: "Nothing is assigned to you. Open an unassigned conversation and tap Assign to me.",
       unassigned: "Every conversation has an assignee.",
       unread: "You've read everything.",
-      unanswered: "No customer is waiting for a reply."
+      unanswered: "No customer is waiting for a reply.",
+      scoped: "No conversation matches these filters."
     },
-    channelFilter: "Filter by channel",
+    filter: "Filter conversations",
+    clearFilter: "Clear filters",
+    status: "Status",
+    statuses: {
+      unresolved: "Open and pending",
+      open: "Open",
+      pending: "Pending",
+      closed: "Resolved"
+    },
+    changeStatus: { open: "Reopen", pending: "Pending", closed: "Resolve" },
+    draft: "Draft:",
+    wait: {
+      minutes: "for {{count}} min",
+      hours: "for {{count}} h",
+      days_one: "for {{count}} day",
+      days_other: "for {{count}} days"
+    },
+    channel: "Channel",
     allChannels: "All channels",
     channelTypes: {
       whatsapp: "WhatsApp",

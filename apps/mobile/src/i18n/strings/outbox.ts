@@ -6,6 +6,7 @@ export const outbox = defineStrings({
     banner_one: "{{count}} item não foi enviado. Toque para ver.",
     banner_other: "{{count}} itens não foram enviados. Toque para ver.",
     empty: "Tudo foi enviado.",
+    openConversation: "Abrir conversa",
     discardTitle: "Descartar este item?",
     discardMessage: "Ele e o que depende dele serão apagados deste aparelho."
   },
@@ -14,6 +15,7 @@ export const outbox = defineStrings({
     banner_one: "{{count}} item wasn't sent. Tap to review.",
     banner_other: "{{count}} items weren't sent. Tap to review.",
     empty: "Everything was sent.",
+    openConversation: "Open conversation",
     discardTitle: "Discard this item?",
     discardMessage:
       "It and anything that depends on it will be erased from this phone."

@@ -1,9 +1,9 @@
 import type { Records } from "@trato/shared/api";
 import { useStore } from "zustand";
-import { useWorkspace } from "../../hooks/useWorkspace";
-import { discardStoredMessage, retryStoredMessage } from "./messageMutations";
+import { useWorkspace } from "../../../hooks/useWorkspace";
+import { discardStoredMessage, retryStoredMessage } from "../messageMutations";
 
-interface MessageFailure {
+export interface MessageFailure {
   errorCode: string;
   onRetry: () => void;
   onDiscard: () => void;
@@ -11,14 +11,14 @@ interface MessageFailure {
 
 /** Describes a message that failed in the outbox or at the provider; otherwise returns null. */
 export function useMessageFailure(
-  message: Records["message"]
+  message: Records["message"] | undefined
 ): MessageFailure | null {
   const workspace = useWorkspace();
   const failedEntry = useStore(workspace.outbox.entries, entries =>
     entries.find(
       entry =>
         entry.errorCode &&
-        entry.changes.some(change => change.id === message.id)
+        entry.changes.some(change => change.id === message?.id)
     )
   );
   if (failedEntry?.errorCode) {
@@ -28,7 +28,7 @@ export function useMessageFailure(
       onDiscard: () => workspace.outbox.discardEntry(failedEntry.id)
     };
   }
-  if (message.error === null) return null;
+  if (!message?.error) return null;
   return {
     errorCode: message.error,
     onRetry: () => retryStoredMessage(workspace, message),

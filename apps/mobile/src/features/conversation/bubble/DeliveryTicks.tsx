@@ -2,8 +2,8 @@ import type { Schemas } from "@trato/shared/api";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Icon, type IconName } from "../../components/ui/Icon";
-import type { ColorName } from "../../styles/theme";
+import { Icon, type IconName } from "../../../components/ui/Icon";
+import type { ColorName } from "../../../styles/theme";
 
 type MessageStatus = Schemas["MessageStatus"];
 
