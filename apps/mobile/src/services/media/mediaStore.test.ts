@@ -14,7 +14,7 @@ import {
   suspendNextTransfer
 } from "../../../test/mediaAdapters";
 import { getDocumentMedia, getMessageMedia } from "./mediaReference";
-import { STALL_TIMEOUT_MS } from "./transferClient";
+import { DOWNLOAD_STALL_TIMEOUT_MS } from "./transferClient";
 
 let server, device, conversation;
 
@@ -149,7 +149,7 @@ describe("downloads", () => {
     suspendNextTransfer(device, "downloadFile");
 
     void downloadFile(media);
-    await jest.advanceTimersByTimeAsync(STALL_TIMEOUT_MS);
+    await jest.advanceTimersByTimeAsync(DOWNLOAD_STALL_TIMEOUT_MS);
 
     expect(getFileState(media).status).toBe("failed");
   });
@@ -160,7 +160,7 @@ describe("downloads", () => {
 
     void downloadFile(media);
     for (const byteCount of [100, 200, 300]) {
-      await jest.advanceTimersByTimeAsync(STALL_TIMEOUT_MS - 1);
+      await jest.advanceTimersByTimeAsync(DOWNLOAD_STALL_TIMEOUT_MS - 1);
       transfer.reportProgress(byteCount);
     }
 

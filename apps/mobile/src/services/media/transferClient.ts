@@ -3,7 +3,9 @@ import type { ApiClient } from "../api/apiClient";
 import { ApiError, NetworkError } from "../api/errors";
 import type { Upload } from "../outbox/entries";
 
-export const STALL_TIMEOUT_MS = 30_000;
+export const DOWNLOAD_STALL_TIMEOUT_MS = 30_000;
+// Upload progress counts bytes as they enter the socket's buffer, which a slow link drains silently.
+const UPLOAD_STALL_TIMEOUT_MS = 120_000;
 
 // A transfer reports only its status, so the problem's code is derived from it.
 const PROBLEM_CODES: Record<number, string> = {
@@ -27,8 +29,10 @@ export class TransferClient {
     path: string,
     controls: TransferControls
   ): Promise<void> {
-    return this.runTransfer({ url, path, ...controls }, transfer =>
-      this.files.downloadFile(transfer)
+    return this.runTransfer(
+      { url, path, ...controls },
+      DOWNLOAD_STALL_TIMEOUT_MS,
+      transfer => this.files.downloadFile(transfer)
     );
   }
 
@@ -37,23 +41,29 @@ export class TransferClient {
     controls: TransferControls
   ): Promise<void> {
     const fields = { id: mediaId, file_name: fileName };
-    return this.runTransfer({ url: "/media", path, ...controls }, transfer =>
-      this.files.uploadFile(transfer, { mime, fields })
+    return this.runTransfer(
+      { url: "/media", path, ...controls },
+      UPLOAD_STALL_TIMEOUT_MS,
+      transfer => this.files.uploadFile(transfer, { mime, fields })
     );
   }
 
   private runTransfer(
     { url, path, ...controls }: Omit<Transfer, "headers">,
+    stallTimeoutMs: number,
     startTransfer: (transfer: Transfer) => Promise<{ status: number }>
   ): Promise<void> {
     return this.api.runAuthorized(async accessToken => {
-      const { status } = await runWithStallTimeout(controls, timedControls =>
-        startTransfer({
-          url: this.apiUrl.replace(/\/$/, "") + url,
-          headers: { Authorization: `Bearer ${accessToken}` },
-          path,
-          ...timedControls
-        })
+      const { status } = await runWithStallTimeout(
+        controls,
+        stallTimeoutMs,
+        timedControls =>
+          startTransfer({
+            url: this.apiUrl.replace(/\/$/, "") + url,
+            headers: { Authorization: `Bearer ${accessToken}` },
+            path,
+            ...timedControls
+          })
       ).catch((error: unknown) => {
         throw new NetworkError(`transfer of ${url} failed: ${String(error)}`);
       });
@@ -63,15 +73,16 @@ export class TransferClient {
   }
 }
 
-/** Aborts `operation` when `signal` does, or after STALL_TIMEOUT_MS without progress. */
+/** Aborts `operation` when `signal` does, or after `timeoutMs` without progress. */
 async function runWithStallTimeout<Result>(
   { signal, onProgress }: TransferControls,
+  timeoutMs: number,
   operation: (controls: TransferControls) => Promise<Result>
 ): Promise<Result> {
   if (signal.aborted) throw new Error("signal was aborted before the start");
   const controller = new AbortController();
   const abortOperation = (): void => controller.abort();
-  let timer = setTimeout(abortOperation, STALL_TIMEOUT_MS);
+  let timer = setTimeout(abortOperation, timeoutMs);
   let isRunning = true;
   signal.addEventListener("abort", abortOperation);
   try {
@@ -81,7 +92,7 @@ async function runWithStallTimeout<Result>(
         // A native progress event can arrive after the response.
         if (!isRunning) return;
         clearTimeout(timer);
-        timer = setTimeout(abortOperation, STALL_TIMEOUT_MS);
+        timer = setTimeout(abortOperation, timeoutMs);
         onProgress(byteCount);
       }
     });
