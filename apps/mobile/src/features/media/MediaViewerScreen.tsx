@@ -57,7 +57,11 @@ export function MediaViewerScreen({
     return media.mime === PDF_MIME ? (
       <PdfView {...viewProps} />
     ) : (
-      <ZoomableImage {...viewProps} label={media.fileName} />
+      <ZoomableImage
+        {...viewProps}
+        label={media.fileName}
+        aspectRatio={media.aspectRatio}
+      />
     );
   }
 

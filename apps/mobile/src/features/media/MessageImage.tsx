@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Image, StyleSheet, View } from "react-native";
+import { clamp } from "react-native-reanimated";
 import { Icon } from "../../components/ui/Icon";
 import { Text } from "../../components/ui/Text";
 import { Touchable } from "../../components/ui/Touchable";
@@ -33,11 +34,9 @@ export function MessageImage({
   });
   const uri = thumbnail.uri ?? original.uri;
   const isSticker = message.kind === "sticker";
-  const aspectRatio = Math.min(
-    Math.max(
-      (message.media_width ?? 1) / (message.media_height ?? 1),
-      MIN_ASPECT_RATIO
-    ),
+  const aspectRatio = clamp(
+    media.aspectRatio ?? 1,
+    MIN_ASPECT_RATIO,
     MAX_ASPECT_RATIO
   );
 

@@ -45,7 +45,7 @@ export function MessageMedia({
     const hasPreview =
       message.kind !== "file" &&
       isViewableImage(media.mime) &&
-      !!message.media_width;
+      media.aspectRatio !== undefined;
     return hasPreview ? (
       <MessageImage {...props} />
     ) : (

@@ -13,11 +13,21 @@ const DOUBLE_TAP_SCALE = 2.5;
 interface Props {
   uri: string;
   label: string;
+  aspectRatio?: number;
   onError: () => void;
 }
 
-export function ZoomableImage({ uri, label, onError }: Props): ReactElement {
-  const [frame, setFrame] = useState({ width: 0, height: 0 });
+export function ZoomableImage({
+  uri,
+  label,
+  aspectRatio,
+  onError
+}: Props): ReactElement {
+  const [size, setSize] = useState({ width: 1, height: 1 });
+  const frame = {
+    ...size,
+    imageAspectRatio: aspectRatio ?? size.width / size.height
+  };
   const zoom = useSharedValue(INITIAL_ZOOM);
 
   const gesture = Gesture.Simultaneous(
@@ -54,7 +64,7 @@ export function ZoomableImage({ uri, label, onError }: Props): ReactElement {
     <GestureDetector gesture={gesture}>
       <View
         style={styles.frame}
-        onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
+        onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
       >
         <Animated.Image
           accessible

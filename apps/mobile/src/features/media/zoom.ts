@@ -3,21 +3,25 @@ import { clamp } from "react-native-reanimated";
 const MAX_SCALE = 5;
 
 type Point = { x: number; y: number };
-type Size = { width: number; height: number };
+/** The view that the image is centered in and scaled to fit. */
+type Frame = { width: number; height: number; imageAspectRatio: number };
 /** A scale around the frame's center, then a translation. */
 type Zoom = Point & { scale: number };
 
 export const INITIAL_ZOOM: Zoom = { x: 0, y: 0, scale: 1 };
 
-/** Moves the content by `offset`, as far as it still covers `frame`. */
+/** Moves the content by `offset`, until an edge of the image meets that of `frame`. */
 export function translateZoom(
   { x, y, scale }: Zoom,
   offset: Point,
-  frame: Size
+  frame: Frame
 ): Zoom {
   "worklet";
-  const maxX = (frame.width * (scale - 1)) / 2;
-  const maxY = (frame.height * (scale - 1)) / 2;
+  const imageWidth =
+    Math.min(frame.width, frame.height * frame.imageAspectRatio) * scale;
+  const imageHeight = imageWidth / frame.imageAspectRatio;
+  const maxX = Math.max(imageWidth - frame.width, 0) / 2;
+  const maxY = Math.max(imageHeight - frame.height, 0) / 2;
   return {
     x: clamp(x + offset.x, -maxX, maxX),
     y: clamp(y + offset.y, -maxY, maxY),
@@ -30,7 +34,7 @@ export function scaleZoom(
   zoom: Zoom,
   factor: number,
   focalPoint: Point,
-  frame: Size
+  frame: Frame
 ): Zoom {
   "worklet";
   const scale = clamp(zoom.scale * factor, 1, MAX_SCALE);

@@ -9,6 +9,8 @@ export interface MediaReference {
   fileName: string;
   mime: string;
   size: number;
+  /** Width divided by height, for an image whose dimensions are known. */
+  aspectRatio?: number;
 }
 
 /** Returns null for a message without a file, or whose file the server does not have. */
@@ -20,7 +22,9 @@ export function getMessageMedia(
     media_url: url,
     media_file_name: fileName,
     media_mime: mime,
-    media_size: size
+    media_size: size,
+    media_width: width,
+    media_height: height
   } = message;
   if (!id || !url || !fileName || !mime || size === null) return null;
   return {
@@ -29,7 +33,8 @@ export function getMessageMedia(
     thumbnailUrl: message.media_thumbnail_url,
     fileName,
     mime,
-    size
+    size,
+    aspectRatio: width && height ? width / height : undefined
   };
 }
 
