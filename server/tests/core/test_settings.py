@@ -56,6 +56,12 @@ def test_smtp_url_requires_a_sender(monkeypatch, capsys):
     assert "MAIL_SENDER: is required" in read_exit_message(capsys)
 
 
+def test_s3_media_store_requires_an_endpoint(monkeypatch, capsys):
+    monkeypatch.setenv("MEDIA_STORE", "s3://trato")
+
+    assert "MEDIA_S3_ENDPOINT: Field required" in read_exit_message(capsys)
+
+
 def test_empty_variable_is_unset(monkeypatch):
     monkeypatch.setenv("SMTP_URL", "")
 

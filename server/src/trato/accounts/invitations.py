@@ -17,7 +17,7 @@ from trato.auth.service import revoke_user_sessions
 from trato.core.clock import get_current_time
 from trato.core.errors import ConflictError
 from trato.core.rate_limits import enforce_rate_limit
-from trato.core.records import load_record
+from trato.core.records import acquire_advisory_lock, load_record
 from trato.core.runtime import get_session_runtime
 from trato.core.signing import hash_token
 from trato.mail.service import Email, send_email
@@ -110,8 +110,10 @@ def load_invitation_by_token(session: Session, token: str) -> Invitation:
 
 def accept_invitation(session: Session, token: str, acceptance: InvitationAcceptance) -> User:
     """Create the invited user, or reactivate the organization's former user of that e-mail."""
-    lock_organization(session, load_invitation_by_token(session, token).org_id)
-    # A concurrent request may have used the token before the lock was granted.
+    invitation = load_invitation_by_token(session, token)
+    acquire_advisory_lock(session, f"login:{invitation.email}")
+    lock_organization(session, invitation.org_id)
+    # A concurrent request may have used the token before the locks were granted.
     invitation = load_invitation_by_token(session, token)
     if find_active_user(session, invitation.email):
         raise ConflictError("email_in_use", "email belongs to an active user")
