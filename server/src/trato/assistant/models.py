@@ -9,6 +9,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from trato.core.clock import get_current_time
 from trato.core.orm import TenantModel, build_tenant_foreign_key, build_tenant_key
+from trato.search.columns import build_search_column
 
 
 class AssistantRole(StrEnum):
@@ -32,6 +33,7 @@ class AssistantMessage(TenantModel):
     sequence: Mapped[int] = mapped_column(BigInteger, Identity())
     role: Mapped[AssistantRole]
     text: Mapped[str]
+    search_text: Mapped[str] = build_search_column("text")
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
     # Only an answer has values in these columns.

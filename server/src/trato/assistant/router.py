@@ -1,7 +1,15 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+import httpx
+from fastapi import APIRouter, Depends, FastAPI, Query, Request
 
+from trato.assistant import operations, service
+from trato.assistant.builtin.engine import BuiltinEngine
+from trato.assistant.engine import Engine
+from trato.assistant.language_model.client import ChatClient
+from trato.assistant.language_model.engine import LanguageModelEngine
 from trato.assistant.schemas import (
     AssistantMessageOut,
     ChatAnswer,
@@ -10,31 +18,60 @@ from trato.assistant.schemas import (
     SuggestionOut,
     SummaryOut,
 )
-from trato.auth.dependencies import CurrentActor
-from trato.core.errors import ServiceUnavailableError
+from trato.assistant.transactions import UserDatabase
+from trato.auth.dependencies import BearerClaims, CurrentActor
+from trato.core.dependencies import CurrentRuntime, DatabaseSession
 from trato.core.pagination import Page, PageQuery
 
-router = APIRouter(prefix="/assistant", tags=["assistant"])
+
+@asynccontextmanager
+async def _open_http_client(app: FastAPI) -> AsyncIterator[None]:
+    # ChatClient sets one deadline for all the requests of an operation.
+    async with httpx.AsyncClient(timeout=None) as app.state.assistant_http_client:
+        yield
+
+
+async def _select_engine(request: Request, runtime: CurrentRuntime) -> Engine:
+    settings = runtime.settings
+    if settings.assistant_base_url and settings.assistant_model:
+        return LanguageModelEngine(ChatClient(request.app.state.assistant_http_client, settings))
+    return BuiltinEngine()
+
+
+CurrentEngine = Annotated[Engine, Depends(_select_engine)]
+
+router = APIRouter(prefix="/assistant", tags=["assistant"], lifespan=_open_http_client)
 
 
 @router.get("/messages")
 def list_assistant_messages(
-    actor: CurrentActor, query: Annotated[PageQuery, Query()]
+    session: DatabaseSession, actor: CurrentActor, query: Annotated[PageQuery, Query()]
 ) -> Page[AssistantMessageOut]:
     """The caller's questions and their answers, newest first."""
-    raise ServiceUnavailableError("assistant_unavailable", "no engine is installed")
+    return service.list_assistant_messages(session, actor, query)
 
 
 @router.post("/chat")
-def answer_question(actor: CurrentActor, request: ChatRequest) -> ChatAnswer:
-    raise ServiceUnavailableError("assistant_unavailable", "no engine is installed")
+async def answer_question(
+    request: Request, claims: BearerClaims, engine: CurrentEngine, body: ChatRequest
+) -> ChatAnswer:
+    """A repeated `id` returns the stored answer. A failed request stores nothing."""
+    database = UserDatabase(request, claims.sid, body.language)
+    return await operations.answer_question(engine, database, body)
 
 
 @router.post("/summarize")
-def summarize_conversation(actor: CurrentActor, request: ConversationRequest) -> SummaryOut:
-    raise ServiceUnavailableError("assistant_unavailable", "no engine is installed")
+async def summarize_conversation(
+    request: Request, claims: BearerClaims, engine: CurrentEngine, body: ConversationRequest
+) -> SummaryOut:
+    database = UserDatabase(request, claims.sid, body.language)
+    return await operations.summarize_conversation(engine, database, body.conversation_id)
 
 
 @router.post("/suggest")
-def suggest_reply(actor: CurrentActor, request: ConversationRequest) -> SuggestionOut:
-    raise ServiceUnavailableError("assistant_unavailable", "no engine is installed")
+async def suggest_reply(
+    request: Request, claims: BearerClaims, engine: CurrentEngine, body: ConversationRequest
+) -> SuggestionOut:
+    """Returns a draft, and sends nothing."""
+    database = UserDatabase(request, claims.sid, body.language)
+    return await operations.suggest_reply(engine, database, body.conversation_id)

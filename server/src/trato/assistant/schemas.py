@@ -8,6 +8,8 @@ from trato.assistant.models import AssistantRole
 from trato.core.schemas import InputSchema, InputText, OutputSchema
 
 MAX_QUESTION_LENGTH = 500
+# A summary of this length fits in an internal note, with the lines that the app adds.
+MAX_ANSWER_LENGTH = 3600
 
 
 class Language(StrEnum):
@@ -35,7 +37,7 @@ class AssistantMessageOut(OutputSchema):
     role: AssistantRole
     text: str
     cited_ids: list[UUID] = Field(
-        description="Every record that the answer is based on, with their contacts and companies."
+        description="Every record that the answer is based on, and the contact of each."
     )
     citations: list[Citation] = Field(description="The cited records that are shown as chips.")
     query_names: list[str] = Field(description="Empty when the assistant declined to answer.")

@@ -240,6 +240,15 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("text", sa.Text(), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(collation="C"),
+            sa.Computed(
+                "' ' || lower(regexp_replace(normalize(translate(coalesce(text, ''), E'\\n\\t\\u00a0', '   '), NFD), '[\\u0300-\\u036f]', '', 'g'))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("question_id", sa.Uuid(), nullable=True),
         sa.Column("query_names", postgresql.ARRAY(sa.Text()), nullable=False),

@@ -1,0 +1,1 @@
+"""The default engine. It matches vocabulary and is not a language model."""

@@ -1,0 +1,124 @@
+"""Maps the phrases of a question to their meanings."""
+
+import re
+from collections.abc import Iterator, Mapping, Sequence
+from dataclasses import dataclass
+from functools import cache
+from itertools import product
+from typing import NamedTuple
+
+from rapidfuzz import fuzz, process
+from rapidfuzz.distance import OSA
+
+from trato.assistant.data_files import load_data_file
+from trato.assistant.schemas import Language
+from trato.assistant.words import split_words
+
+MAX_PHRASE_WORDS = 8
+MAX_NUMBER_DIGITS = 4
+
+# `unsupported` is first, so that `command` precedes the other meanings of its phrases.
+_VOCABULARY_FILES = ["unsupported", "function_words", "arguments", "topics"]
+_ALTERNATIVES = re.compile(r"\(([^)]*)\)")
+
+Phrase = tuple[str, ...]
+
+
+class Meaning(NamedTuple):
+    """A concept such as `won`, or one with a value, such as `period` with `today`."""
+
+    concept: str
+    value: str = ""
+
+
+UNKNOWN = Meaning("unknown")
+
+
+@dataclass(frozen=True)
+class Lexicon:
+    meanings: Mapping[Phrase, list[Meaning]]
+    words: frozenset[str]
+    name_words: frozenset[str] = frozenset()
+
+    def add_names(self, meanings: dict[Phrase, list[Meaning]]) -> "Lexicon":
+        """Return a copy that also has `meanings`. An existing phrase keeps its own."""
+        words = self.words.union(*meanings)
+        return Lexicon({**meanings, **self.meanings}, words, words - self.words)
+
+    def has_word(self, word: str) -> bool:
+        return word in self.words or word.isdecimal()
+
+    def correct_word(self, word: str) -> str:
+        """Return the known word of which `word` is a typo, or else `word`."""
+        if self.has_word(word):
+            return word
+        nearby = process.extract_iter(word, self.words, scorer=OSA.distance, score_cutoff=2)
+        candidates = sorted(
+            known
+            for known, _, _ in nearby
+            if is_typo(word, known)
+            and (known not in self.name_words or has_same_gender(word, known))
+        )
+        return max(candidates, key=lambda known: _rate_correction(word, known), default=word)
+
+    def list_meanings(self, words: Sequence[str]) -> list[Meaning]:
+        """Read `words` from left to right, taking the longest known phrase at each index."""
+        meanings: list[Meaning] = []
+        remaining = tuple(map(self.correct_word, words))
+        while remaining:
+            prefixes = (remaining[:length] for length in range(MAX_PHRASE_WORDS, 0, -1))
+            phrase = next((item for item in prefixes if item in self.meanings), remaining[:1])
+            is_number = phrase[0].isdecimal() and len(phrase[0]) <= MAX_NUMBER_DIGITS
+            default = Meaning("number", phrase[0]) if is_number else UNKNOWN
+            meanings += self.meanings.get(phrase, [default])
+            remaining = remaining[len(phrase) :]
+        return meanings
+
+
+def is_typo(typed: str, expected: str) -> bool:
+    """Allow more edits in a longer word. In a short one, a substitution makes another word."""
+    if min(len(typed), len(expected)) < 4 or typed[0] != expected[0]:
+        return False
+    is_substitution = len(typed) == len(expected) and sorted(typed) != sorted(expected)
+    if is_substitution and len(typed) < 6:
+        return False
+    return OSA.distance(typed, expected) <= (2 if len(typed) >= 10 else 1)
+
+
+def has_same_gender(typed_name: str, name: str) -> bool:
+    """Tell "Renata" from "Renato" and "Daniela" from "Daniel", which are not typos."""
+    return typed_name.endswith("a") == name.endswith("a")
+
+
+def _rate_correction(typed: str, known: str) -> tuple[bool, float]:
+    """Prefer a transposition, then the most similar word."""
+    return sorted(typed) == sorted(known), fuzz.ratio(typed, known)
+
+
+def expand_patterns(patterns: str) -> Iterator[str]:
+    """Expand "lead(|s), card" to "lead", "leads" and "card"."""
+    for pattern in filter(str.strip, patterns.split(",")):
+        for parts in product(*(part.split("|") for part in _ALTERNATIVES.split(pattern))):
+            yield "".join(parts).strip()
+
+
+@cache
+def load_lexicon(language: Language) -> Lexicon:
+    meanings: dict[Phrase, list[Meaning]] = {}
+    for file_name in _VOCABULARY_FILES:
+        for concept, entry in load_data_file(f"vocabulary/{language}/{file_name}").items():
+            patterns_by_value = entry if isinstance(entry, dict) else {"": entry}
+            for value, patterns in patterns_by_value.items():
+                meaning = Meaning(concept, value)
+                for phrase in {tuple(split_words(text)) for text in expand_patterns(patterns)}:
+                    meanings.setdefault(phrase, []).append(meaning)
+    return Lexicon(meanings, frozenset().union(*meanings))
+
+
+def detect_language(words: Sequence[str], default: Language) -> Language:
+    """Return the language whose vocabulary has the most of `words`, or `default` on a tie."""
+
+    def rate_language(language: Language) -> tuple[int, bool]:
+        return sum(map(load_lexicon(language).has_word, words)), language == default
+
+    return max(Language, key=rate_language)

@@ -1,0 +1,1 @@
+"""The engine that calls a self-hosted, OpenAI-compatible server."""

@@ -1,0 +1,1 @@
+"""The typed, read-only queries from which both engines take every fact."""
