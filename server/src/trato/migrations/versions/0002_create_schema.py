@@ -76,6 +76,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_companies")),
         sa.UniqueConstraint("org_id", "id", name=op.f("uq_companies_org_id_id")),
     )
+    op.create_index(
+        "ix_companies_lower_name",
+        "companies",
+        [sa.literal_column("lower(name)"), "org_id"],
+        unique=False,
+    )
     op.create_index("ix_companies_name", "companies", ["org_id", "name", "id"], unique=False)
     op.create_index(
         "ix_companies_search",
@@ -90,6 +96,46 @@ def upgrade() -> None:
         "companies",
         ["org_id", sa.literal_column("left(search_text, 64)")],
         unique=False,
+    )
+    op.create_table(
+        "contact_imports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("sheet_name", sa.Text(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "preview",
+                "running",
+                "finished",
+                "failed",
+                name="importstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("column_titles", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("column_fields", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("nonempty_column_indexes", postgresql.ARRAY(sa.Integer()), nullable=False),
+        sa.Column("row_count", sa.Integer(), nullable=False),
+        sa.Column("last_row_number", sa.Integer(), nullable=False),
+        sa.Column("created_count", sa.Integer(), nullable=False),
+        sa.Column("updated_count", sa.Integer(), nullable=False),
+        sa.Column("unchanged_count", sa.Integer(), nullable=False),
+        sa.Column("rejected_count", sa.Integer(), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["org_id"],
+            ["organizations.id"],
+            name=op.f("fk_contact_imports_org_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_contact_imports")),
+        sa.UniqueConstraint("org_id", "id", name=op.f("uq_contact_imports_org_id_id")),
     )
     op.create_table(
         "event_counters",
@@ -313,6 +359,21 @@ def upgrade() -> None:
         sa.UniqueConstraint("code_hash", name=op.f("uq_authorization_codes_code_hash")),
     )
     op.create_table(
+        "contact_import_rows",
+        sa.Column("import_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("cells", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("rejection_message", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["org_id", "import_id"],
+            ["contact_imports.org_id", "contact_imports.id"],
+            name=op.f("fk_contact_import_rows_org_id_import_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("import_id", "number", name=op.f("pk_contact_import_rows")),
+    )
+    op.create_table(
         "contacts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
@@ -345,6 +406,13 @@ def upgrade() -> None:
         sa.UniqueConstraint("org_id", "phone", name=op.f("uq_contacts_org_id_phone")),
     )
     op.create_index(op.f("ix_contacts_company_id"), "contacts", ["company_id"], unique=False)
+    op.create_index("ix_contacts_email", "contacts", ["email", "org_id"], unique=False)
+    op.create_index(
+        "ix_contacts_lower_name",
+        "contacts",
+        [sa.literal_column("lower(name)"), "org_id"],
+        unique=False,
+    )
     op.create_index("ix_contacts_name", "contacts", ["org_id", "name", "id"], unique=False)
     op.create_index(
         "ix_contacts_search",
@@ -629,6 +697,25 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_contact_identities_contact_id"), "contact_identities", ["contact_id"], unique=False
+    )
+    op.create_table(
+        "contact_import_fingerprints",
+        sa.Column("digest", sa.LargeBinary(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("contact_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["org_id", "contact_id"],
+            ["contacts.org_id", "contacts.id"],
+            name=op.f("fk_contact_import_fingerprints_org_id_contact_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("digest", name=op.f("pk_contact_import_fingerprints")),
+    )
+    op.create_index(
+        op.f("ix_contact_import_fingerprints_contact_id"),
+        "contact_import_fingerprints",
+        ["contact_id"],
+        unique=False,
     )
     op.create_table(
         "conversations",

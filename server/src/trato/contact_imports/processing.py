@@ -1,0 +1,112 @@
+"""Runs an import, one batch per task and transaction, so that it resumes after any failure."""
+
+from datetime import timedelta
+from uuid import UUID
+
+import structlog
+from sqlalchemy import delete, select, update
+from sqlalchemy.orm import Session
+
+from trato.contact_imports.drafts import parse_row
+from trato.contact_imports.errors import RejectedRowError
+from trato.contact_imports.merging import merge_drafts
+from trato.contact_imports.models import ContactImport, ImportRow, ImportStatus
+from trato.core.clock import get_current_time
+from trato.core.records import acquire_advisory_lock
+from trato.core.runtime import Runtime
+from trato.core.task_queue import enqueue_task
+
+BATCH_TASK = "contact_imports.process_batch"
+BATCH_SIZE = 1000
+MAX_BATCH_ATTEMPTS = 5
+STALL_TIMEOUT = timedelta(seconds=30)
+IMPORT_RETENTION = timedelta(days=7)
+
+logger = structlog.get_logger()
+
+
+def lock_imports(session: Session, org_id: UUID) -> None:
+    """Serialize an organization's batches: no constraint covers a contact without a phone."""
+    acquire_advisory_lock(session, f"contact_imports:{org_id}")
+
+
+def process_batch(runtime: Runtime, import_id: UUID) -> None:
+    try:
+        with runtime.sessions.begin() as session:
+            if contact_import := _lock_running_import(session, import_id):
+                _process_next_rows(session, contact_import)
+    # Such as the unique violation when a webhook creates a contact of the batch concurrently.
+    except Exception as error:
+        # The exception's message is not logged, because that of COPY quotes the row.
+        logger.error("contact_import_batch_failed", error_type=type(error).__name__)
+        _schedule_retry(runtime, import_id)
+
+
+def enqueue_stalled_imports(runtime: Runtime) -> None:
+    """Recover imports whose task was lost with Redis or a worker."""
+    with runtime.sessions.begin() as session:
+        for import_id in session.scalars(
+            select(ContactImport.id).where(
+                ContactImport.status == ImportStatus.RUNNING,
+                ContactImport.updated_at < get_current_time() - STALL_TIMEOUT,
+            )
+        ):
+            enqueue_task(session, BATCH_TASK, import_id)
+
+
+def delete_expired_imports(runtime: Runtime) -> None:
+    is_expired = ContactImport.updated_at < get_current_time() - IMPORT_RETENTION
+    with runtime.sessions.begin() as session:
+        session.execute(delete(ContactImport).where(is_expired))
+
+
+def _lock_running_import(session: Session, import_id: UUID) -> ContactImport | None:
+    # SKIP LOCKED ends a duplicate task: the one that holds the lock enqueues the next batch.
+    return session.scalar(
+        select(ContactImport)
+        .filter_by(id=import_id, status=ImportStatus.RUNNING)
+        .with_for_update(key_share=True, skip_locked=True)
+    )
+
+
+def _process_next_rows(session: Session, contact_import: ContactImport) -> None:
+    lock_imports(session, contact_import.org_id)
+    is_pending = (ImportRow.import_id == contact_import.id) & (
+        ImportRow.number > contact_import.last_row_number
+    )
+    rows = session.execute(
+        select(ImportRow.number, ImportRow.cells)
+        .where(is_pending)
+        .order_by(ImportRow.number)
+        .limit(BATCH_SIZE)
+    ).all()
+    if not rows:
+        contact_import.status = ImportStatus.FINISHED
+        return
+    drafts, rejections = [], []
+    for number, cells in rows:
+        try:
+            drafts.append(parse_row(contact_import.column_fields, cells))
+        except RejectedRowError as error:
+            rejections.append(
+                {"import_id": contact_import.id, "number": number, "rejection_message": str(error)}
+            )
+    merge_drafts(session, contact_import, drafts)
+    session.execute(update(ImportRow), rejections)
+    is_accepted = (ImportRow.number <= rows[-1].number) & ImportRow.rejection_message.is_(None)
+    session.execute(delete(ImportRow).where(is_pending, is_accepted))
+    contact_import.rejected_count += len(rejections)
+    contact_import.last_row_number = rows[-1].number
+    contact_import.failure_count = 0
+    enqueue_task(session, BATCH_TASK, contact_import.id)
+
+
+def _schedule_retry(runtime: Runtime, import_id: UUID) -> None:
+    with runtime.sessions.begin() as session:
+        if contact_import := _lock_running_import(session, import_id):
+            contact_import.failure_count += 1
+            if contact_import.failure_count < MAX_BATCH_ATTEMPTS:
+                delay_seconds = 2**contact_import.failure_count
+                enqueue_task(session, BATCH_TASK, import_id, delay_seconds=delay_seconds)
+            else:
+                contact_import.status = ImportStatus.FAILED

@@ -1,0 +1,132 @@
+"""What a manager does with an import: upload, preview, start, and read its report."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from itertools import islice
+from typing import IO
+from uuid import UUID
+
+from openpyxl.utils import get_column_letter
+from sqlalchemy import Select, select
+from sqlalchemy.orm import Session
+
+from trato.auth.actor import Actor
+from trato.contact_imports.columns import ContactField
+from trato.contact_imports.drafts import ContactDraft, parse_row
+from trato.contact_imports.errors import RejectedRowError
+from trato.contact_imports.models import ContactImport, ImportRow, ImportStatus
+from trato.contact_imports.processing import BATCH_SIZE, BATCH_TASK
+from trato.contact_imports.spreadsheets import read_spreadsheet
+from trato.core.bulk_insert import copy_batch
+from trato.core.errors import InvalidFieldError
+from trato.core.task_queue import enqueue_task
+from trato.exports.workbooks import write_workbook
+from trato.media.naming import DEFAULT_MIME, normalize_file_name
+
+_SAMPLED_ROW_COUNT = 200
+_SAMPLE_VALUE_COUNT = 2
+_PREVIEW_ROW_COUNT = 5
+_LISTED_REJECTION_COUNT = 50
+_IDENTIFYING_FIELDS = {
+    ContactField.NAME,
+    ContactField.FIRST_NAME,
+    ContactField.PHONE,
+    ContactField.EMAIL,
+}
+
+
+@dataclass(frozen=True)
+class RowPreview:
+    number: int
+    draft: ContactDraft | None = None
+    rejection_message: str | None = None
+
+
+@dataclass(frozen=True)
+class ImportPreview:
+    # The first values of each column that is not empty, by column index.
+    column_samples: dict[int, list[str]]
+    rows: list[RowPreview]
+
+
+def create_import(
+    session: Session, actor: Actor, file: IO[bytes], file_name: str | None
+) -> ContactImport:
+    """Store the rows of `file` for a preview. Raise UnreadableFileError."""
+    spreadsheet = read_spreadsheet(file)
+    contact_import = ContactImport(
+        org_id=actor.org_id,
+        file_name=normalize_file_name(file_name, DEFAULT_MIME),
+        sheet_name=spreadsheet.sheet_name,
+    )
+    session.add(contact_import)
+    session.flush()
+    foreign_key = {"org_id": actor.org_id, "import_id": contact_import.id}
+    nonempty_indexes: set[int] = set()
+    while rows := list(islice(spreadsheet.rows, BATCH_SIZE)):
+        copy_batch(session, ImportRow, [foreign_key | row._asdict() for row in rows])
+        nonempty_indexes |= {index for row in rows for index, cell in enumerate(row.cells) if cell}
+        contact_import.row_count += len(rows)
+    titles, fields = dict(enumerate(spreadsheet.titles)), dict(enumerate(spreadsheet.fields))
+    indexes = range(max(nonempty_indexes, default=0) + 1)
+    contact_import.column_titles = [
+        titles.get(index) or f"Coluna {get_column_letter(index + 1)}" for index in indexes
+    ]
+    contact_import.column_fields = [
+        fields.get(index, ContactField.IGNORED).value for index in indexes
+    ]
+    contact_import.nonempty_column_indexes = sorted(nonempty_indexes)
+    return contact_import
+
+
+def list_imports(session: Session, actor: Actor) -> Sequence[ContactImport]:
+    statement = select(ContactImport).filter_by(org_id=actor.org_id)
+    return session.scalars(statement.order_by(ContactImport.created_at.desc())).all()
+
+
+def build_preview(session: Session, contact_import: ContactImport) -> ImportPreview:
+    rows = session.scalars(_select_rows(contact_import.id).limit(_SAMPLED_ROW_COUNT)).all()
+    column_samples = {}
+    for index in contact_import.nonempty_column_indexes:
+        cells = (row.cells[index] for row in rows if index < len(row.cells))
+        column_samples[index] = list(dict.fromkeys(filter(None, cells)))[:_SAMPLE_VALUE_COUNT]
+    previews = [_preview_row(contact_import, row) for row in rows[:_PREVIEW_ROW_COUNT]]
+    return ImportPreview(column_samples, previews)
+
+
+def start_import(session: Session, contact_import: ContactImport) -> None:
+    """Enqueue the locked `contact_import`, whose status is PREVIEW."""
+    if _IDENTIFYING_FIELDS.isdisjoint(contact_import.column_fields):
+        message = "must include name, first_name, phone or email"
+        raise InvalidFieldError("column_fields", message, "identifying_field_required")
+    contact_import.status = ImportStatus.RUNNING
+    enqueue_task(session, BATCH_TASK, contact_import.id)
+
+
+def list_first_rejections(session: Session, import_id: UUID) -> Sequence[ImportRow]:
+    return session.scalars(_select_rejections(import_id).limit(_LISTED_REJECTION_COUNT)).all()
+
+
+def write_report(session: Session, contact_import: ContactImport, file: IO[bytes]) -> None:
+    """Write the rejected rows with their cells, so that the corrected report can be imported."""
+    statement = _select_rejections(contact_import.id).execution_options(yield_per=BATCH_SIZE)
+    rows = ([row.number, row.rejection_message, *row.cells] for row in session.scalars(statement))
+    original_columns = [(title, 24) for title in contact_import.column_titles]
+    write_workbook(
+        file, "Linhas recusadas", [("Linha", 8), ("Motivo", 70), *original_columns], rows
+    )
+
+
+def _preview_row(contact_import: ContactImport, row: ImportRow) -> RowPreview:
+    try:
+        return RowPreview(row.number, draft=parse_row(contact_import.column_fields, row.cells))
+    except RejectedRowError as error:
+        return RowPreview(row.number, rejection_message=str(error))
+
+
+def _select_rows(import_id: UUID) -> Select[ImportRow]:
+    return select(ImportRow).filter_by(import_id=import_id).order_by(ImportRow.number)
+
+
+def _select_rejections(import_id: UUID) -> Select[ImportRow]:
+    return _select_rows(import_id).where(ImportRow.rejection_message.is_not(None))
