@@ -13,8 +13,8 @@ import { useHasPlanFeature, useWorkspace } from "../../hooks/useWorkspace";
 import { getErrorCode } from "../../services/api/errors";
 import { buildRequest } from "../../services/api/requests";
 import { GUTTER } from "../../styles/theme";
+import { sendMessage } from "../conversation/messageMutations";
 import { AnswerText } from "./AnswerText";
-import { saveSummaryNote } from "./assistantMutations";
 import { describeAssistantError } from "./describeAssistantError";
 import { ProgressLabel } from "./ProgressLabel";
 import { useLanguage } from "./useLanguage";
@@ -88,11 +88,8 @@ function Summary({ conversation, onClose }: Props): ReactElement {
 
   function saveNote(): void {
     const paragraphs = [t("assistant.summary.title"), text, audioNotice];
-    saveSummaryNote(
-      workspace,
-      conversation.id,
-      paragraphs.filter(Boolean).join("\n\n")
-    );
+    const body = paragraphs.filter(Boolean).join("\n\n");
+    sendMessage(workspace, conversation, { body, isNote: true });
     showToast({ text: t("assistant.summary.saved") });
     onClose();
   }
