@@ -9,8 +9,8 @@ import {
 
 async function openClosedConversation() {
   const tenant = await createTenant();
-  await launchApp(tenant, tenant.agent);
   await sendCustomerMessage(tenant, { age_hours: 25 });
+  await launchApp(tenant, tenant.agent);
   await openConversation("Ana Souza");
   return tenant;
 }

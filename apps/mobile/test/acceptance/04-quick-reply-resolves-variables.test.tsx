@@ -14,8 +14,8 @@ it("inserts a quick reply with the contact's first name", async () => {
     title: "Saudação",
     body: "Oi {contact.first_name}"
   });
-  await launchApp(tenant, tenant.agent);
   await sendCustomerMessage(tenant);
+  await launchApp(tenant, tenant.agent);
   await openConversation("Ana Souza");
 
   await fillField("Mensagem", "/");

@@ -24,6 +24,8 @@ interface Props {
   now: Date;
   /** Shows how long the customer has waited instead of the last message's time. */
   showsWait?: boolean;
+  /** A swiped row ignores the press that ends its drag. */
+  isSwiped?: boolean;
   /** Offered to screen readers. */
   actions?: RowAction[];
 }
@@ -32,19 +34,22 @@ export const ConversationRow = memo(function ConversationRow({
   conversation,
   now,
   showsWait,
+  isSwiped,
   actions = []
 }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, contact, status, unread_count: count } = conversation;
 
+  function openConversation(): void {
+    if (!isSwiped) navigation.navigate("Conversation", { conversationId: id });
+  }
+
   return (
     <Touchable
       feedback="fill"
       style={styles.row}
-      onPress={() =>
-        navigation.navigate("Conversation", { conversationId: id })
-      }
+      onPress={openConversation}
       {...buildAccessibilityProps(actions)}
     >
       <ChannelAvatar

@@ -22,13 +22,12 @@ interface Props {
 
 /** A conversation's row with its swipe actions. */
 export const InboxRow = memo(function InboxRow({
-  isSwiped,
   onSwipe,
   onTransfer,
   ...rowProps
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const { conversation } = rowProps;
+  const { conversation, isSwiped } = rowProps;
   const { changeStatus } = useConversationActions(conversation);
   const actions: RowAction[] = [
     ...NEXT_STATUSES[conversation.status].map(status => ({

@@ -14,6 +14,7 @@ import { Text } from "../../components/ui/Text";
 import { Touchable } from "../../components/ui/Touchable";
 import { useRecords } from "../../hooks/useRecords";
 import { GUTTER } from "../../styles/theme";
+import { buildSnippet } from "../conversation/buildSnippet";
 
 type QuickReply = Records["quick_reply"];
 
@@ -84,7 +85,11 @@ function QuickReplyList({
             </Text>
           </View>
           <Text variant="detail" color="textSecondary" numberOfLines={2}>
-            {resolveVariables(quickReply.body, variables).text}
+            {buildSnippet(
+              t,
+              "text",
+              resolveVariables(quickReply.body, variables).text
+            )}
           </Text>
         </Touchable>
       ))}

@@ -25,14 +25,16 @@ export function MessageLabels({ message, startsGroup }: Props): ReactElement[] {
   const { channelType } = useThreadScope();
   const { kind, details, sender_user_id: senderId } = message;
   const isOwn = useCurrentUser().id === senderId;
-  const senderName = useRecord("user", senderId)?.name;
+  const colleagueName = useRecord("user", isOwn ? null : senderId)?.name;
   const color = getDetailColor(message);
 
   const labels: Label[] = [];
-  if (kind === "note")
-    labels.push({ icon: "lock", text: t("conversation.kinds.note") });
-  if (senderName && !isOwn && (startsGroup || kind === "note"))
-    labels.push({ icon: "user-round", text: senderName });
+  if (kind === "note") {
+    const names = [t("conversation.kinds.note"), colleagueName];
+    labels.push({ icon: "lock", text: names.filter(Boolean).join(" · ") });
+  } else if (colleagueName && startsGroup) {
+    labels.push({ icon: "user-round", text: colleagueName });
+  }
   if (message.direction === "out" && senderId === null && startsGroup)
     labels.push({
       icon: "smartphone",
