@@ -18,7 +18,11 @@ import { OlderMessagesStatus } from "./OlderMessagesStatus";
 import { getLastSequence } from "./useThread";
 
 const JUMP_BUTTON_DISTANCE = 300;
-const AUTOSCROLL_THRESHOLD = 0.2;
+const TARGET_POSITION = { viewOffset: -120 };
+const CHAT_ANCHORING = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.2
+};
 
 type Message = Records["message"];
 
@@ -33,7 +37,7 @@ export function MessageList({ thread, targetId, now }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const listRef = useRef<FlashListRef<Message>>(null);
-  const [hasLayout, setHasLayout] = useState(false);
+  const targetCount = useTargetCount(targetId);
   // The thread's last sequence when the user scrolled away from its end; null at the end.
   const [seenSequence, setSeenSequence] = useState<number | null>(null);
   const messages = useMemo(() => [...thread.items].reverse(), [thread.items]);
@@ -44,14 +48,6 @@ export function MessageList({ thread, targetId, now }: Props): ReactElement {
   useEffect(() => {
     if (unsentId) void listRef.current?.scrollToEnd({ animated: true });
   }, [unsentId]);
-
-  useEffect(() => {
-    if (!hasLayout || targetIndex < 0) return;
-    void listRef.current?.scrollToIndex({
-      index: targetIndex,
-      viewPosition: 0.5
-    });
-  }, [hasLayout, targetIndex]);
 
   function trackScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
     const { contentSize, contentOffset, layoutMeasurement } = event.nativeEvent;
@@ -96,6 +92,10 @@ export function MessageList({ thread, targetId, now }: Props): ReactElement {
   return (
     <>
       <FlashList
+        // Each target remounts the list: scrollToIndex loses to the autoscroll that follows a load.
+        key={targetCount}
+        initialScrollIndex={targetIndex < 0 ? undefined : targetIndex}
+        initialScrollIndexParams={targetIndex < 0 ? undefined : TARGET_POSITION}
         ref={listRef}
         aria-label={t("conversation.title")}
         data={messages}
@@ -103,13 +103,9 @@ export function MessageList({ thread, targetId, now }: Props): ReactElement {
         getItemType={message => message.kind}
         renderItem={renderMessage}
         ListHeaderComponent={<OlderMessagesStatus thread={thread} />}
-        maintainVisibleContentPosition={{
-          startRenderingFromBottom: true,
-          autoscrollToBottomThreshold: AUTOSCROLL_THRESHOLD
-        }}
-        onLoad={() => setHasLayout(true)}
+        maintainVisibleContentPosition={CHAT_ANCHORING}
         onScroll={trackScroll}
-        onStartReached={thread.showMore}
+        onStartReached={targetId ? undefined : thread.showMore}
         onStartReachedThreshold={1}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
@@ -127,6 +123,14 @@ export function MessageList({ thread, targetId, now }: Props): ReactElement {
       )}
     </>
   );
+}
+
+/** Returns how many times `targetId` has changed to a message id. */
+function useTargetCount(targetId: string | undefined): number {
+  const [state, setState] = useState({ targetId, count: 0 });
+  if (state.targetId !== targetId)
+    setState({ targetId, count: targetId ? state.count + 1 : state.count });
+  return state.count;
 }
 
 const useStyles = createThemedStyles(colors => ({

@@ -91,7 +91,7 @@ function TemplateList({
     if (template.unsupported_reason)
       return t(`templates.unsupported.${template.unsupported_reason}`);
     const texts = listInitialTexts(template, variables).map(
-      text => text || "…"
+      text => text || "___"
     );
     const { body } = fillTemplate(template, mapTextsToValues(template, texts));
     return buildSnippet(t, "template", body);
