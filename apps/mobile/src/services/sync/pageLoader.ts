@@ -48,33 +48,42 @@ export class PageLoader<Type extends RecordType> {
     return this.loadedPageCount === 0 || this.nextCursor !== null;
   }
 
-  private loadMissingPages(): Promise<void> {
-    this.pendingLoad ??= this.fetchPages().finally(() => {
-      this.pendingLoad = null;
-    });
-    return this.pendingLoad;
+  private hasMissingPages(): boolean {
+    return (
+      this.hasUnloadedPages() &&
+      this.loadedPageCount < this.state.getState().pageCount
+    );
+  }
+
+  private async loadMissingPages(): Promise<void> {
+    if (this.pendingLoad === null && this.hasMissingPages()) {
+      this.state.setState({ isLoading: true, errorCode: null });
+      this.pendingLoad = this.fetchPages();
+    }
+    await this.pendingLoad;
   }
 
   private async fetchPages(): Promise<void> {
-    this.state.setState({ isLoading: true, errorCode: null });
+    let errorCode: string | null = null;
     try {
-      while (
-        this.hasUnloadedPages() &&
-        this.loadedPageCount < this.state.getState().pageCount
-      ) {
-        const request = {
-          ...this.request,
-          query: { ...this.request.query, cursor: this.nextCursor }
-        };
-        const page = await this.sync.fetchRecords(request, ({ items }) => ({
-          [this.recordType]: items
-        }));
-        this.nextCursor = page.next_cursor;
-        this.loadedPageCount += 1;
-      }
-      this.state.setState({ isLoading: false });
+      while (this.hasMissingPages()) await this.fetchNextPage();
     } catch (error) {
-      this.state.setState({ isLoading: false, errorCode: getErrorCode(error) });
+      errorCode = getErrorCode(error);
     }
+    // Cleared first, because a subscriber can react to the new state by requesting another page.
+    this.pendingLoad = null;
+    this.state.setState({ isLoading: false, errorCode });
+  }
+
+  private async fetchNextPage(): Promise<void> {
+    const request = {
+      ...this.request,
+      query: { ...this.request.query, cursor: this.nextCursor }
+    };
+    const page = await this.sync.fetchRecords(request, ({ items }) => ({
+      [this.recordType]: items
+    }));
+    this.nextCursor = page.next_cursor;
+    this.loadedPageCount += 1;
   }
 }
