@@ -7,7 +7,11 @@ import type { Records } from "@trato/shared/api";
 import { isSameDay } from "date-fns/isSameDay";
 import { useEffect, useMemo, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { NativeScrollEvent, NativeSyntheticEvent } from "react-native";
+import type {
+  LayoutChangeEvent,
+  NativeScrollEvent,
+  NativeSyntheticEvent
+} from "react-native";
 import { Text } from "../../components/ui/Text";
 import type { SyncedList } from "../../hooks/useSyncedList";
 import { formatDay } from "../../i18n/dates";
@@ -37,6 +41,7 @@ export function MessageList({ thread, targetId, now }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const listRef = useRef<FlashListRef<Message>>(null);
+  const listHeight = useRef(0);
   const targetCount = useTargetCount(targetId);
   // The thread's last sequence when the user scrolled away from its end; null at the end.
   const [seenSequence, setSeenSequence] = useState<number | null>(null);
@@ -55,6 +60,17 @@ export function MessageList({ thread, targetId, now }: Props): ReactElement {
       contentSize.height - contentOffset.y - layoutMeasurement.height;
     if (distance < JUMP_BUTTON_DISTANCE) setSeenSequence(null);
     else if (seenSequence === null) setSeenSequence(getLastSequence(messages));
+  }
+
+  function scrollToLatest(): void {
+    void listRef.current?.scrollToEnd({ animated: false });
+  }
+
+  /** Keeps the last message visible when the keyboard or the composer shrinks the list. */
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.height < listHeight.current && seenSequence === null)
+      scrollToLatest();
+    listHeight.current = layout.height;
   }
 
   function renderMessage({
@@ -104,6 +120,7 @@ export function MessageList({ thread, targetId, now }: Props): ReactElement {
         renderItem={renderMessage}
         ListHeaderComponent={<OlderMessagesStatus thread={thread} />}
         maintainVisibleContentPosition={CHAT_ANCHORING}
+        onLayout={handleLayout}
         onScroll={trackScroll}
         onStartReached={targetId ? undefined : thread.showMore}
         onStartReachedThreshold={1}
@@ -118,7 +135,7 @@ export function MessageList({ thread, targetId, now }: Props): ReactElement {
                 message.direction === "in" && message.sequence > seenSequence
             ).length
           }
-          onPress={() => void listRef.current?.scrollToEnd({ animated: false })}
+          onPress={scrollToLatest}
         />
       )}
     </>
