@@ -3,9 +3,15 @@ import type { BrowserSignIn } from "../browserSignIn";
 
 const REDIRECT_URI = "br.com.trato.app:/oauth";
 
-// The library has no error code for cancellation. AppAuth words it as "User cancelled flow" on
-// Android, and as error -3 of its general domain, in the device's language, on iOS.
-const CANCELLATION_PATTERN = /cancel|org\.openid\.appauth\.general\D+-3\b/i;
+// The library has no error code for cancellation.
+const CANCELLATION_PATTERNS = [
+  // Android: the user closed the browser tab.
+  /User cancelled flow/,
+  // Android: the user reopened the app from the launcher, which closes the tab.
+  /Data intent is null/,
+  // iOS: error -3 of AppAuth's general domain, in the device's language.
+  /org\.openid\.appauth\.general\D+-3\b/
+];
 
 export const nativeBrowserSignIn: BrowserSignIn = {
   async requestAuthorization({ clientId, ...serviceConfiguration }) {
@@ -15,6 +21,7 @@ export const nativeBrowserSignIn: BrowserSignIn = {
         serviceConfiguration,
         redirectUrl: REDIRECT_URI,
         scopes: [],
+        // AppAuth then sends no request itself, so its HTTPS requirement does not apply.
         skipCodeExchange: true,
         useNonce: false,
         iosPrefersEphemeralSession: true
@@ -26,7 +33,7 @@ export const nativeBrowserSignIn: BrowserSignIn = {
         redirectUri: REDIRECT_URI
       };
     } catch (error) {
-      if (error instanceof Error && CANCELLATION_PATTERN.test(error.message))
+      if (CANCELLATION_PATTERNS.some(pattern => pattern.test(String(error))))
         return null;
       throw error;
     }
