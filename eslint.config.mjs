@@ -75,6 +75,29 @@ export default defineConfig(
     languageOptions: { globals: globals.jest },
     rules: { "@typescript-eslint/no-require-imports": "off" }
   },
+  // The `lib` of React Native's tsconfig omits most APIs that Hermes lacks. These remain typed.
+  {
+    files: ["apps/mobile/src/**", "packages/shared/src/**"],
+    ignores: TEST_FILES,
+    rules: {
+      "no-restricted-globals": [
+        "error",
+        {
+          name: "URL",
+          message:
+            "React Native's URL parses only http(s), and does not validate."
+        }
+      ],
+      "no-restricted-properties": [
+        "error",
+        {
+          object: "Intl",
+          allowProperties: ["Collator", "DateTimeFormat", "NumberFormat"],
+          message: "Hermes does not implement it."
+        }
+      ]
+    }
+  },
   restrictImports("apps/mobile/src", ["platform/native"]),
   APP_LAYERS.map((layer, index) =>
     restrictImports(

@@ -1,9 +1,10 @@
 #!/usr/bin/env bash
 # Builds the release bundle of each platform, compiles it to Hermes bytecode, and fails if it
-# contains a module from dev/ or test/.
+# contains a module from dev/ or test/, or a library of the browser preview.
 set -euo pipefail
 cd "$(dirname "$0")/../apps/mobile"
 
+development_module_pattern='/apps/mobile/(dev|test)/|/node_modules/(sql\.js|react-native-web)/'
 output_directory=$(mktemp -d)
 trap 'rm -rf "$output_directory"' EXIT
 case "$(uname)" in
@@ -14,8 +15,14 @@ esac
 for platform in android ios; do
   bundle=$output_directory/$platform.bundle
   npx react-native bundle --platform "$platform" --dev false --minify false --entry-file index.js \
-    --bundle-output "$bundle" --sourcemap-output "$bundle.map" >/dev/null
-  if grep -oE 'apps/mobile/(dev|test)/[^"]+|node_modules/(sql\.js|react-native-web)/' "$bundle.map"; then
+    --bundle-output "$bundle" --assets-dest "$output_directory/$platform" \
+    --sourcemap-output "$bundle.map.json" >/dev/null
+  node --print 'require(process.argv[1]).sources.join("\n")' "$bundle.map.json" >"$bundle.modules"
+  if ! grep -q '/apps/mobile/src/' "$bundle.modules"; then
+    echo "the $platform source map must list absolute paths" >&2
+    exit 1
+  fi
+  if grep -E "$development_module_pattern" "$bundle.modules"; then
     echo "the $platform release bundle contains the development modules above" >&2
     exit 1
   fi
