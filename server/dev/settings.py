@@ -44,6 +44,7 @@ class DevEnvironment(BaseSettings):
             graph_api_url=f"{self.fakes_url}/graph",
             media_store=self.media_store,
             provider_media_origins=[self.fakes_url],
+            push_gateway_url=f"{self.fakes_url}/push-gateway",
             oauth_redirect_uris=[APP_REDIRECT_URI, f"{self.preview_url}/oauth"],
             cors_origins=[self.preview_url],
         )

@@ -5,7 +5,10 @@ from sqlalchemy.orm import Session
 
 from trato.auth.actor import Actor
 from trato.core.errors import InvalidFieldError
+from trato.core.runtime import get_session_runtime
 from trato.events.publishing import publish_event
+from trato.notifications.registrations import find_push_token, save_push_registration
+from trato.notifications.schemas import PushRegistrationUpdate
 from trato.organizations.models import Organization
 from trato.organizations.schemas import OrganizationOut
 from trato.users.events import UserUpdated
@@ -53,22 +56,28 @@ def require_active_user(session: Session, actor: Actor, user_id: UUID, field_nam
 
 def get_profile(session: Session, actor: Actor) -> ProfileOut:
     user = UserOut.model_validate(session.get_one(User, actor.id))
-    if not user.is_active:
-        return ProfileOut(user=user, organization=None, role=None, plan_features=[])
     organization = OrganizationOut.model_validate(session.get_one(Organization, actor.org_id))
     return ProfileOut(
         user=user,
-        organization=organization,
-        role=user.role,
-        plan_features=organization.plan_features,
+        organization=organization if user.is_active else None,
+        role=user.role if user.is_active else None,
+        plan_features=organization.plan_features if user.is_active else [],
+        push_token=find_push_token(session, actor),
+        is_push_gateway_configured=bool(get_session_runtime(session).settings.push_gateway_url),
     )
 
 
 def update_profile(session: Session, actor: Actor, update: ProfileUpdate) -> None:
     user = session.get_one(User, actor.id, with_for_update={"key_share": True})
-    for field_name, value in update.model_dump(exclude_none=True).items():
+    user_fields = update.model_dump(
+        exclude_none=True, exclude=set(PushRegistrationUpdate.model_fields)
+    )
+    for field_name, value in user_fields.items():
         setattr(user, field_name, value)
-    publish_user(session, user)
+    if user_fields:
+        publish_user(session, user)
+    if update.push_token:
+        save_push_registration(session, actor, update)
 
 
 def publish_user(session: Session, user: User) -> None:

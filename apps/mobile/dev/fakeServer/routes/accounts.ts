@@ -53,7 +53,9 @@ export function addAccountRoutes({ http, records, userId }: FakeServer): void {
       user,
       organization: user.is_active ? organization : null,
       role: user.role,
-      plan_features: organization.plan_features
+      plan_features: organization.plan_features,
+      push_token: null,
+      is_push_gateway_configured: false
     };
   });
 }
