@@ -42,6 +42,10 @@ class TestDevice {
     return getAppServices(this.platform).session;
   }
 
+  get notifications() {
+    return getAppServices(this.platform).notifications;
+  }
+
   get workspace() {
     return this.session.store.getState().workspace;
   }
@@ -61,7 +65,8 @@ class TestDevice {
   stopApp() {
     this.view?.unmount();
     this.view = undefined;
-    this.workspace?.close();
+    this.notifications.close();
+    this.session.close();
     this.platform = { ...this.platform };
   }
 }

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { I18nextProvider } from "react-i18next";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
@@ -10,7 +10,6 @@ import { useStore } from "zustand";
 import { ConfirmProvider } from "../components/ui/ConfirmProvider";
 import { ToastProvider } from "../components/ui/ToastProvider";
 import { ServicesContext } from "../hooks/useServices";
-import { createI18n, resolveLanguage } from "../i18n/createI18n";
 import type { PlatformAdapters } from "../platform/adapters";
 import { getAppServices } from "../services/appServices";
 import { ErrorBoundary } from "./ErrorBoundary";
@@ -23,10 +22,7 @@ export function App({
   platformAdapters: PlatformAdapters;
 }): ReactElement {
   const services = getAppServices(platformAdapters);
-  const language = useStore(services.preferences, preferences =>
-    resolveLanguage(preferences.language, platformAdapters.deviceLocale)
-  );
-  const i18n = useMemo(() => createI18n(language), [language]);
+  const i18n = useStore(services.i18n);
 
   return (
     <ServicesContext value={services}>

@@ -5,10 +5,12 @@ import { SignInScreen } from "../features/auth/SignInScreen";
 import { useServices } from "../hooks/useServices";
 import { WorkspaceContext } from "../hooks/useWorkspace";
 import { RootNavigator } from "../navigation/RootNavigator";
+import { usePendingLink } from "../navigation/usePendingLink";
 import { WorkspaceEffects } from "./WorkspaceEffects";
 
 export function SessionGate(): ReactElement {
   const state = useStore(useServices().session.store);
+  const pendingLink = usePendingLink();
   switch (state.status) {
     case "signedOut":
       return <SignInScreen hasSessionExpired={state.hasExpired} />;
@@ -17,7 +19,7 @@ export function SessionGate(): ReactElement {
     case "signedIn":
       return (
         <WorkspaceContext value={state.workspace}>
-          <RootNavigator>
+          <RootNavigator pendingLink={pendingLink}>
             <WorkspaceEffects />
           </RootNavigator>
         </WorkspaceContext>

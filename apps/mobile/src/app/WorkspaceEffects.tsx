@@ -1,4 +1,5 @@
 import { useEffect } from "react";
+import { useForegroundReport } from "../features/notifications/useForegroundReport";
 import { useRevertedWriteToast } from "../features/outbox/useRevertedWriteToast";
 import { useIsForeground } from "../hooks/useIsForeground";
 import { useSyncedList } from "../hooks/useSyncedList";
@@ -9,6 +10,7 @@ import { buildRequest } from "../services/api/requests";
 export function WorkspaceEffects(): null {
   useReferenceLists();
   useForegroundReconnection();
+  useForegroundReport();
   useRevertedWriteToast();
   return null;
 }

@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useCurrentUser } from "../hooks/useWorkspace";
 import { GUTTER } from "../styles/theme";
+import { StatusAvatar } from "./StatusDot";
 import { FailedWritesBanner, OfflineBanner } from "./SyncBanners";
-import { Avatar } from "./ui/Avatar";
 import { Screen } from "./ui/Screen";
 import { Text } from "./ui/Text";
 import { Touchable } from "./ui/Touchable";
@@ -37,10 +37,11 @@ export function TabScreen({ title, actions, children }: Props): ReactElement {
         {actions}
         <Touchable
           aria-label={t("settings.title")}
+          aria-valuetext={t(`settings.statuses.${user.status}`)}
           onPress={() => navigation.navigate("Settings")}
           style={styles.avatar}
         >
-          <Avatar name={user.name} size={40} />
+          <StatusAvatar user={user} size={40} />
         </Touchable>
       </View>
       <OfflineBanner />

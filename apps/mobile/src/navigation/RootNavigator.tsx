@@ -1,7 +1,10 @@
 import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
-import { NavigationContainer } from "@react-navigation/native";
+import {
+  NavigationContainer,
+  useNavigationContainerRef
+} from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import type { ReactElement, ReactNode } from "react";
+import { useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { ContactScreen } from "../features/contacts/ContactScreen";
 import { ConversationScreen } from "../features/conversation/ConversationScreen";
 import { DocumentsScreen } from "../features/documents/DocumentsScreen";
@@ -10,21 +13,54 @@ import { IndicatorScreen } from "../features/myDay/IndicatorScreen";
 import { FailedWritesScreen } from "../features/outbox/FailedWritesScreen";
 import { RecordScreen } from "../features/records/RecordScreen";
 import { SettingsScreen } from "../features/settings/SettingsScreen";
+import { useServices } from "../hooks/useServices";
 import { buildNavigationTheme } from "../styles/libraryThemes";
 import { useTheme } from "../styles/useTheme";
 import type { StackParams } from "./routes";
 import { TabNavigator } from "./TabNavigator";
+import type { PendingLink } from "./usePendingLink";
 
 const Stack = createNativeStackNavigator<StackParams>();
 
-/** `children` render beside the screens, with access to navigation. */
-export function RootNavigator({
-  children
-}: {
+interface Props {
+  pendingLink: PendingLink;
+  /** Rendered beside the screens, with access to navigation. */
   children: ReactNode;
-}): ReactElement {
+}
+
+export function RootNavigator({ pendingLink, children }: Props): ReactElement {
+  const { action: linkAction, clearAction } = pendingLink;
+  const { notifications } = useServices();
+  const navigationRef = useNavigationContainerRef<StackParams>();
+  const [isReady, setIsReady] = useState(false);
+
+  function reportOpenConversation(): void {
+    const route = navigationRef.getCurrentRoute();
+    notifications.setOpenConversation(
+      route?.name === "Conversation"
+        ? (route.params as StackParams["Conversation"]).conversationId
+        : null
+    );
+  }
+
+  function handleReady(): void {
+    setIsReady(true);
+    reportOpenConversation();
+  }
+
+  useEffect(() => {
+    if (!isReady || !linkAction) return;
+    navigationRef.dispatch(linkAction);
+    clearAction();
+  }, [navigationRef, isReady, linkAction, clearAction]);
+
   return (
-    <NavigationContainer theme={buildNavigationTheme(useTheme())}>
+    <NavigationContainer
+      ref={navigationRef}
+      onReady={handleReady}
+      onStateChange={reportOpenConversation}
+      theme={buildNavigationTheme(useTheme())}
+    >
       <BottomSheetModalProvider>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={TabNavigator} />

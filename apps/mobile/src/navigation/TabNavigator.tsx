@@ -2,6 +2,7 @@ import {
   createBottomTabNavigator,
   type BottomTabNavigationOptions
 } from "@react-navigation/bottom-tabs";
+import type { TFunction } from "i18next";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -9,6 +10,10 @@ import { Icon, type IconName } from "../components/ui/Icon";
 import { AssistantScreen } from "../features/assistant/AssistantScreen";
 import { InboxScreen } from "../features/inbox/InboxScreen";
 import { MyDayScreen } from "../features/myDay/MyDayScreen";
+import {
+  MAX_BADGE_COUNT,
+  useUnreadConversationCount
+} from "../features/notifications/useUnreadConversationCount";
 import { PipelineScreen } from "../features/pipeline/PipelineScreen";
 import { SearchScreen } from "../features/search/SearchScreen";
 import { useTheme } from "../styles/useTheme";
@@ -22,6 +27,7 @@ export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const unreadCount = useUnreadConversationCount();
   return (
     <Tab.Navigator
       screenOptions={{
@@ -32,6 +38,11 @@ export function TabNavigator(): ReactElement {
           fontSize: 11,
           fontWeight: "600",
           marginHorizontal: -4
+        },
+        tabBarBadgeStyle: {
+          color: colors.onAccent,
+          fontSize: 11,
+          fontWeight: "700"
         },
         tabBarAllowFontScaling: false
       }}
@@ -44,7 +55,7 @@ export function TabNavigator(): ReactElement {
       <Tab.Screen
         name="Inbox"
         component={InboxScreen}
-        options={buildTabOptions(t("inbox.title"), "message-circle")}
+        options={buildInboxOptions(t, unreadCount)}
       />
       <Tab.Screen
         name="Pipeline"
@@ -63,6 +74,19 @@ export function TabNavigator(): ReactElement {
       />
     </Tab.Navigator>
   );
+}
+
+function buildInboxOptions(
+  t: TFunction,
+  count: number
+): BottomTabNavigationOptions {
+  const options = buildTabOptions(t("inbox.title"), "message-circle");
+  if (count === 0) return options;
+  return {
+    ...options,
+    tabBarBadge: count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : count,
+    tabBarAccessibilityLabel: `${t("inbox.title")}, ${t("inbox.unreadCount", { count })}`
+  };
 }
 
 function buildTabOptions(

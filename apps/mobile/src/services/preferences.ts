@@ -1,5 +1,7 @@
+import type { i18n as I18n } from "i18next";
 import { createJSONStorage, persist } from "zustand/middleware";
 import { createStore, type StoreApi } from "zustand/vanilla";
+import { createI18n, resolveLanguage } from "../i18n/createI18n";
 import type { KeyValueStore } from "../platform/keyValueStore";
 
 /** Choices that belong to the device rather than to a user. */
@@ -17,4 +19,19 @@ export function createPreferencesStore(
       storage: createJSONStorage(() => keyValueStore)
     })
   );
+}
+
+/** Returns a store of the translations in the preferred language. */
+export function createI18nStore(
+  preferences: StoreApi<Preferences>,
+  deviceLocale: string
+): StoreApi<I18n> {
+  const createPreferredI18n = (): I18n =>
+    createI18n(resolveLanguage(preferences.getState().language, deviceLocale));
+  const store = createStore(createPreferredI18n);
+  preferences.subscribe((current, previous) => {
+    if (current.language !== previous.language)
+      store.setState(createPreferredI18n(), true);
+  });
+  return store;
 }

@@ -1,5 +1,6 @@
 import type { Records, Schemas } from "@trato/shared/api";
 import type { FakeServer } from "../fakeServer";
+import type { ScriptedEvent } from "../fakeSocketServer";
 import { buildPage } from "../recordStore";
 
 export const ORG_ID = "00000000-0000-4000-8000-000000000001";
@@ -42,7 +43,36 @@ function buildTokenPair(): Schemas["TokenPair"] {
   };
 }
 
-export function addAccountRoutes({ http, records, userId }: FakeServer): void {
+export function buildNotificationEvent(
+  fields: Partial<Records["notification"]> = {}
+): ScriptedEvent {
+  return {
+    type: "notification.created",
+    record_type: "notification",
+    data: {
+      id: crypto.randomUUID(),
+      kind: "test",
+      conversation_id: null,
+      message_id: null,
+      follow_up_id: null,
+      due_at: null,
+      created_at: new Date().toISOString(),
+      ...fields
+    }
+  };
+}
+
+export function addAccountRoutes(server: FakeServer): void {
+  const { http, records, userId } = server;
+  http.setRoute("patch", "/me", ({ body }) => {
+    const user = records.getRecord("user", userId);
+    const userFields = Object.entries(body).filter(([name]) => name in user);
+    return records.updateRecord("user", userId, Object.fromEntries(userFields));
+  });
+  http.setRoute("post", "/notifications/test", () => {
+    server.publishEvents(buildNotificationEvent());
+    return undefined;
+  });
   http.setRoute("post", "/auth/token", buildTokenPair);
   http.setRoute("post", "/auth/revoke", () => undefined);
   http.setRoute("get", "/users", () => buildPage(records.listRecords("user")));

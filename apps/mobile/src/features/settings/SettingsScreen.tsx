@@ -1,20 +1,22 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
+import { version } from "../../../package.json";
 import { StackScreen } from "../../components/StackScreen";
-import { Avatar } from "../../components/ui/Avatar";
 import { Button } from "../../components/ui/Button";
 import { useConfirm } from "../../components/ui/ConfirmProvider";
 import { Text } from "../../components/ui/Text";
 import { useServices } from "../../hooks/useServices";
-import { useCurrentUser, useWorkspace } from "../../hooks/useWorkspace";
+import { useWorkspace } from "../../hooks/useWorkspace";
 import { GUTTER } from "../../styles/theme";
+import { AppearanceSection, FilesSection } from "./DeviceSections";
+import { NotificationSection } from "./NotificationSection";
+import { AvailabilitySection, ProfileSection } from "./ProfileSection";
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const { session } = useServices();
   const { outbox } = useWorkspace();
-  const user = useCurrentUser();
   const confirmAction = useConfirm();
 
   function confirmSignOut(): void {
@@ -36,24 +38,28 @@ export function SettingsScreen(): ReactElement {
   return (
     <StackScreen title={t("settings.title")}>
       <ScrollView contentContainerStyle={styles.content}>
-        <View style={styles.profile}>
-          <Avatar name={user.name} size={72} />
-          <Text variant="heading">{user.name}</Text>
-          <Text variant="detail" color="textSecondary">
-            {user.email}
+        <ProfileSection />
+        <AvailabilitySection />
+        <NotificationSection />
+        <AppearanceSection />
+        <FilesSection />
+        <View style={styles.footer}>
+          <Button
+            variant="danger"
+            label={t("auth.signOut")}
+            onPress={confirmSignOut}
+          />
+          <Text variant="caption" color="textTertiary" style={styles.version}>
+            {t("settings.version", { version })}
           </Text>
         </View>
-        <Button
-          variant="danger"
-          label={t("auth.signOut")}
-          onPress={confirmSignOut}
-        />
       </ScrollView>
     </StackScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 24, padding: GUTTER },
-  profile: { alignItems: "center", gap: 6 }
+  content: { paddingVertical: GUTTER },
+  footer: { gap: GUTTER, paddingHorizontal: GUTTER, paddingTop: 24 },
+  version: { textAlign: "center" }
 });

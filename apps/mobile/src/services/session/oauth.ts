@@ -38,9 +38,9 @@ export function refreshTokens(
   });
 }
 
-export function revokeTokens(
+export function revokeRefreshToken(
   transport: Transport,
-  tokens: TokenPair
+  token: string
 ): Promise<void> {
-  return transport.postForm("/auth/revoke", { token: tokens.refresh_token });
+  return transport.postForm("/auth/revoke", { token });
 }

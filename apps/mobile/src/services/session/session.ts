@@ -6,7 +6,9 @@ import { buildRequest } from "../api/requests";
 import { Transport } from "../api/transport";
 import { Workspace } from "../workspace";
 import { requestTokens } from "./oauth";
+import { SessionRevoker } from "./sessionRevoker";
 import { TokenManager } from "./tokenManager";
+import { TokenStore } from "./tokenStore";
 
 const MEMBERSHIP_KEY = "session.membership";
 
@@ -27,9 +29,17 @@ export class Session {
     hasExpired: false
   }));
   private readonly transport: Transport;
+  private readonly tokenStore: TokenStore;
+  private readonly revoker: SessionRevoker;
 
   constructor(private readonly platform: PlatformAdapters) {
     this.transport = new Transport(platform);
+    this.tokenStore = new TokenStore(platform.keystore);
+    this.revoker = new SessionRevoker(
+      this.tokenStore,
+      this.transport,
+      platform.connectivity
+    );
     const storedMembership = platform.keyValueStore.getItem(MEMBERSHIP_KEY);
     if (storedMembership) {
       this.openWorkspace(
@@ -47,7 +57,7 @@ export class Session {
     const profile = await api.sendRequest(buildRequest("get", "/me", {}));
     const { user, organization } = profile.data;
     if (organization === null) {
-      await api.tokens.endSession();
+      await this.revokeSession(api);
       this.store.setState({ status: "noMembership", email: user.email }, true);
       return;
     }
@@ -61,8 +71,9 @@ export class Session {
   /** Ends the session and erases the user's data from the phone, unsent writes included. */
   async signOut(): Promise<void> {
     const workspace = this.leaveWorkspace({ hasExpired: false });
-    workspace?.eraseData();
-    await workspace?.api.tokens.endSession();
+    if (!workspace) return;
+    workspace.eraseData();
+    await this.revokeSession(workspace.api);
   }
 
   /** Replaces the cache with an empty one. The session and the outbox stay. */
@@ -73,12 +84,24 @@ export class Session {
     this.openWorkspace(state.workspace.api, state.workspace.membership);
   }
 
+  /** Stops all background work. The stored session stays. */
+  close(): void {
+    const state = this.store.getState();
+    if (state.status === "signedIn") state.workspace.close();
+    this.revoker.close();
+  }
+
+  private revokeSession(api: ApiClient): Promise<void> {
+    api.tokens.endSession();
+    return this.revoker.revokeStoredSession();
+  }
+
   private createApiClient(): ApiClient {
     const handleExpiry = (): void =>
       this.leaveWorkspace({ hasExpired: true })?.close();
     return new ApiClient(
       this.transport,
-      new TokenManager(this.platform.keystore, this.transport, handleExpiry)
+      new TokenManager(this.tokenStore, this.transport, handleExpiry)
     );
   }
 

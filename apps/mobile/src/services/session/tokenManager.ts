@@ -1,7 +1,7 @@
-import type { Keystore } from "../../platform/keystore";
 import { ApiError, SessionEndedError } from "../api/errors";
 import type { Transport } from "../api/transport";
-import { refreshTokens, revokeTokens, type TokenPair } from "./oauth";
+import { refreshTokens, type TokenPair } from "./oauth";
+import type { TokenStore } from "./tokenStore";
 
 /** Holds the tokens of one session. Once that ends it gives out none, whoever signs in next. */
 export class TokenManager {
@@ -10,14 +10,14 @@ export class TokenManager {
   private hasEnded = false;
 
   constructor(
-    private readonly keystore: Keystore,
+    private readonly tokenStore: TokenStore,
     private readonly transport: Transport,
     private readonly onExpired: () => void
   ) {}
 
   async storeTokens(tokens: TokenPair): Promise<void> {
     this.assertSessionActive();
-    await this.keystore.writeSecret(JSON.stringify(tokens));
+    await this.tokenStore.saveTokens(tokens);
     this.tokens = tokens;
   }
 
@@ -39,23 +39,12 @@ export class TokenManager {
     if (this.hasEnded) throw new SessionEndedError();
   }
 
-  /** Deletes the tokens, and asks the server to revoke them without waiting for it. */
-  async endSession(): Promise<void> {
+  endSession(): void {
     this.hasEnded = true;
-    const tokens = await this.readKeystore();
-    await this.keystore.deleteSecret();
-    // Signing out works offline; the server then drops the session when it expires.
-    if (tokens) revokeTokens(this.transport, tokens).catch(() => undefined);
-  }
-
-  private async readKeystore(): Promise<TokenPair | null> {
-    return JSON.parse(
-      (await this.keystore.readSecret()) ?? "null"
-    ) as TokenPair | null;
   }
 
   private async loadTokens(): Promise<TokenPair> {
-    this.tokens ??= await this.readKeystore();
+    this.tokens ??= (await this.tokenStore.getSecret()).tokens;
     this.assertSessionActive();
     return this.tokens ?? this.expireSession();
   }
@@ -75,9 +64,9 @@ export class TokenManager {
 
   private async expireSession(): Promise<never> {
     this.assertSessionActive();
-    this.hasEnded = true;
+    this.endSession();
     this.onExpired();
-    await this.keystore.deleteSecret();
+    await this.tokenStore.saveTokens(null);
     throw new SessionEndedError();
   }
 }
