@@ -11,6 +11,7 @@ from trato.conversations.visibility import build_visibility_filter
 from trato.core.clock import get_current_time
 from trato.core.runtime import Runtime
 from trato.core.task_queue import enqueue_task
+from trato.notifications.badge import count_unread_conversations
 from trato.notifications.content import build_content
 from trato.notifications.gateway import Push, PushOutcome, send_push
 from trato.notifications.models import Notification, PushDelivery, PushRegistration
@@ -69,7 +70,7 @@ def _build_push(session: Session, delivery: PushDelivery) -> Push | None:
     content = build_content(session, notification, registration)
     if content is None:
         return None
-    badge_count = _count_unread_conversations(session, notification.user_id)
+    badge_count = count_unread_conversations(session, notification.user_id)
     return Push(registration.token, content, badge_count)
 
 
@@ -83,17 +84,3 @@ def _is_superseded(session: Session, notification: Notification) -> bool:
         Notification.created_at > notification.created_at,
     )
     return session.scalars(select(has_successor)).one()
-
-
-def _count_unread_conversations(session: Session, user_id: UUID) -> int:
-    return session.scalars(
-        select(func.count())
-        .select_from(UnreadCounter)
-        .join(User, User.id == UnreadCounter.user_id)
-        .join(Conversation, Conversation.id == UnreadCounter.conversation_id)
-        .where(
-            User.id == user_id,
-            build_visibility_filter(User),
-            Conversation.status != ConversationStatus.CLOSED,
-        )
-    ).one()

@@ -4,9 +4,15 @@ from trato.auth.dependencies import CurrentActor
 from trato.core.dependencies import CurrentRuntime, DatabaseSession
 from trato.core.rate_limits import enforce_rate_limit
 from trato.notifications import registrations, service
-from trato.notifications.schemas import LocalRemindersUpdate
+from trato.notifications.badge import count_unread_conversations
+from trato.notifications.schemas import BadgeOut, LocalRemindersUpdate
 
 router = APIRouter(prefix="/notifications", tags=["notifications"])
+
+
+@router.get("/badge")
+def get_badge(session: DatabaseSession, actor: CurrentActor) -> BadgeOut:
+    return BadgeOut(unread_conversation_count=count_unread_conversations(session, actor.id))
 
 
 @router.post("/test", status_code=204)

@@ -19,6 +19,10 @@ class NotificationOut(OutputSchema):
     created_at: datetime
 
 
+class BadgeOut(OutputSchema):
+    unread_conversation_count: int
+
+
 class PushRegistrationUpdate(InputSchema):
     push_token: InputText | None = Field(
         default=None,

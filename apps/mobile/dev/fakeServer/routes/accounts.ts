@@ -69,6 +69,11 @@ export function addAccountRoutes(server: FakeServer): void {
     const userFields = Object.entries(body).filter(([name]) => name in user);
     return records.updateRecord("user", userId, Object.fromEntries(userFields));
   });
+  http.setRoute("get", "/notifications/badge", () => ({
+    unread_conversation_count: records
+      .listRecords("conversation")
+      .filter(conversation => conversation.unread_count > 0).length
+  }));
   http.setRoute("post", "/notifications/test", () => {
     server.publishEvents(buildNotificationEvent());
     return undefined;

@@ -29,8 +29,8 @@ export interface Reminder {
 export interface DeliveryState {
   /** Whether the push gateway reaches this device. Null until the server has answered. */
   hasGateway: boolean | null;
-  /** The notification that each group shows in the tray, by group id. */
-  displayed: Record<string, Records["notification"]>;
+  /** The notification that each group shows in the tray, oldest first. */
+  displayed: Records["notification"][];
   /** The scheduled and the recently fired reminders, by follow-up id. */
   reminders: Record<string, Reminder>;
 }
@@ -48,7 +48,7 @@ export function createDeliveryStore(
 ): StoreApi<DeliveryState> {
   return createStore<DeliveryState>()(
     persist(
-      (): DeliveryState => ({ hasGateway: null, displayed: {}, reminders: {} }),
+      (): DeliveryState => ({ hasGateway: null, displayed: [], reminders: {} }),
       {
         name: "notifications.delivery",
         storage: createJSONStorage(() => keyValueStore)

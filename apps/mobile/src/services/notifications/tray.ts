@@ -11,35 +11,49 @@ import {
 import { hasLocalReminder, showOverdueReminder } from "./reminders";
 
 const MAX_SEPARATE_CONVERSATIONS = 3;
+// Android drops an app's new notifications past a limit, which is 25 on some versions.
+const MAX_DISPLAYED_GROUPS = 20;
 
 type Notification = Records["notification"];
 
 /** Shows the notifications that the server's events cached, and cancels the obsolete ones. */
 export function updateTray(context: NotificationContext): void {
   const { push, delivery } = context;
-  const previous = delivery.getState().displayed;
+  const { displayed: previous, hasGateway } = delivery.getState();
   const received = takeReceivedNotifications(context);
-  const candidates = [...Object.values(previous), ...received];
-  // Within a group, a later entry replaces an earlier one.
-  const displayed = Object.fromEntries(
-    candidates
+  const shown = showNotifications(
+    context,
+    selectCurrentNotifications(context, received).filter(notification =>
+      needsLocalAlert(context, notification)
+    )
+  );
+  // The gateway may have displayed any of the received ones.
+  const added = hasGateway ? received : shown;
+  const candidates = [...previous, ...added];
+  const displayed = selectCurrentNotifications(context, candidates).slice(
+    -MAX_DISPLAYED_GROUPS
+  );
+  const obsoleteIds = new Set(candidates.map(getGroupId));
+  displayed.forEach(notification =>
+    obsoleteIds.delete(getGroupId(notification))
+  );
+  for (const id of obsoleteIds) push.cancelNotification(id).catch(logFailure);
+  if (added.length > 0 || obsoleteIds.size > 0)
+    delivery.setState({ displayed });
+}
+
+/** Returns, of each group, the last of `notifications` that the user still needs. */
+function selectCurrentNotifications(
+  context: NotificationContext,
+  notifications: Notification[]
+): Notification[] {
+  const lastByGroupId = new Map(
+    notifications
       .filter(notification => getContent(context, notification))
       .map(notification => [getGroupId(notification), notification])
   );
-  // A received one is cancelled too, because the gateway may have displayed it.
-  const obsoleteIds = new Set(
-    candidates.map(getGroupId).filter(groupId => !displayed[groupId])
-  );
-  if (received.length === 0 && obsoleteIds.size === 0) return;
-  delivery.setState({ displayed });
-  for (const id of obsoleteIds) push.cancelNotification(id).catch(logFailure);
-  showNotifications(
-    context,
-    received.filter(
-      notification =>
-        displayed[getGroupId(notification)] === notification &&
-        needsLocalAlert(context, notification)
-    )
+  return notifications.filter(
+    notification => lastByGroupId.get(getGroupId(notification)) === notification
   );
 }
 
@@ -107,10 +121,11 @@ function needsLocalAlert(
   return createdAtMs >= foregroundSinceMs;
 }
 
+/** Returns those of `notifications` that it shows separately rather than in a summary. */
 function showNotifications(
   context: NotificationContext,
   notifications: Notification[]
-): void {
+): Notification[] {
   const { push, i18n } = context;
   const conversationCount = notifications.filter(
     notification => notification.conversation_id
@@ -120,11 +135,15 @@ function showNotifications(
     const summary = buildSummaryContent(i18n.getState().t, conversationCount);
     push.showNotification(summary).catch(logFailure);
   }
-  for (const notification of notifications) {
+  const separate = notifications.filter(
+    notification => !isSummarized || !notification.conversation_id
+  );
+  for (const notification of separate) {
     const content = getContent(context, notification);
-    if (!content || (isSummarized && notification.conversation_id)) continue;
+    if (!content) continue;
     if (hasLocalReminder(context, notification))
       showOverdueReminder(push, content).catch(logFailure);
     else push.showNotification(content).catch(logFailure);
   }
+  return separate;
 }

@@ -107,8 +107,13 @@ export class WorkspaceNotifier {
 
   private async registerDevice(): Promise<void> {
     const { push, workspace, delivery } = this.context;
+    const token = await push.register().catch((error: unknown) => {
+      // Such as a build without the push entitlement. An earlier token stays valid.
+      delivery.setState(state => ({ hasGateway: state.hasGateway ?? false }));
+      throw error;
+    });
     const body = {
-      push_token: await push.register(),
+      push_token: token,
       push_platform: push.platform,
       push_language: this.getLanguage()
     };

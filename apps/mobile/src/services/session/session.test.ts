@@ -4,6 +4,7 @@ import {
   createSignedInDevice,
   waitUntilOnline
 } from "../../../test/fakeServerDevice";
+import { flushPromises } from "../../../test/notifications";
 import { buildRequest } from "../api/requests";
 
 const UNAUTHORIZED = { status: 401 };
@@ -112,7 +113,9 @@ it("erases the databases and the tokens at sign-out", async () => {
 
   device.platform.sqlite.flushFiles();
   expect(device.platform.sqlite.files.size).toBe(0);
-  expect(await device.platform.keystore.readSecret()).toBeNull();
+  await waitFor(async () =>
+    expect(await device.platform.keystore.readSecret()).toBeNull()
+  );
 });
 
 it("revokes the refresh token at sign-out", async () => {
@@ -121,6 +124,33 @@ it("revokes the refresh token at sign-out", async () => {
   await waitFor(() =>
     expect(server.http.listRequests("post", "/auth/revoke")).toHaveLength(1)
   );
+});
+
+it("revokes a session that was signed out offline once the network is back", async () => {
+  await device.setNetworkMode("airplane");
+  await device.session.signOut();
+  device.stopApp();
+  expect(device.session.store.getState().status).toBe("signedOut");
+  await flushPromises();
+
+  await device.setNetworkMode("online");
+
+  await waitFor(() =>
+    expect(server.http.listRequests("post", "/auth/revoke")).toHaveLength(1)
+  );
+});
+
+it("keeps the next session while it retries a revocation", async () => {
+  server.http.injectFaults("post", "/auth/revoke", [{ status: 503 }]);
+  await device.session.signOut();
+  await device.session.signIn();
+
+  await waitFor(() =>
+    expect(server.http.listRequests("post", "/auth/revoke")).toHaveLength(2)
+  );
+  device.stopApp();
+
+  await expect(requestUsers()).resolves.toBeDefined();
 });
 
 it("gives an expired session's client no token of the next session", async () => {

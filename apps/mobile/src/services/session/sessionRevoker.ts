@@ -8,6 +8,7 @@ import type { TokenStore } from "./tokenStore";
 /** Has the server revoke ended sessions. It retries until that works, across restarts too. */
 export class SessionRevoker {
   private failureCount = 0;
+  private isClosed = false;
   private retryTimer?: ReturnType<typeof setTimeout>;
   private readonly unsubscribeConnectivity: () => void;
 
@@ -29,6 +30,7 @@ export class SessionRevoker {
   }
 
   close(): void {
+    this.isClosed = true;
     this.unsubscribeConnectivity();
     clearTimeout(this.retryTimer);
   }
@@ -41,6 +43,7 @@ export class SessionRevoker {
       }
       this.failureCount = 0;
     } catch {
+      if (this.isClosed) return;
       this.failureCount += 1;
       clearTimeout(this.retryTimer);
       this.retryTimer = setTimeout(
