@@ -72,9 +72,9 @@ def test_echo_does_not_notify(whatsapp, agent):
     assert list_notification_kinds(agent) == []
 
 
-@pytest.mark.parametrize("kind", ["text", "note"])
-def test_message_of_a_colleague_does_not_notify(agent, manager, assigned_id, kind):
-    manager.create_record(f"/conversations/{assigned_id}/messages", kind=kind, body="Olá")
+@pytest.mark.parametrize("is_note", [False, True])
+def test_message_of_a_colleague_does_not_notify(agent, manager, assigned_id, is_note):
+    manager.create_record(f"/conversations/{assigned_id}/messages", is_note=is_note, body="Olá")
 
     assert list_notification_kinds(agent) == ["message"]
 

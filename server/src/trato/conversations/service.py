@@ -19,6 +19,7 @@ from trato.conversations.unread import (
 from trato.conversations.visibility import build_visibility_filter, select_viewer_ids
 from trato.core.errors import ConflictError, NotFoundError
 from trato.events.publishing import publish_removal
+from trato.notifications.service import notify_assignment
 from trato.users.service import require_active_user
 
 
@@ -127,6 +128,7 @@ def assign_conversation(
         if update.assignee_id != actor.id:
             mark_unanswered_as_unread(session, update.assignee_id, conversation)
     set_assignee(session, conversation, update.assignee_id)
+    notify_assignment(session, actor, conversation)
 
 
 def find_conversation(

@@ -19,6 +19,7 @@ from trato.messages.downloads import schedule_download
 from trato.messages.echoes import reconcile_echo
 from trato.messages.events import publish_message
 from trato.messages.models import Direction, MediaStatus, Message, MessageKind, MessageStatus
+from trato.notifications.service import notify_inbound_message
 from trato.providers.interface import IdentityChange, InboundMessage
 
 
@@ -33,12 +34,12 @@ def store_inbound_message(
     contact = resolve_contact(session, channel.org_id, inbound.customer, created_at)
     enqueue_profile_fetch(session, channel, contact, inbound.customer)
     conversation = lock_or_create_conversation(session, channel, contact.id, created_at)
-    if inbound.is_echo and reconcile_echo(session, conversation, inbound):
-        return
     if not inbound.is_echo:
         conversation.status = ConversationStatus.OPEN
         increment_unread_counts(session, conversation.id)
-    _add_message(session, conversation, inbound, created_at)
+        notify_inbound_message(session, _add_message(session, conversation, inbound, created_at))
+    elif not reconcile_echo(session, conversation, inbound):
+        _add_message(session, conversation, inbound, created_at)
 
 
 def apply_identity_change(
@@ -62,7 +63,7 @@ def apply_identity_change(
 
 def _add_message(
     session: Session, conversation: Conversation, inbound: InboundMessage, created_at: datetime
-) -> None:
+) -> Message:
     org_id = conversation.org_id
     message = Message(
         org_id=org_id,
@@ -85,6 +86,7 @@ def _add_message(
     if inbound.remote_media and message.kind != MessageKind.DELETED:
         schedule_download(session, message, inbound.remote_media)
     refresh_summary(session, conversation)
+    return message
 
 
 def _get_media_status(inbound: InboundMessage) -> MediaStatus | None:

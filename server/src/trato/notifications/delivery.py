@@ -3,11 +3,9 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, exists, func, select
+from sqlalchemy import delete, exists, select
 from sqlalchemy.orm import Session
 
-from trato.conversations.models import Conversation, ConversationStatus, UnreadCounter
-from trato.conversations.visibility import build_visibility_filter
 from trato.core.clock import get_current_time
 from trato.core.runtime import Runtime
 from trato.core.task_queue import enqueue_task
@@ -16,7 +14,6 @@ from trato.notifications.content import build_content
 from trato.notifications.gateway import Push, PushOutcome, send_push
 from trato.notifications.models import Notification, PushDelivery, PushRegistration
 from trato.notifications.service import PUSH_TASK
-from trato.users.models import User
 
 MAX_PUSH_ATTEMPTS = 8
 # It doubles with each attempt, and exceeds the gateway's timeout, so it is also the lease.

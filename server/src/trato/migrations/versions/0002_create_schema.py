@@ -872,6 +872,38 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_documents_media_id"), "documents", ["media_id"], unique=False)
     op.create_table(
+        "push_registrations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum("android", "ios", name="pushplatform", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "language",
+            sa.Enum("pt-BR", "en", name="pushlanguage", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("local_reminder_keys", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["org_id", "id"],
+            ["device_sessions.org_id", "device_sessions.id"],
+            name=op.f("fk_push_registrations_org_id_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"],
+            ["organizations.id"],
+            name=op.f("fk_push_registrations_org_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_push_registrations")),
+        sa.UniqueConstraint("org_id", "id", name=op.f("uq_push_registrations_org_id_id")),
+        sa.UniqueConstraint("token", name=op.f("uq_push_registrations_token")),
+    )
+    op.create_table(
         "leads",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
@@ -1448,3 +1480,118 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notes")),
     )
     op.create_index("ix_notes_subject", "notes", ["subject_id", "created_at"], unique=False)
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "message",
+                "assignment",
+                "window_closing",
+                "follow_up_due",
+                "test",
+                name="notificationkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("conversation_id", sa.Uuid(), nullable=True),
+        sa.Column("message_id", sa.Uuid(), nullable=True),
+        sa.Column("follow_up_id", sa.Uuid(), nullable=True),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["org_id", "conversation_id"],
+            ["conversations.org_id", "conversations.id"],
+            name=op.f("fk_notifications_org_id_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "follow_up_id"],
+            ["follow_ups.org_id", "follow_ups.id"],
+            name=op.f("fk_notifications_org_id_follow_up_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "message_id"],
+            ["messages.org_id", "messages.id"],
+            name=op.f("fk_notifications_org_id_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "user_id"],
+            ["users.org_id", "users.id"],
+            name=op.f("fk_notifications_org_id_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"],
+            ["organizations.id"],
+            name=op.f("fk_notifications_org_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+        sa.UniqueConstraint(
+            "conversation_id",
+            "due_at",
+            "user_id",
+            name=op.f("uq_notifications_conversation_id_due_at_user_id"),
+        ),
+        sa.UniqueConstraint(
+            "follow_up_id",
+            "due_at",
+            "user_id",
+            name=op.f("uq_notifications_follow_up_id_due_at_user_id"),
+        ),
+        sa.UniqueConstraint("org_id", "id", name=op.f("uq_notifications_org_id_id")),
+    )
+    op.create_index(
+        op.f("ix_notifications_created_at"), "notifications", ["created_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_notifications_message_id"), "notifications", ["message_id"], unique=False
+    )
+    op.create_table(
+        "push_deliveries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("notification_id", sa.Uuid(), nullable=False),
+        sa.Column("registration_id", sa.Uuid(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["org_id", "notification_id"],
+            ["notifications.org_id", "notifications.id"],
+            name=op.f("fk_push_deliveries_org_id_notification_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "registration_id"],
+            ["push_registrations.org_id", "push_registrations.id"],
+            name=op.f("fk_push_deliveries_org_id_registration_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"],
+            ["organizations.id"],
+            name=op.f("fk_push_deliveries_org_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_push_deliveries")),
+    )
+    op.create_index(
+        op.f("ix_push_deliveries_notification_id"),
+        "push_deliveries",
+        ["notification_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_push_deliveries_registration_id"),
+        "push_deliveries",
+        ["registration_id"],
+        unique=False,
+    )
