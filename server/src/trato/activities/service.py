@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, Select, literal, select, true, union
+from sqlalchemy import BigInteger, CompoundSelect, Select, literal, select, true, union
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from trato.activities import serializers
@@ -24,7 +24,9 @@ from trato.subjects.service import SubjectRecordT, load_subject
 
 
 def _build_keyset(model: type[SubjectRecord], time_column: InstrumentedAttribute[Any]) -> Keyset:
-    return Keyset((time_column, literal(0).label("sequence"), model.id), is_descending=True)
+    return Keyset(
+        (time_column, literal(0, BigInteger).label("sequence"), model.id), is_descending=True
+    )
 
 
 # Every source is restricted by the cursor of the timeline's keyset.

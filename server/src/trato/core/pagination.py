@@ -3,7 +3,9 @@
 import base64
 from collections.abc import Sequence
 from dataclasses import dataclass
-from typing import Any, Generic, TypeVar
+from datetime import datetime
+from typing import Annotated, Any, Generic, TypeVar
+from uuid import UUID
 
 from pydantic import BaseModel, Field, TypeAdapter
 from pydantic_core import to_json
@@ -11,9 +13,17 @@ from sqlalchemy import Label, Select, tuple_
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from trato.core.errors import InvalidFieldError
-from trato.core.schemas import OutputSchema
+from trato.core.schemas import BigInt, InputTime, OutputSchema
 
 MAX_PAGE_SIZE = 200
+
+# By the Python type of a column. Each accepts only values that PostgreSQL can compare.
+_CURSOR_VALUE_ADAPTERS: dict[type, TypeAdapter[Any]] = {
+    str: TypeAdapter(Annotated[str, Field(pattern=r"^[^\x00]*$")]),
+    int: TypeAdapter(BigInt),
+    datetime: TypeAdapter(InputTime),
+    UUID: TypeAdapter(UUID),
+}
 
 ItemT = TypeVar("ItemT")
 OutputT = TypeVar("OutputT", bound=OutputSchema)
@@ -73,7 +83,7 @@ class Keyset:
         try:
             values = TypeAdapter(list[Any]).validate_json(base64.urlsafe_b64decode(cursor))
             return tuple(
-                TypeAdapter(column.type.python_type).validate_python(value)
+                _CURSOR_VALUE_ADAPTERS[column.type.python_type].validate_python(value)
                 for column, value in zip(self.columns, values, strict=True)
             )
         except ValueError as error:

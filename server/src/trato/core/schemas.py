@@ -19,6 +19,9 @@ InputTime = Annotated[
 # When the user acted, by the device's clock. A time in the future becomes the current time.
 ActionTime = Annotated[InputTime, AfterValidator(lambda time: min(time, get_current_time()))]
 
+# A non-negative value of PostgreSQL's bigint.
+BigInt = Annotated[int, Field(ge=0, lt=2**63)]
+
 Name = Annotated[InputText, Field(min_length=1, max_length=120)]
 
 
