@@ -17,6 +17,8 @@ from dev.settings import DevEnvironment
 SERVER_DIRECTORY = Path(__file__).parent.parent
 STARTUP_TIMEOUT_SECONDS = 120
 SHUTDOWN_TIMEOUT_SECONDS = 5
+# Clients send only a token or a receipt on a WebSocket. Uvicorn's default is 16 MiB.
+MAX_FRAME_OPTION = "--ws-max-size=16384"
 
 Process = subprocess.Popen[bytes]
 
@@ -31,7 +33,7 @@ def run_stack(environment: DevEnvironment) -> Iterator[list[Process]]:
         worker_options = ["--concurrency=4", "--loglevel=warning"]
         beat_options = ["--beat", f"--schedule={schedule_path}"]
         commands = [
-            ["uvicorn", "dev.api:app", "--log-level=warning", *api_address],
+            ["uvicorn", "dev.api:app", "--log-level=warning", MAX_FRAME_OPTION, *api_address],
             ["uvicorn", "dev.fakes_server:app", "--log-level=warning", *fakes_address],
             ["celery", "--quiet", "--app=dev.worker", "worker", *worker_options, *beat_options],
         ]

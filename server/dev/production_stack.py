@@ -11,7 +11,7 @@ from typing import IO
 
 import click
 
-from dev.processes import run_module, wait_until_listening
+from dev.processes import MAX_FRAME_OPTION, run_module, wait_until_listening
 from dev.settings import DevEnvironment
 from dev.smtp_server import run_smtp_server
 from dev.storage import create_unmigrated_environment
@@ -31,7 +31,8 @@ def run_production_stack(
     environment: DevEnvironment, variables: Mapping[str, str], log_file: IO[str] | None = None
 ) -> Iterator[None]:
     """Run the API and the worker with the commands of docs/deployment.md."""
-    api_command = ["uvicorn", "trato.production.api:app", "--port", str(environment.api_port)]
+    port_option = f"--port={environment.api_port}"
+    api_command = ["uvicorn", "trato.production.api:app", port_option, MAX_FRAME_OPTION]
     worker_command = ["celery", "--quiet", "--app", "trato.production.worker", "worker"]
     with (
         run_module(environment, api_command, variables, log_file) as api_process,

@@ -47,6 +47,8 @@ class DevEnvironment(BaseSettings):
             push_gateway_url=f"{self.fakes_url}/push-gateway",
             oauth_redirect_uris=[APP_REDIRECT_URI, f"{self.preview_url}/oauth"],
             cors_origins=[self.preview_url],
+            # Benchmarks and load tests send all their requests as a few users.
+            max_requests_per_minute=1_000_000,
         )
 
     def export_variables(self) -> dict[str, str]:

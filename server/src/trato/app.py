@@ -11,6 +11,7 @@ from fastapi.staticfiles import StaticFiles
 
 from trato.core.domains import import_domain_modules
 from trato.core.problems import PROBLEM_MEDIA_TYPE, Problem, register_problem_handlers
+from trato.core.rate_limits import RequestRateLimiter
 from trato.core.request_ids import RequestLogMiddleware
 from trato.core.runtime import create_runtime
 from trato.core.settings import Settings
@@ -33,6 +34,7 @@ def create_app(settings: Settings) -> FastAPI:
         runtime = create_runtime(settings)
         app.state.runtime = runtime
         app.state.connection_semaphore = asyncio.Semaphore(settings.database_pool_size)
+        app.state.request_rate_limiter = RequestRateLimiter(settings)
         app.state.event_hub = EventHub(runtime)
         listener = asyncio.create_task(app.state.event_hub.listen_for_notifications())
         yield

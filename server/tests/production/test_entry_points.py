@@ -5,6 +5,7 @@ import json
 import httpx
 import pytest
 from sqlalchemy import text
+from websockets import CloseCode, ConnectionClosedError
 from websockets.sync.client import connect
 
 from dev.production_stack import build_production_variables, run_production_stack
@@ -86,3 +87,13 @@ def test_logged_exception_holds_no_message_text(api, log_path, tenant):
 
     assert record["exception"][-1]["constraint"] == "always_fails"
     assert CONFIDENTIAL_TEXT not in log_path.read_text()
+
+
+def test_oversized_frame_closes_the_socket(api, environment):
+    with connect(f"ws://localhost:{environment.api_port}/events/socket") as socket:
+        socket.send("x" * (16 * 1024 + 1))
+
+        with pytest.raises(ConnectionClosedError) as closure:
+            socket.recv()
+
+    assert closure.value.rcvd.code == CloseCode.MESSAGE_TOO_BIG

@@ -2,7 +2,7 @@
 
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from trato.auth.actor import Actor
@@ -15,12 +15,15 @@ _bearer_scheme = HTTPBearer(auto_error=False)
 
 
 async def _decode_bearer_token(
+    request: Request,
     runtime: CurrentRuntime,
     credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(_bearer_scheme)],
 ) -> AccessClaims:
     if credentials is None:
         raise UnauthorizedError("the Authorization header must hold a bearer token")
-    return decode_access_token(runtime.settings, credentials.credentials)
+    claims = decode_access_token(runtime.settings, credentials.credentials)
+    request.app.state.request_rate_limiter.count_request(claims.sub)
+    return claims
 
 
 BearerClaims = Annotated[AccessClaims, Depends(_decode_bearer_token)]

@@ -1,7 +1,7 @@
 from typing import Annotated, Literal
 
 from authlib.oauth2 import OAuth2Error
-from fastapi import APIRouter, Form, Request, Response
+from fastapi import APIRouter, Depends, Form, Request, Response
 from pydantic import BaseModel
 
 from trato.auth.oauth import OAuthServer, ParameterRequest
@@ -10,9 +10,14 @@ from trato.auth.sign_in_page import SignInForm, authenticate_form, render_sign_i
 from trato.auth.tokens import TokenPair, decode_refresh_token
 from trato.core.dependencies import CurrentRuntime, DatabaseSession
 from trato.core.schemas import InputText
-from trato.web.pages import render_page
+from trato.web.pages import get_client_address, render_page
 
-router = APIRouter(prefix="/auth", tags=["auth"])
+
+async def _count_address_request(request: Request) -> None:
+    request.app.state.request_rate_limiter.count_request(get_client_address(request))
+
+
+router = APIRouter(prefix="/auth", tags=["auth"], dependencies=[Depends(_count_address_request)])
 
 
 class TokenRequest(BaseModel):

@@ -12,6 +12,7 @@ from trato.core.signing import decode_token, encode_token
 
 
 class AccessClaims(BaseModel):
+    sub: UUID
     sid: UUID
     exp: datetime
 

@@ -55,6 +55,7 @@ class Settings(BaseSettings):
     provider_timeout_seconds: PositiveFloat = 20
     unconfirmed_send_timeout_seconds: PositiveFloat = 120
     access_token_lifetime_seconds: PositiveInt = 900
+    max_requests_per_minute: PositiveInt = 3000
     oauth_redirect_uris: list[str] = [APP_REDIRECT_URI]
     cors_origins: list[str] = []
 
