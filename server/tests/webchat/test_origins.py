@@ -31,7 +31,12 @@ def test_invalid_address_is_refused(address):
 
 @pytest.mark.parametrize(
     ("addresses", "expected"),
-    [(["a.example", "b.example"], "https://a.example https://b.example"), ([], "'none'")],
+    [
+        (["example.com"], "https://example.com https://www.example.com"),
+        (["www.example.com"], "https://example.com https://www.example.com"),
+        (["*.example.com", "http://127.0.0.1:81"], "https://*.example.com http://127.0.0.1:81"),
+        ([], "'none'"),
+    ],
 )
 def test_only_allowed_origins_may_embed_the_chat(
     client, runtime, tenant, channel, addresses, expected

@@ -14,6 +14,10 @@ MAX_ORIGIN_COUNT = 20
 _ORIGIN_PATTERN = re.compile(
     r"https?://(localhost|(\*\.)?[a-z0-9-]{1,63}(\.[a-z0-9-]{1,63}){1,8})(:[0-9]+)?(?=/)"
 )
+# Excludes localhost, IP addresses and wildcards.
+_DOMAIN_ORIGIN_PATTERN = re.compile(
+    r"(?P<scheme>https?)://(www\.)?(?P<address>[a-z0-9.-]+\.[a-z][a-z0-9-]*(:[0-9]+)?)"
+)
 
 
 def parse_origins(addresses: Iterable[str]) -> list[str]:
@@ -25,6 +29,18 @@ def parse_origins(addresses: Iterable[str]) -> list[str]:
         message = f"must have at most {MAX_ORIGIN_COUNT} entries, got {len(origins)}"
         raise InvalidFieldError("allowed_origins", message, "too_many_origins")
     return list(origins)
+
+
+def build_frame_ancestors(origins: Iterable[str]) -> str:
+    """Return the value of the CSP directive. A site is allowed with and without `www.`."""
+    sources = (source for origin in origins for source in _list_www_variants(origin))
+    return " ".join(dict.fromkeys(sources)) or "'none'"
+
+
+def _list_www_variants(origin: str) -> list[str]:
+    if match := _DOMAIN_ORIGIN_PATTERN.fullmatch(origin):
+        return [f"{match['scheme']}://{prefix}{match['address']}" for prefix in ("", "www.")]
+    return [origin]
 
 
 def _parse_origin(address: str) -> str:

@@ -13,6 +13,7 @@ from trato.organizations.models import Organization
 from trato.web.pages import get_client_address, render_page
 from trato.webchat import visitors
 from trato.webchat.notifications import ChangeNotifier
+from trato.webchat.origins import build_frame_ancestors
 from trato.webchat.schemas import MAX_NAME_LENGTH, VisitorMessageCreate, VisitorReceipt
 from trato.webchat.service import load_web_chat
 from trato.webchat.socket import serve_visitor_socket
@@ -53,7 +54,7 @@ def show_chat(request: Request, session: DatabaseSession, widget_key: WidgetKey)
         max_body_length=MAX_BODY_LENGTH,
         max_name_length=MAX_NAME_LENGTH,
     )
-    ancestors = " ".join(web_chat.allowed_origins) or "'none'"
+    ancestors = build_frame_ancestors(web_chat.allowed_origins)
     response.headers["Content-Security-Policy"] = (
         f"default-src 'self'; base-uri 'none'; frame-ancestors {ancestors}"
     )

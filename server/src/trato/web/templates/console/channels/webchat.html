@@ -12,7 +12,7 @@
 {% endif %}
 {% call forms.post_form(class="card") %}
 {{ forms.input("display_name", "Nome do canal", maxlength=120) }}
-{{ forms.textarea("sites", "Sites em que o chat aparece", hint="Um por linha. Se o site abre com e sem www, informe os dois.",
+{{ forms.textarea("sites", "Sites em que o chat aparece", hint="Um por linha. Cada endereço vale com e sem www.",
   required=not channel, rows=3, placeholder="www.minhaloja.com.br", autocapitalize="none", spellcheck="false") }}
 {{ forms.submit("Salvar") if channel else forms.submit("Criar chat", "/console/channels") }}
 {% endcall %}
