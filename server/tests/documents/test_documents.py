@@ -54,6 +54,12 @@ def test_plan_without_documents_hides_the_list_and_the_file(agent, runtime, tena
     assert agent.get(document.blob_url).status_code == 404
 
 
+def test_plan_without_documents_hides_earlier_events(agent, runtime, tenant, document):
+    remove_plan_features(runtime, tenant)
+
+    assert agent.list_event_data("document.updated") == []
+
+
 def test_plan_without_documents_refuses_writes(runtime, tenant, document):
     remove_plan_features(runtime, tenant)
 

@@ -4,7 +4,7 @@ from collections.abc import Collection
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import and_, or_, select
+from sqlalchemy import and_, exists, or_, select
 from sqlalchemy.orm import Session
 
 from trato.conversations.models import Conversation, UnreadCounter
@@ -12,6 +12,7 @@ from trato.conversations.visibility import build_visibility_filter
 from trato.core.errors import ApiError
 from trato.events.catalog import EventPage
 from trato.events.models import EventCounter, StoredEvent
+from trato.organizations.models import Organization, PlanFeature
 from trato.users.models import User
 
 EVENT_PAGE_SIZE = 500
@@ -34,6 +35,10 @@ def read_event_pages(
     if not counter.pruned_sequence <= after_sequence <= counter.last_sequence:
         raise CursorExpiredError(after_sequence)
     last_sequence = min(counter.last_sequence, after_sequence + EVENT_PAGE_SIZE)
+    has_documents_feature = exists().where(
+        Organization.id == org_id,
+        Organization.plan_features.contains([PlanFeature.DOCUMENTS.value]),
+    )
     rows = session.execute(
         select(User.id, StoredEvent.sequence, StoredEvent.payload, UnreadCounter.unread_count)
         .join_from(StoredEvent, User, User.org_id == StoredEvent.org_id)
@@ -51,6 +56,7 @@ def read_event_pages(
             User.is_active,
             or_(StoredEvent.user_id.is_(None), StoredEvent.user_id == User.id),
             or_(StoredEvent.conversation_id.is_(None), build_visibility_filter(User)),
+            or_(has_documents_feature, StoredEvent.payload["type"].astext != "document.updated"),
         )
         .order_by(StoredEvent.sequence)
     )
