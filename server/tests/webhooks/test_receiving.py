@@ -4,7 +4,6 @@ from sqlalchemy import func, select
 from dev.webhook_payloads import build_message, build_text_webhook, sign_webhook
 from trato.channels.credentials import ChannelCredentials, encrypt_credentials
 from trato.channels.models import Channel
-from trato.providers.whatsapp import webhooks as whatsapp_webhooks
 from trato.webhooks.models import Webhook
 from trato.webhooks.service import get_verify_token
 
@@ -82,12 +81,14 @@ def test_webhook_is_recovered_when_redis_loses_its_task(client, worker, whatsapp
     assert len(agent.list_items("/conversations")) == 1
 
 
-def test_parser_error_does_not_block_later_webhooks(whatsapp, agent, monkeypatch):
-    def raise_error(_message):
+@pytest.mark.parametrize("parser_name", ["parse_webhook", "webhooks.parse_system_message"])
+def test_parser_error_does_not_block_later_webhooks(whatsapp, agent, monkeypatch, parser_name):
+    def raise_error(*_arguments):
         raise ValueError("unexpected system message")
 
-    monkeypatch.setattr(whatsapp_webhooks, "parse_system_message", raise_error)
-    whatsapp.post_value(messages=[build_message("system", {})])
+    with monkeypatch.context() as patch:
+        patch.setattr(f"trato.providers.whatsapp.{parser_name}", raise_error)
+        whatsapp.post_value(messages=[build_message("system", {})])
 
     whatsapp.receive_text("depois")
 

@@ -80,8 +80,8 @@ def _process_next_webhook(runtime: Runtime, channel_id: UUID) -> bool:
 
 def _apply_webhook(runtime: Runtime, channel: Channel, webhook: Webhook) -> bool:
     """Return whether every item was applied. A parser error must not block later webhooks."""
-    items = get_provider(channel.type).parse_webhook(channel, parse_payload(webhook.body))
     try:
+        items = get_provider(channel.type).parse_webhook(channel, parse_payload(webhook.body))
         results = [_apply_item(runtime, channel, item, webhook.received_at) for item in items]
     except Exception:
         logger.exception("webhook_parsing_failed", channel_id=str(channel.id))
