@@ -16,6 +16,7 @@ from trato.accounts.password_resets import build_reset_link
 from trato.accounts.schemas import InvitationCreate
 from trato.core.errors import ApiError
 from trato.core.runtime import create_runtime, get_session_runtime
+from trato.messages.restoring import fail_queued_messages
 from trato.migrations import migrate_database
 from trato.organizations.models import DEFAULT_TIMEZONE, Organization, PlanFeature
 from trato.organizations.schemas import OrganizationCreate
@@ -109,8 +110,9 @@ def print_reset_link(email: str) -> None:
 
 @main.command("reset-sync")
 def reset_sync() -> None:
-    """Make every phone download its data again. Run it after restoring a backup."""
+    """After a restore: fail queued messages, and make every phone download its data again."""
     with _begin_transaction() as session:
+        fail_queued_messages(session)
         expire_event_cursors(session)
 
 

@@ -6,6 +6,7 @@ from click.testing import CliRunner
 from dev.production_stack import build_production_variables
 from dev.storage import find_free_port
 from tests.support.console import extract_link, extract_text
+from tests.support.drafts import list_outcomes
 from tests.support.oauth import submit_credentials
 from trato.cli import main
 
@@ -84,6 +85,16 @@ def test_events_continue_after_reset_sync(run_cli, agent):
     agent.patch("/me", json={"status": "away"})
 
     assert len(agent.list_items("/events", after_sequence=cursor)) == 1
+
+
+def test_reset_sync_fails_a_queued_message_as_unconfirmed(run_cli, agent, worker, whatsapp):
+    conversation_id = whatsapp.receive_text()
+    agent.send_text(conversation_id)
+
+    run_cli("reset-sync")
+    worker.run_queued_tasks()
+
+    assert list_outcomes(agent, conversation_id) == ["unconfirmed"]
 
 
 def test_unreachable_database_is_reported_without_its_password(run_cli):
