@@ -3,14 +3,19 @@
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Mapped, Session, mapped_column
 
 from trato.core.errors import ConflictError, InvalidFieldError, NotFoundError
 from trato.core.orm import TenantModel
 from trato.core.schemas import OutputSchema, VersionedUpdate
+from trato.idempotency.models import Tombstone
 
 RecordT = TypeVar("RecordT", bound=TenantModel)
+
+_SELECT_TOMBSTONE = select(Tombstone.id).filter_by(
+    org_id=bindparam("org_id"), record_id=bindparam("record_id")
+)
 
 
 class Versioned:
@@ -56,9 +61,17 @@ def find_created_record(
     """Return the record that an earlier or concurrent create with `record_id` stored, if any."""
     acquire_advisory_lock(session, str(record_id))
     record = session.get(model, record_id)
-    if record and record.org_id != org_id:
+    if record is None:
+        require_no_tombstone(session, org_id, record_id)
+    elif record.org_id != org_id:
         raise ConflictError("id_conflict", f"id {record_id} belongs to another record")
     return record
+
+
+def require_no_tombstone(session: Session, org_id: UUID, record_id: UUID) -> None:
+    """Refuse a create that is replayed after its record was deleted."""
+    if session.scalar(_SELECT_TOMBSTONE, {"org_id": org_id, "record_id": record_id}):
+        raise ConflictError("record_deleted", f"the record with id {record_id} was deleted")
 
 
 def increment_version(

@@ -12,6 +12,7 @@ from trato.core.runtime import get_session_runtime
 from trato.core.settings import Settings
 from trato.events.models import EventCounter, StoredEvent
 from trato.events.schemas import BaseEvent, RecordReference, RecordRemoved
+from trato.idempotency.models import Tombstone
 
 # Key in `Session.info` of the newest event sequence that the session's results include.
 SEQUENCE_INFO_KEY = "event_sequence"
@@ -54,6 +55,9 @@ def publish_removal(
     conversation_id: UUID | None = None,
     user_id: UUID | None = None,
 ) -> None:
+    """Publish that the record was deleted or, with `user_id`, removed for that user only."""
+    if user_id is None:
+        session.add(Tombstone(org_id=org_id, record_id=record_id))
     payload = RecordRemoved(data=RecordReference(record_type=record_type, id=record_id))
     publish_event(session, org_id, payload, conversation_id=conversation_id, user_id=user_id)
 

@@ -15,6 +15,7 @@ from trato.conversations.window import is_sendable
 from trato.core.clock import get_current_time
 from trato.core.errors import ConflictError, NotFoundError
 from trato.core.pagination import Keyset, Page, PageQuery
+from trato.core.records import require_no_tombstone
 from trato.events.publishing import publish_removal
 from trato.messages.downloads import restart_download
 from trato.messages.drafts import build_message
@@ -50,6 +51,7 @@ def send_message(
         if (existing.conversation_id, existing.sender_user_id) != (conversation_id, actor.id):
             raise ConflictError("id_conflict", f"id {draft.id} belongs to another record")
         return MessageOut.model_validate(existing)
+    require_no_tombstone(session, actor.org_id, draft.id)
     limits = _load_limits(session, conversation)
     message = build_message(session, actor, conversation, limits, draft)
     if draft.is_note:

@@ -13,6 +13,7 @@ class Webhook(TenantModel):
     __tablename__ = "webhooks"
     __table_args__ = (
         build_tenant_foreign_key("channel_id", "channels", "CASCADE"),
+        Index("ix_webhooks_received", "channel_id", "received_at"),
         Index(
             "ix_webhooks_pending",
             "channel_id",
