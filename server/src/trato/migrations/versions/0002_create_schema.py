@@ -239,6 +239,24 @@ def upgrade() -> None:
         sa.UniqueConstraint("org_id", "shortcut", name=op.f("uq_quick_replies_org_id_shortcut")),
     )
     op.create_table(
+        "tombstones",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("record_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organizations.id"], name=op.f("fk_tombstones_org_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tombstones")),
+    )
+    op.create_index(op.f("ix_tombstones_created_at"), "tombstones", ["created_at"], unique=False)
+    op.create_index(op.f("ix_tombstones_record_id"), "tombstones", ["record_id"], unique=False)
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
@@ -657,6 +675,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
     )
+    op.create_index("ix_webhooks_received", "webhooks", ["channel_id", "received_at"], unique=False)
     op.create_table(
         "contact_identities",
         sa.Column("id", sa.Uuid(), nullable=False),
