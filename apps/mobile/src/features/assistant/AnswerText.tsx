@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "../../components/ui/Text";
 
 const BULLET = "• ";
+const DETAIL_SEPARATOR = " · ";
 
 /** Renders plain text in which a list item starts with a bullet, below its heading line. */
 export function AnswerText({ text }: { text: string }): ReactElement {
@@ -10,19 +11,9 @@ export function AnswerText({ text }: { text: string }): ReactElement {
   return (
     <View style={styles.lines}>
       {lines.map((line, index) => {
-        if (line === "") return <View key={index} style={styles.blankLine} />;
-        if (line.startsWith(BULLET)) {
-          return (
-            <View key={index} style={styles.item}>
-              <Text aria-hidden color="textSecondary">
-                •
-              </Text>
-              <Text selectable style={styles.itemText}>
-                {line.slice(BULLET.length)}
-              </Text>
-            </View>
-          );
-        }
+        if (line === "") return <View key={index} />;
+        if (line.startsWith(BULLET))
+          return <ListItem key={index} text={line.slice(BULLET.length)} />;
         const isHeading = lines[index + 1]?.startsWith(BULLET);
         return (
           <Text key={index} selectable style={isHeading && styles.heading}>
@@ -34,9 +25,27 @@ export function AnswerText({ text }: { text: string }): ReactElement {
   );
 }
 
+function ListItem({ text }: { text: string }): ReactElement {
+  const [title, ...details] = text.split(DETAIL_SEPARATOR);
+  return (
+    <View style={styles.item}>
+      <Text aria-hidden color="textSecondary">
+        •
+      </Text>
+      <View style={styles.itemText}>
+        <Text selectable>{title}</Text>
+        {details.length > 0 && (
+          <Text selectable variant="caption" color="textSecondary">
+            {details.join(DETAIL_SEPARATOR)}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  lines: { gap: 4 },
-  blankLine: { height: 4 },
+  lines: { gap: 6 },
   heading: { fontWeight: "700" },
   item: { flexDirection: "row", gap: 8 },
   itemText: { flexShrink: 1 }

@@ -4,6 +4,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../components/ui/Button";
 import { Text } from "../../components/ui/Text";
+import { useCurrentTime } from "../../hooks/useCurrentTime";
+import { formatDay, formatTime } from "../../i18n/dates";
 import { useBubbleStyles } from "../conversation/bubble/bubbleStyles";
 import { AnswerText } from "./AnswerText";
 import { CitationChip } from "./CitationChip";
@@ -74,7 +76,18 @@ function AnswerContent({ exchange, onAsk }: Props): ReactElement {
           onAsk={onAsk}
         />
       )}
+      <AnswerTime time={answer.created_at} />
     </>
+  );
+}
+
+function AnswerTime({ time }: { time: string }): ReactElement {
+  const { t } = useTranslation();
+  const now = useCurrentTime();
+  return (
+    <Text variant="micro" color="textTertiary" style={styles.time}>
+      {formatDay(t, time, now)}, {formatTime(time)}
+    </Text>
   );
 }
 
@@ -87,6 +100,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
     paddingVertical: 8
   },
+  time: { alignSelf: "flex-end" },
   failure: { gap: 8 },
   citations: { flexDirection: "row", flexWrap: "wrap", columnGap: 6 }
 });

@@ -59,6 +59,10 @@ def _merge_pair(first: Meaning, second: Meaning) -> Meaning | None:
             return Meaning(f"{direction}_duration", str(_MINUTES_BY_UNIT[unit]))
         case ("last" | "next" as direction, _), ("duration", minutes):
             return Meaning(f"{direction}_duration", minutes)
+        case ("period", period), ("previous", _) if period.startswith("this_"):
+            return Meaning("period", period.replace("this_", "last_"))
+        case ("period", period), ("following", _) if period.startswith("this_"):
+            return Meaning("period", period.replace("this_", "next_"))
         case ("period", month), ("number", year) if month in MONTHS and int(year) in _YEARS:
             return Meaning("period", f"{year}-{MONTHS.index(month) + 1:02}")
     return None

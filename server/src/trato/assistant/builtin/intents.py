@@ -9,7 +9,7 @@ from typing import Any
 from pydantic import ValidationError
 
 from trato.assistant.builtin.grammar import combine_meanings
-from trato.assistant.builtin.lexicon import Meaning, detect_language, load_lexicon
+from trato.assistant.builtin.lexicon import Meaning, choose_lexicon, load_lexicon
 from trato.assistant.data_files import load_data_file
 from trato.assistant.queries.registry import QUERIES, QueryCall, build_query_call
 from trato.assistant.schemas import Language
@@ -67,7 +67,7 @@ def choose_query(meanings: list[Meaning]) -> QueryCall | None:
 
 def _read_example(example: str) -> frozenset[str]:
     words = split_words(_PLACEHOLDER.sub("", example))
-    lexicon = load_lexicon(detect_language(words, Language.PORTUGUESE))
+    lexicon = choose_lexicon(words, map(load_lexicon, Language))
     meanings = combine_meanings(lexicon.list_meanings(words))
     return frozenset([*_PLACEHOLDER.findall(example), *(item.concept for item in meanings)])
 

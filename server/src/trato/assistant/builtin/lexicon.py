@@ -1,7 +1,7 @@
 """Maps the phrases of a question to their meanings."""
 
 import re
-from collections.abc import Iterator, Mapping, Sequence
+from collections.abc import Iterable, Iterator, Mapping, Sequence
 from dataclasses import dataclass
 from functools import cache
 from itertools import product
@@ -115,10 +115,6 @@ def load_lexicon(language: Language) -> Lexicon:
     return Lexicon(meanings, frozenset().union(*meanings))
 
 
-def detect_language(words: Sequence[str], default: Language) -> Language:
-    """Return the language whose vocabulary has the most of `words`, or `default` on a tie."""
-
-    def rate_language(language: Language) -> tuple[int, bool]:
-        return sum(map(load_lexicon(language).has_word, words)), language == default
-
-    return max(Language, key=rate_language)
+def choose_lexicon(words: Sequence[str], lexicons: Iterable[Lexicon]) -> Lexicon:
+    """Return the first of the lexicons that have the most of `words`."""
+    return max(lexicons, key=lambda lexicon: sum(map(lexicon.has_word, words)))

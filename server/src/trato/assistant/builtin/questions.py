@@ -2,18 +2,22 @@
 
 from trato.assistant.builtin.grammar import combine_meanings
 from trato.assistant.builtin.intents import choose_query
-from trato.assistant.builtin.lexicon import Lexicon, Meaning, detect_language, load_lexicon
+from trato.assistant.builtin.lexicon import Lexicon, Meaning, choose_lexicon, load_lexicon
 from trato.assistant.builtin.mentions import Mention, find_mention, find_whole_name
 from trato.assistant.builtin.names import build_name_phrases
 from trato.assistant.context import Context
 from trato.assistant.queries.registry import QueryCall
+from trato.assistant.schemas import Language
 from trato.assistant.words import split_words
 
 
 def interpret_question(context: Context, question: str) -> QueryCall | None:
     words = split_words(question)
-    language = detect_language(words, context.locale.language)
-    lexicon = load_lexicon(language).add_names(build_name_phrases(context, language))
+    languages = dict.fromkeys([context.locale.language, *Language])
+    lexicon = choose_lexicon(
+        words,
+        (load_lexicon(item).add_names(build_name_phrases(context, item)) for item in languages),
+    )
     if call := choose_query(_list_meanings(words, lexicon, find_mention(context, words, lexicon))):
         return call
     # A name such as "Loja Nova" has only vocabulary words, which find_mention does not look up.

@@ -14,6 +14,8 @@ from trato.search.terms import normalize_search_text
 MAX_SECTION_ITEMS = 5
 MAX_SENTENCE_LENGTH = 140
 
+# In these, "tomorrow" or a price means something only with its author and date.
+_ATTRIBUTED_SECTIONS = {"promises", "figures", "latest"}
 # A period after a title such as "Sr." or "Dra." does not end a sentence.
 _SENTENCE_BOUNDARY = re.compile(r"(?<=[.!?])(?<!\b[SD]r\.)(?<!\b[SD]ra\.)(?<!\bAv\.)\s+|\n")
 
@@ -80,9 +82,10 @@ def _select_items(sentences: list[_Sentence]) -> list[_Sentence]:
 def _format_section(name: str, sentences: list[_Sentence], locale: Locale) -> str:
     items = []
     for sentence in sentences:
-        source = locale.format_date(sentence.message.created_at)
-        if name in ("figures", "latest"):
-            author = "customer" if sentence.message.direction == Direction.IN else "team"
-            source = f"{locale.format_text(f'summary.{author}')}, {source}"
-        items.append(f"{truncate_text(sentence.text, MAX_SENTENCE_LENGTH)} ({source})")
+        text = truncate_text(sentence.text, MAX_SENTENCE_LENGTH)
+        if name in _ATTRIBUTED_SECTIONS:
+            is_inbound = sentence.message.direction == Direction.IN
+            author = locale.format_text("summary.customer" if is_inbound else "summary.team")
+            text += f" ({author}, {locale.format_date(sentence.message.created_at)})"
+        items.append(text)
     return format_list(locale.format_text(f"summary.{name}"), items)
