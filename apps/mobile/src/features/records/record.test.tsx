@@ -1,0 +1,251 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { FakeServer } from "../../../dev/fakeServer/fakeServer";
+import { buildUser } from "../../../dev/fakeServer/routes/accounts";
+import { buildFollowUp } from "../../../dev/fakeServer/routes/myDay";
+import {
+  buildCard,
+  buildPipeline
+} from "../../../dev/fakeServer/routes/pipelines";
+import {
+  buildCompany,
+  buildContact,
+  buildLead
+} from "../../../dev/fakeServer/routes/records";
+import { renderSignedInApp } from "../../../test/fakeServerDevice";
+import { fillField, pressLabel, pressText } from "../../../test/interactions";
+import { openRecord } from "../../../test/searchInteractions";
+
+let server, lead;
+
+beforeEach(() => {
+  server = new FakeServer();
+  lead = server.records.saveRecord("lead", buildLead());
+});
+
+async function openLead(fields = {}) {
+  server.records.updateRecord("lead", lead.id, fields);
+  const device = await renderSignedInApp(server);
+  await openRecord(lead.name);
+  return device;
+}
+
+function getLeadContact() {
+  return server.records.getRecord(
+    "contact",
+    server.records.getRecord("lead", lead.id).contact_id
+  );
+}
+
+it("shows the stage, value and owner in each pipeline", async () => {
+  const owner = server.records.saveRecord(
+    "user",
+    buildUser({ id: crypto.randomUUID(), name: "Davi Reis" })
+  );
+  ["Vendas", "Pós-venda"].forEach((name, index) => {
+    const { stages } = server.records.saveRecord(
+      "pipeline",
+      buildPipeline({ name })
+    );
+    server.records.saveRecord(
+      "card",
+      buildCard(stages[index], {
+        subject_id: lead.id,
+        owner_id: owner.id,
+        value_cents: 123456 * index
+      })
+    );
+  });
+
+  await openLead();
+
+  expect(screen.getByRole("button", { name: "Novo" })).toHaveTextContent(
+    /Vendas/
+  );
+  expect(screen.getByRole("button", { name: "Proposta" })).toHaveTextContent(
+    /Pós-venda/
+  );
+  expect(screen.getByRole("button", { name: "R$ 1.234,56" })).toHaveTextContent(
+    /Davi Reis/
+  );
+});
+
+it("explains a lead that cannot be loaded", async () => {
+  server.records.saveRecord(
+    "follow_up",
+    buildFollowUp({ owner_id: server.userId })
+  );
+  await renderSignedInApp(server);
+
+  await pressText("Enviar proposta");
+
+  expect(await screen.findByText(/^Este item foi removido/)).toBeOnTheScreen();
+});
+
+it("shows the server's lead when the id is an alias", async () => {
+  server.records.saveRecord(
+    "follow_up",
+    buildFollowUp({ owner_id: server.userId })
+  );
+  server.http.setRoute("get", "/leads/{lead_id}", () => lead);
+  await renderSignedInApp(server);
+
+  await pressText("Enviar proposta");
+
+  expect(
+    await screen.findByRole("heading", { name: lead.name })
+  ).toBeOnTheScreen();
+});
+
+it("takes a note offline when only a follow-up of the lead is cached", async () => {
+  server.records.saveRecord(
+    "follow_up",
+    buildFollowUp({
+      subject_id: lead.id,
+      subject_name: lead.name,
+      owner_id: server.userId
+    })
+  );
+  const device = await renderSignedInApp(server);
+  await device.setNetworkMode("airplane");
+  await pressText("Enviar proposta");
+  expect(screen.getByRole("heading", { name: lead.name })).toBeOnTheScreen();
+
+  await pressText("Notas");
+  await pressText("Adicionar nota");
+  await fillField("Nota", "Visita feita");
+  await pressText("Salvar");
+  await device.setNetworkMode("online");
+
+  await waitFor(() =>
+    expect(server.records.listRecords("note")).toMatchObject([
+      { subject_id: lead.id, body: "Visita feita" }
+    ])
+  );
+});
+
+describe("editing a lead", () => {
+  it("saves the e-mail to its contact", async () => {
+    await openLead({
+      contact_id: server.records.saveRecord("contact", buildContact()).id
+    });
+    await pressLabel("Editar lead");
+
+    await fillField("E-mail", "ana@loja.example");
+    await pressText("Salvar");
+
+    expect(getLeadContact()).toMatchObject({
+      name: "Ana Souza",
+      email: "ana@loja.example"
+    });
+  });
+
+  it("creates a contact offline for its first phone number", async () => {
+    const device = await openLead();
+    await device.setNetworkMode("airplane");
+    await pressLabel("Editar lead");
+
+    await fillField("Telefone", "21 98888 7777");
+    await pressText("Salvar");
+    await device.setNetworkMode("online");
+
+    await waitFor(() => expect(getLeadContact().phone).toBe("+5521988887777"));
+  });
+
+  it("shows a new name offline on its follow-ups", async () => {
+    server.records.saveRecord(
+      "follow_up",
+      buildFollowUp({ subject_id: lead.id, owner_id: server.userId })
+    );
+    const device = await renderSignedInApp(server);
+    await pressText("Enviar proposta");
+    await device.setNetworkMode("airplane");
+    await pressLabel("Editar lead");
+
+    await fillField("Nome", "Fachada nova");
+    await pressText("Salvar");
+    await pressLabel("Voltar");
+
+    expect(
+      screen.getByRole("button", { name: "Enviar proposta" })
+    ).toHaveTextContent(/Fachada nova/);
+  });
+});
+
+describe("the Contacts tab", () => {
+  it("lists the lead's own contact once, before its company's", async () => {
+    const company_id = server.records.saveRecord("company", buildCompany()).id;
+    server.records.saveRecord("contact", buildContact({ company_id }));
+    const ownContact = server.records.saveRecord(
+      "contact",
+      buildContact({ company_id, name: "Zeca Souza", phone: null })
+    );
+
+    await openLead({ company_id, contact_id: ownContact.id });
+
+    expect(
+      screen.getAllByText(/Souza$/).map(text => text.props.children)
+    ).toEqual(["Zeca Souza", "Ana Souza"]);
+  });
+
+  it("makes the first added contact the lead's own", async () => {
+    await openLead();
+
+    await pressText("Adicionar contato");
+    await fillField("Nome", "Bia Melo");
+    await pressText("Salvar");
+
+    expect(getLeadContact().name).toBe("Bia Melo");
+  });
+
+  it("links the existing contact with the typed number", async () => {
+    const contact = server.records.saveRecord("contact", buildContact());
+    await openLead();
+
+    await pressText("Adicionar contato");
+    await fillField("Telefone", "11987654321");
+    await pressText("Ana Souza");
+
+    expect(getLeadContact().id).toBe(contact.id);
+  });
+
+  it("adds a contact to a company", async () => {
+    const company = server.records.saveRecord("company", buildCompany());
+    await renderSignedInApp(server);
+    await openRecord(company.name);
+
+    await pressText("Adicionar contato");
+    await fillField("Nome", "Bia Melo");
+    await pressText("Salvar");
+
+    expect(server.records.listRecords("contact")).toMatchObject([
+      { name: "Bia Melo", company_id: company.id }
+    ]);
+  });
+});
+
+describe("the Follow-ups tab", () => {
+  it("adds a follow-up", async () => {
+    await openLead();
+    await pressText("Follow-ups");
+
+    await pressText("Adicionar follow-up");
+    await fillField("O que fazer", "Ligar de volta");
+    await pressText("Salvar");
+
+    expect(screen.getByLabelText("Concluir Ligar de volta")).not.toBeChecked();
+  });
+
+  it("lists a completed follow-up separately", async () => {
+    server.records.saveRecord(
+      "follow_up",
+      buildFollowUp({ subject_id: lead.id })
+    );
+    await openLead();
+    await pressText("Follow-ups");
+
+    await pressLabel("Concluir Enviar proposta");
+
+    expect(screen.getByText("Concluídos")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Concluir Enviar proposta")).toBeChecked();
+  });
+});
