@@ -123,7 +123,7 @@ describe("editing a company", () => {
     await pressText("Salvar");
 
     await pressText(/Toque para rever/);
-    await pressText("Salvar");
+await pressElement(screen.getAllByText("Salvar").at(-1));
 
     expect(server.records.getRecord("company", company.id)).toMatchObject({
       name: "Padaria Lua",
@@ -175,7 +175,7 @@ describe("the company field", () => {
     await pressText("Nova empresa");
     await screen.findByLabelText("CNPJ");
     await pressElement(screen.getAllByText("Salvar").at(-1));
-    await pressText("Salvar");
+await pressElement(screen.getAllByText("Salvar")[0]);
 
     expect(server.records.getRecord("company", getLeadCompanyId()).name).toBe(
       "Mercado Sol"

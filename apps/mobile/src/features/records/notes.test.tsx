@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { FakeServer } from "../../../dev/fakeServer/fakeServer";
 import { buildLead, buildNote } from "../../../dev/fakeServer/routes/records";
 import { renderSignedInApp } from "../../../test/fakeServerDevice";
-import { fillField, pressLabel, pressText } from "../../../test/interactions";
+import { fillField, pressElement, pressLabel, pressText } from "../../../test/interactions";
 import { openRecord } from "../../../test/searchInteractions";
 
 let server, lead;
@@ -40,6 +40,18 @@ it("shows a note written offline as unsent", async () => {
 
   expect(screen.getByText("Pediu desconto")).toBeOnTheScreen();
   expect(screen.getByText(/Ainda não enviada/)).toBeOnTheScreen();
+});
+
+it("saves one note when Save is tapped twice", async () => {
+  await openNotes();
+  await pressText("Adicionar nota");
+  await fillField("Nota", "Pediu desconto");
+  const saveButton = screen.getByText("Salvar");
+
+  await pressElement(saveButton);
+  await pressElement(saveButton);
+
+  expect(server.records.listRecords("note")).toHaveLength(1);
 });
 
 it.each([
