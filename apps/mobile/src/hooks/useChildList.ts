@@ -3,7 +3,7 @@ import type { RecordQuery } from "../data/recordReader";
 import type { ApiRequest } from "../services/api/requests";
 import type { RecordPage } from "../services/sync/pageLoader";
 import { useIsUnsent } from "./useIsUnsent";
-import { useSyncedList, type SyncedList } from "./useSyncedList";
+import { useSyncedList, type PagedList } from "./useSyncedList";
 
 /**
  * A `useSyncedList` of the records that belong to `parentId`. While the parent exists only in the
@@ -13,7 +13,7 @@ export function useChildList<Type extends RecordType>(
   parentId: string,
   query: RecordQuery<Type>,
   request: ApiRequest<RecordPage<Type>>
-): SyncedList<Records[Type]> {
+): PagedList<Records[Type]> {
   const isParentUnsent = useIsUnsent(parentId);
   // The extra key is not sent. It changes the request's identity, which reloads the list.
   const keyedRequest = { ...request, isParentUnsent };

@@ -122,6 +122,29 @@ it("shows a name edited offline on the contact and its conversation", async () =
   expect(getButton("Bom dia")).toHaveTextContent(/Ana Lima/);
 });
 
+it("creates a refused contact once its number is corrected", async () => {
+  const device = await renderSignedInApp(server);
+  await device.setNetworkMode("airplane");
+  await openSearch();
+  await pressText("Novo contato");
+  await fillField("Nome", "Bia Melo");
+  await fillField("Telefone", "11987654321");
+  await pressText("Salvar");
+  server.http.injectFaults("post", "/contacts", [
+    { status: 409, code: "phone_in_use", current: contact }
+  ]);
+  await device.setNetworkMode("online");
+
+  await pressText(/^Já existe um contato/);
+  await fillField("Telefone", "11987654322");
+  await pressText("Salvar");
+
+  expect(server.records.listRecords("contact")).toMatchObject([
+    contact,
+    { name: "Bia Melo", phone: "+5511987654322" }
+  ]);
+});
+
 describe("a new contact with a known number", () => {
   beforeEach(async () => {
     await renderSignedInApp(server);

@@ -74,6 +74,29 @@ export function updateContact(
     dependsOn: fields.company_id ? [fields.company_id] : [],
     summary: summarizeFields({ name: contact.name, ...fields })
   });
+  if (fields.phone !== undefined)
+    retryRefusedCreate(workspace, contact.id, fields.phone);
+}
+
+/** If the server refused to create the contact because of its number, tries again with `phone`. */
+function retryRefusedCreate(
+  { outbox }: Workspace,
+  contactId: string,
+  phone: string | null
+): void {
+  const entry = outbox.entries
+    .getState()
+    .find(
+      ({ errorCode, changes: [change] }) =>
+        errorCode === "phone_in_use" &&
+        change?.action === "create" &&
+        change.id === contactId
+    );
+  if (!entry) return;
+  outbox.updateEntry(entry.id, {
+    request: { ...entry.request, body: { ...entry.request.body, phone } }
+  });
+  outbox.retryEntry(entry.id);
 }
 
 /** Creates the contact, unless its phone is known; then only a given e-mail is saved. */

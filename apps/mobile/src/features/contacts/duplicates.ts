@@ -20,19 +20,40 @@ export function resolveDuplicates(workspace: Workspace): Duplicate[] {
   return outbox.entries.getState().flatMap(failedEntry => {
     const duplicate = findDuplicate(workspace, failedEntry);
     if (!duplicate) return [];
-    const dependents = outbox.entries
-      .getState()
-      .filter(
-        entry =>
-          entry.id !== failedEntry.id &&
-          listRecordIds(entry).includes(duplicate.localId)
-      );
+    const dependents = outbox.entries.getState().filter(
+      entry =>
+        // An edit of the duplicate must not overwrite the server's contact.
+        entry.recordType !== "contact" &&
+        entry.id !== failedEntry.id &&
+        listRecordIds(entry).includes(duplicate.localId)
+    );
     dependents.forEach(entry =>
       outbox.updateEntry(entry.id, replaceLocalId(entry, duplicate))
     );
     if (duplicate.hasUnsavedInput) return [];
     outbox.completeEntry(failedEntry);
     return [duplicate];
+  });
+}
+
+/**
+ * Removes each new conversation that the server refused because a colleague has the contact's
+ * conversation, unless a message waits for it. Returns their ids.
+ */
+export function discardRefusedConversations({ outbox }: Workspace): string[] {
+  const entries = outbox.entries.getState();
+  return entries.flatMap(({ id: entryId, errorCode, changes: [change] }) => {
+    if (errorCode !== "assigned_to_colleague" || change?.action !== "create")
+      return [];
+    if (
+      entries.some(
+        entry =>
+          entry.id !== entryId && listRecordIds(entry).includes(change.id)
+      )
+    )
+      return [];
+    outbox.discardEntry(entryId);
+    return [change.id];
   });
 }
 
@@ -70,7 +91,9 @@ function findDuplicate(
   }
 
   if (errorCode === "phone_in_use" && change.recordType === "contact") {
-    const { name, phone, email, tags } = change.fields;
+    // The cached contact includes later edits, which may have corrected the number.
+    const { name, phone, email, tags } =
+      workspace.cache.getRecord("contact", localId) ?? change.fields;
     const existing = findContactByPhone(workspace, phone);
     if (!existing || existing.id === localId) return undefined;
     const hasNewName =

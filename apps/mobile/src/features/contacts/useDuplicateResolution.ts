@@ -1,37 +1,53 @@
 import {
   NavigationContainerRefContext,
-  StackActions
+  StackActions,
+  type NavigationAction,
+  type Route
 } from "@react-navigation/native";
 import { useContext, useEffect } from "react";
+import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
-import { useShallow } from "zustand/react/shallow";
+import { useToast } from "../../components/ui/ToastProvider";
 import { useWorkspace } from "../../hooks/useWorkspace";
-import { replaceLocalId, resolveDuplicates } from "./duplicates";
+import {
+  discardRefusedConversations,
+  replaceLocalId,
+  resolveDuplicates
+} from "./duplicates";
 
-/** Resolves duplicates when a write fails, and moves their open screens to the server's record. */
+/** Resolves duplicates as the outbox changes, and replaces or closes their open screens. */
 export function useDuplicateResolution(): void {
+  const { t } = useTranslation();
   const workspace = useWorkspace();
+  const showToast = useToast();
   const rootNavigation = useContext(NavigationContainerRefContext);
-  const failedEntries = useStore(
-    workspace.outbox.entries,
-    useShallow(entries => entries.filter(entry => entry.errorCode !== null))
-  );
+  const entries = useStore(workspace.outbox.entries);
 
   useEffect(() => {
-    for (const duplicate of resolveDuplicates(workspace)) {
+    function updateScreen(
+      recordId: string,
+      buildAction: (route: Route<string>) => NavigationAction
+    ): void {
       const state = rootNavigation?.getRootState();
       const route = state?.routes.find(({ params = {} }) =>
-        Object.values(params).includes(duplicate.localId)
+        Object.values(params).includes(recordId)
       );
-      if (!route) continue;
+      if (!route) return;
       rootNavigation?.dispatch({
-        ...StackActions.replace(
-          route.name,
-          replaceLocalId(route.params, duplicate)
-        ),
+        ...buildAction(route),
         source: route.key,
         target: state?.key
       });
     }
-  }, [workspace, rootNavigation, failedEntries]);
+
+    for (const duplicate of resolveDuplicates(workspace)) {
+      updateScreen(duplicate.localId, ({ name, params }) =>
+        StackActions.replace(name, replaceLocalId(params, duplicate))
+      );
+    }
+    for (const conversationId of discardRefusedConversations(workspace)) {
+      updateScreen(conversationId, () => StackActions.pop());
+      showToast({ text: t("errors.assigned_to_colleague") });
+    }
+  }, [workspace, rootNavigation, entries, showToast, t]);
 }

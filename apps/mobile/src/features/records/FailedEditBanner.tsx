@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Banner } from "../../components/ui/Banner";
 import { describeError } from "../../i18n/describeError";
 import { GUTTER } from "../../styles/theme";
-import { useFailedEdits } from "./useEditSession";
+import { useFailedWrites } from "./useEditSession";
 
 interface Props {
   recordId: string;
@@ -17,7 +17,7 @@ export function FailedEditBanner({
   onReview
 }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const errorCode = useFailedEdits(recordId)[0]?.errorCode;
+  const errorCode = useFailedWrites(recordId)[0]?.errorCode;
   if (!errorCode) return null;
   return (
     <View style={styles.container}>

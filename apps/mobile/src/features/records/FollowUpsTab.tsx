@@ -5,7 +5,7 @@ import { LoadPlaceholder } from "../../components/LoadPlaceholder";
 import { GroupRow, SectionHeading } from "../../components/ui/Group";
 import { useChildList } from "../../hooks/useChildList";
 import { useCurrentTime } from "../../hooks/useCurrentTime";
-import type { SyncedList } from "../../hooks/useSyncedList";
+import type { PagedList } from "../../hooks/useSyncedList";
 import { buildRequest } from "../../services/api/requests";
 import { FollowUpRow } from "../followUps/FollowUpRow";
 import { FollowUpSheet } from "../followUps/FollowUpSheet";
@@ -55,7 +55,7 @@ export function FollowUpsTab({ subject }: { subject: Subject }): ReactElement {
 function useFollowUps(
   subject: Subject,
   isOpen: boolean
-): SyncedList<Records["follow_up"]> {
+): PagedList<Records["follow_up"]> {
   return useChildList(
     subject.id,
     {

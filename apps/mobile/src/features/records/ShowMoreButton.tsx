@@ -1,44 +1,27 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../components/ui/Button";
-import type { SyncedList } from "../../hooks/useSyncedList";
+import type { PagedList } from "../../hooks/useSyncedList";
 import { GUTTER } from "../../styles/theme";
 
+/** The page size of every list within a profile. */
 export const PAGE_SIZE = 30;
 
-/** Follows a `list` whose last page of PAGE_SIZE rows is full, and shows its next page. */
 export function ShowMoreButton({
   list
 }: {
-  list: SyncedList<unknown>;
+  list: PagedList<unknown>;
 }): ReactElement | null {
   const { t } = useTranslation();
-  const [rowCountAtLastPress, setRowCountAtLastPress] = useState(0);
-  const rowCount = list.items.length;
-  if (rowCount === 0 || rowCount % PAGE_SIZE !== 0) return null;
-  const wasNextPageRequested = rowCount === rowCountAtLastPress;
-  if (wasNextPageRequested && !list.isLoading && list.errorCode === null)
-    return null;
-
-  function showMore(): void {
-    setRowCountAtLastPress(rowCount);
-    if (wasNextPageRequested) void list.reload();
-    else list.showMore();
-  }
-
+  if (!list.hasMore) return null;
   return (
     <View style={styles.footer}>
       <Button
         isCompact
         variant="neutral"
-        label={t(
-          wasNextPageRequested && list.errorCode
-            ? "common.retry"
-            : "records.showMore"
-        )}
-        isLoading={wasNextPageRequested && list.isLoading}
-        onPress={showMore}
+        label={t("records.showMore")}
+        onPress={list.showMore}
       />
     </View>
   );

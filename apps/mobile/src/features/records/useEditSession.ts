@@ -18,15 +18,14 @@ interface EditSession<Item> {
   ) => void;
 }
 
-/** Returns the failed outbox entries that edit the record `recordId`. */
-export function useFailedEdits(recordId: string | undefined): OutboxEntry[] {
+/** Returns the failed outbox entries that change the record `recordId`. */
+export function useFailedWrites(recordId: string | undefined): OutboxEntry[] {
   return useStore(
     useWorkspace().outbox.entries,
     useShallow(entries =>
       entries.filter(
         entry =>
           entry.errorCode !== null &&
-          entry.request.method === "patch" &&
           entry.changes.some(change => change.id === recordId)
       )
     )
@@ -43,7 +42,11 @@ export function useEditSession<Type extends EditableType>(
 ): EditSession<Records[Type]> {
   const { outbox } = useWorkspace();
   const [baseRecord] = useState(record);
-  const [failedEdits] = useState(useFailedEdits(record?.id));
+  const [failedEdits] = useState(
+    useFailedWrites(record?.id).filter(
+      entry => entry.request.method === "patch"
+    )
+  );
   const failedChanges = failedEdits
     .flatMap(entry => entry.changes)
     .filter(change => change.recordType === recordType);

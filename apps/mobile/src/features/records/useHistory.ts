@@ -1,8 +1,10 @@
 import type { Records } from "@trato/shared/api";
 import { useEffect, useRef } from "react";
+import { useStore } from "zustand";
 import { useChildList } from "../../hooks/useChildList";
 import { useRecords } from "../../hooks/useRecords";
-import type { SyncedList } from "../../hooks/useSyncedList";
+import type { PagedList } from "../../hooks/useSyncedList";
+import { useWorkspace } from "../../hooks/useWorkspace";
 import { buildRequest } from "../../services/api/requests";
 import { PAGE_SIZE } from "./ShowMoreButton";
 import { getSubjectKeys, type Subject } from "./subject";
@@ -21,12 +23,18 @@ const IS_SUBJECT_CONVERSATION = `payload ->> '$.contact.company_id' = ?
   )`;
 
 /** Returns the subject's timeline, newest first. */
-export function useHistory(subject: Subject): SyncedList<Records["activity"]> {
+export function useHistory(subject: Subject): PagedList<Records["activity"]> {
+  // The cache reruns a query only when its own record type changes. This one also reads
+  // conversations, so their revision is made part of its text.
+  const revision = useStore(
+    useWorkspace().cache.revisions,
+    ({ conversation }) => conversation
+  );
   const history = useChildList(
     subject.id,
     {
       recordType: "activity",
-      where: `payload ->> 'subject_id' = ? AND NOT (${IS_HIDDEN_MESSAGE})`,
+      where: `payload ->> 'subject_id' = ? AND NOT (${IS_HIDDEN_MESSAGE}) /* ${revision} */`,
       params: [subject.id],
       orderBy:
         "julianday(payload ->> 'at') DESC, payload ->> 'sequence' DESC, id DESC",

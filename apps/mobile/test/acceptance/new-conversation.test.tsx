@@ -1,0 +1,61 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { fillField, pressText } from "../interactions";
+import { searchText } from "../searchInteractions";
+import {
+  connectClient,
+  createTenant,
+  launchApp,
+  listProviderMessages,
+  sendCustomerMessage
+} from "./support/realServer";
+
+async function sendTemplateToNumber(phoneText) {
+  await searchText(phoneText);
+  await pressText("Conversar no WhatsApp");
+  await pressText("Enviar modelo");
+  await pressText("Retomar atendimento");
+  await fillField("Campo 1", "Ana");
+  await pressText("Enviar");
+}
+
+async function expectOneDeliveredTemplate(tenant) {
+  expect(await screen.findByLabelText(/^(Entregue|Lida)$/)).toBeOnTheScreen();
+  expect(await listProviderMessages(tenant)).toMatchObject([
+    {
+      to: expect.stringContaining("5511987654321"),
+      template: { name: "retomar_atendimento" }
+    }
+  ]);
+}
+
+function waitUntilCached(device, recordType) {
+  return waitFor(() =>
+    expect(device.workspace.cache.listRecords({ recordType })).not.toEqual([])
+  );
+}
+
+it("delivers a template to a new number", async () => {
+  const tenant = await createTenant();
+  await launchApp(tenant, tenant.agent);
+
+  await sendTemplateToNumber("(11) 98765-4321");
+
+  await expectOneDeliveredTemplate(tenant);
+});
+
+it("delivers a template queued offline when the server already has that conversation", async () => {
+  const tenant = await createTenant();
+  const colleague = await connectClient(tenant, tenant.manager);
+  const device = await launchApp(tenant, tenant.agent);
+  await waitUntilCached(device, "template");
+  await waitUntilCached(device, "channel");
+  await device.setNetworkMode("airplane");
+  await sendCustomerMessage(tenant, { text: "Vocês entregam?" });
+  await waitUntilCached(colleague, "conversation");
+
+  await sendTemplateToNumber("(11) 98765-4321");
+  await device.setNetworkMode("online");
+
+  await expectOneDeliveredTemplate(tenant);
+  expect(await screen.findByText("Vocês entregam?")).toBeOnTheScreen();
+});
