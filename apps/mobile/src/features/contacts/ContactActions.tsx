@@ -1,11 +1,11 @@
 import type { Records } from "@trato/shared/api";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Linking, View } from "react-native";
+import { View } from "react-native";
 import { Icon, type IconName } from "../../components/ui/Icon";
 import { Text } from "../../components/ui/Text";
-import { useToast } from "../../components/ui/ToastProvider";
 import { Touchable } from "../../components/ui/Touchable";
+import { useOpenUrl } from "../../components/useOpenUrl";
 import { GUTTER } from "../../styles/theme";
 import { createThemedStyles } from "../../styles/useTheme";
 import { useContactConversations } from "./useContact";
@@ -61,14 +61,8 @@ interface ActionBarProps {
 
 function ActionBar({ phone, email, recipient }: ActionBarProps): ReactElement {
   const { t } = useTranslation();
-  const showToast = useToast();
+  const openUrl = useOpenUrl();
   const { openWhatsApp, channelSheet } = useWhatsAppLauncher();
-
-  function openUrl(url: string): void {
-    Linking.openURL(url).catch(() =>
-      showToast({ text: t("records.actions.noApp") })
-    );
-  }
 
   return (
     <View style={useStyles().bar}>

@@ -16,7 +16,7 @@ export interface Duplicate {
  * record. The failed entry is removed unless it has unsaved input. Returns what it changed.
  */
 export function resolveDuplicates(workspace: Workspace): Duplicate[] {
-  const { outbox } = workspace;
+  const { outbox, drafts } = workspace;
   return outbox.entries.getState().flatMap(failedEntry => {
     const duplicate = findDuplicate(workspace, failedEntry);
     if (!duplicate) return [];
@@ -32,6 +32,9 @@ export function resolveDuplicates(workspace: Workspace): Duplicate[] {
     );
     if (duplicate.hasUnsavedInput) return [];
     outbox.completeEntry(failedEntry);
+    // The window of a new conversation is closed, so its only draft is an internal note.
+    const { noteText, isNote } = drafts.getDraft(duplicate.localId);
+    if (noteText) drafts.updateDraft(duplicate.serverId, { noteText, isNote });
     return [duplicate];
   });
 }

@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { Group, GroupRow } from "../../components/ui/Group";
 import { Icon } from "../../components/ui/Icon";
 import { Text } from "../../components/ui/Text";
+import { Touchable } from "../../components/ui/Touchable";
 import { useChildList } from "../../hooks/useChildList";
 import { useRecord, useRecords } from "../../hooks/useRecords";
 import { buildRequest } from "../../services/api/requests";
@@ -32,19 +33,19 @@ export function PipelineCards({ subject }: { subject: Subject }): ReactElement {
   ).items;
 
   return (
-    <View style={styles.cards}>
-      {cards.map(card => (
-        <CardGroup key={card.id} card={card} />
-      ))}
+    <>
+      <View style={styles.cards}>
+        {cards.map(card => (
+          <CardGroup key={card.id} card={card} />
+        ))}
+      </View>
       {cards.length < pipelines.length && (
-        <Group>
-          <GroupRow
-            isAction
-            icon="plus"
-            title={t("records.card.add")}
-            onPress={() => setIsAdding(true)}
-          />
-        </Group>
+        <Touchable style={styles.addButton} onPress={() => setIsAdding(true)}>
+          <Icon name="plus" size={16} color="accent" />
+          <Text variant="notice" color="accent">
+            {t("records.card.add")}
+          </Text>
+        </Touchable>
       )}
       {isAdding && (
         <AddToPipelineSheet
@@ -52,7 +53,7 @@ export function PipelineCards({ subject }: { subject: Subject }): ReactElement {
           onClose={() => setIsAdding(false)}
         />
       )}
-    </View>
+    </>
   );
 }
 
@@ -97,4 +98,12 @@ function CardGroup({ card }: { card: Records["card"] }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ cards: { gap: 8, paddingBottom: 8 } });
+const styles = StyleSheet.create({
+  cards: { gap: 8 },
+  addButton: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 6
+  }
+});

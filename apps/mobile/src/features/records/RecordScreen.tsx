@@ -21,6 +21,8 @@ import { useSubjectProfile } from "./useSubjectProfile";
 
 const TABS = ["contacts", "notes", "followUps", "history"] as const;
 const TAB_STRIP_INDEX = 1;
+// The scroll offset at which the name in ProfileHeader is out of view.
+const NAME_BOTTOM_OFFSET = 120;
 
 export function RecordScreen({
   route
@@ -29,6 +31,7 @@ export function RecordScreen({
   const { t } = useTranslation();
   const [tab, setTab] = useState<(typeof TABS)[number]>("contacts");
   const [isEditing, setIsEditing] = useState(false);
+  const [isNameHidden, setIsNameHidden] = useState(false);
   const { source, subject, lead, company, contact } = useSubjectProfile(
     subjectType,
     subjectId
@@ -51,7 +54,7 @@ export function RecordScreen({
   }
   return (
     <StackScreen
-      title={title}
+      title={isNameHidden ? subject.name : title}
       actions={
         <IconButton
           icon="pencil"
@@ -65,7 +68,13 @@ export function RecordScreen({
       {contact && (
         <FailedEditBanner recordId={contact.id} onReview={openForm} />
       )}
-      <ScrollView stickyHeaderIndices={[TAB_STRIP_INDEX]}>
+      <ScrollView
+        stickyHeaderIndices={[TAB_STRIP_INDEX]}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) =>
+          setIsNameHidden(nativeEvent.contentOffset.y > NAME_BOTTOM_OFFSET)
+        }
+      >
         <View>
           <ProfileHeader
             name={subject.name}

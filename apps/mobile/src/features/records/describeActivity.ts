@@ -1,7 +1,8 @@
-import type { Records } from "@trato/shared/api";
+import type { Records, Schemas } from "@trato/shared/api";
 import type { TFunction } from "i18next";
 import type { IconName } from "../../components/ui/Icon";
 import type { StackParams } from "../../navigation/routes";
+import { buildSnippet } from "../conversation/buildSnippet";
 import { joinDetails } from "./formatFields";
 import { STAGE_ICONS } from "./stageIcons";
 
@@ -20,19 +21,7 @@ export function describeActivity(
 ): ActivityDescription {
   switch (kind) {
     case "message":
-      return {
-        icon: payload.direction === "in" ? "message-circle" : "reply",
-        text: payload.body || t(`conversation.kinds.${payload.kind}`),
-        context: joinDetails([
-          payload.direction === "in" && payload.contact_name,
-          t(`inbox.channelTypes.${payload.channel_type}`)
-        ]),
-        userId: payload.sender_user_id,
-        thread: {
-          conversationId: payload.conversation_id,
-          messageId: payload.id
-        }
-      };
+      return describeMessage(t, payload);
     case "origin":
       return {
         icon: "flag",
@@ -73,4 +62,29 @@ export function describeActivity(
         userId: payload.owner_id
       };
   }
+}
+
+function describeMessage(
+  t: TFunction,
+  message: Schemas["ConversationMessage"]
+): ActivityDescription {
+  const description = {
+    text: buildSnippet(t, message.kind, message.body),
+    userId: message.sender_user_id,
+    thread: { conversationId: message.conversation_id, messageId: message.id }
+  };
+  if (message.kind === "note")
+    return {
+      ...description,
+      icon: "lock",
+      context: t("conversation.kinds.note")
+    };
+  const channelName = t(`inbox.channelTypes.${message.channel_type}`);
+  if (message.direction === "out")
+    return { ...description, icon: "reply", context: channelName };
+  return {
+    ...description,
+    icon: "message-circle",
+    context: joinDetails([message.contact_name, channelName])
+  };
 }

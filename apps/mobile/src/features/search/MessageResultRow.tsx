@@ -7,6 +7,7 @@ import { GroupRow } from "../../components/ui/Group";
 import { Text } from "../../components/ui/Text";
 import { formatTimeOrDay } from "../../i18n/dates";
 import { createThemedStyles } from "../../styles/useTheme";
+import { buildSnippet } from "../conversation/buildSnippet";
 import { buildExcerpt } from "./buildExcerpt";
 
 interface Props {
@@ -19,6 +20,7 @@ export function MessageResultRow({ message, query, now }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
+  const snippet = buildSnippet(t, message.kind, message.body);
   return (
     <GroupRow
       leading={
@@ -29,15 +31,14 @@ export function MessageResultRow({ message, query, now }: Props): ReactElement {
         />
       }
       title={message.contact_name}
-      detail={buildExcerpt(message.body ?? "", query).map(
-        ({ text, isMatch }, index) =>
-          isMatch ? (
-            <Text key={index} variant="detail" style={styles.match}>
-              {text}
-            </Text>
-          ) : (
-            text
-          )
+      detail={buildExcerpt(snippet, query).map(({ text, isMatch }, index) =>
+        isMatch ? (
+          <Text key={index} variant="detail" style={styles.match}>
+            {text}
+          </Text>
+        ) : (
+          text
+        )
       )}
       trailing={
         <Text variant="caption" color="textTertiary">

@@ -1,6 +1,8 @@
 import { normalizeSearchText } from "@trato/shared/search";
 
 const MAX_LEADING_LENGTH = 30;
+// As in the search itself, a shorter term matches only the start of a word.
+const MIN_SUBSTRING_LENGTH = 3;
 
 export interface ExcerptSegment {
   text: string;
@@ -9,12 +11,12 @@ export interface ExcerptSegment {
 
 /** Splits `body` at the terms of `query`, and shortens the text before the first match. */
 export function buildExcerpt(body: string, query: string): ExcerptSegment[] {
-  const text = body.normalize("NFC").replace(/\s+/g, " ");
+  const text = body.normalize("NFC");
   const terms = normalizeSearchText(query).match(/[\p{L}\p{N}]+/gu);
   if (!terms) return [{ text, isMatch: false }];
   const alternatives = terms
     .sort((left, right) => right.length - left.length)
-    .map(term => (term.length < 3 ? `\\b${term}` : term));
+    .map(term => (term.length < MIN_SUBSTRING_LENGTH ? `\\b${term}` : term));
   // Each character is replaced by one character, so offsets are the same in both strings.
   const normalizedText = text.replace(/[A-ZÀ-ÿ]/g, normalizeSearchText);
 

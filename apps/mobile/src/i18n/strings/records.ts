@@ -56,8 +56,7 @@ export const records = defineStrings({
     actions: {
       call: "Ligar",
       email: "E-mail",
-      whatsApp: "WhatsApp",
-      noApp: "Este aparelho não tem um aplicativo para isso."
+      whatsApp: "WhatsApp"
     },
     whatsApp: {
       newConversation: "Nova conversa",
@@ -170,8 +169,7 @@ export const records = defineStrings({
     actions: {
       call: "Call",
       email: "E-mail",
-      whatsApp: "WhatsApp",
-      noApp: "This device has no app for that."
+      whatsApp: "WhatsApp"
     },
     whatsApp: {
       newConversation: "New conversation",
