@@ -1,6 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { fillField, pressText } from "../interactions";
-import { searchText } from "../searchInteractions";
+import { searchText } from "../recordInteractions";
 import {
   connectClient,
   createTenant,

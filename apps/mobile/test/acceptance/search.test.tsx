@@ -1,7 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { buildRequest } from "../../src/services/api/requests";
 import { pressText } from "../interactions";
-import { searchText } from "../searchInteractions";
+import { searchText } from "../recordInteractions";
 import {
   connectClient,
   createTenant,

@@ -11,7 +11,11 @@ import {
   pressLabel,
   pressText
 } from "../../../test/interactions";
-import { openRecord, openSearch } from "../../../test/searchInteractions";
+import {
+  openRecord,
+  openSearch,
+  reviewFailedEdit
+} from "../../../test/recordInteractions";
 
 let server;
 
@@ -122,8 +126,8 @@ describe("editing a company", () => {
     ]);
     await pressText("Salvar");
 
-    await pressText(/Toque para rever/);
-await pressElement(screen.getAllByText("Salvar").at(-1));
+    await reviewFailedEdit();
+    await pressElement(screen.getAllByText("Salvar").at(-1));
 
     expect(server.records.getRecord("company", company.id)).toMatchObject({
       name: "Padaria Lua",
@@ -175,7 +179,7 @@ describe("the company field", () => {
     await pressText("Nova empresa");
     await screen.findByLabelText("CNPJ");
     await pressElement(screen.getAllByText("Salvar").at(-1));
-await pressElement(screen.getAllByText("Salvar")[0]);
+    await pressElement(screen.getAllByText("Salvar")[0]);
 
     expect(server.records.getRecord("company", getLeadCompanyId()).name).toBe(
       "Mercado Sol"

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { FakeServer } from "../../../dev/fakeServer/fakeServer";
 import { buildConversation } from "../../../dev/fakeServer/routes/conversations";
@@ -14,7 +14,7 @@ import {
   pressLabel,
   pressText
 } from "../../../test/interactions";
-import { openRecord, openSearch } from "../../../test/searchInteractions";
+import { openRecord, openSearch } from "../../../test/recordInteractions";
 
 let server, contact;
 
@@ -136,8 +136,12 @@ it("creates a refused contact once its number is corrected", async () => {
   await device.setNetworkMode("online");
 
   await pressText(/^Já existe um contato/);
-  await fillField("Telefone", "11987654322");
-  await pressText("Salvar");
+  await screen.findByText("Editar contato");
+  fireEvent.changeText(
+    screen.getAllByLabelText("Telefone").at(-1),
+    "11987654322"
+  );
+  await pressElement(screen.getAllByText("Salvar").at(-1));
 
   expect(server.records.listRecords("contact")).toMatchObject([
     contact,

@@ -11,7 +11,7 @@ import {
 } from "../../../dev/fakeServer/routes/records";
 import { renderSignedInApp } from "../../../test/fakeServerDevice";
 import { pressText } from "../../../test/interactions";
-import { openRecord, searchText } from "../../../test/searchInteractions";
+import { openRecord, searchText } from "../../../test/recordInteractions";
 
 const START_PATH = "/contacts/{contact_id}/conversations";
 

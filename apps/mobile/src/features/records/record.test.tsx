@@ -13,7 +13,7 @@ import {
 } from "../../../dev/fakeServer/routes/records";
 import { renderSignedInApp } from "../../../test/fakeServerDevice";
 import { fillField, pressLabel, pressText } from "../../../test/interactions";
-import { openRecord } from "../../../test/searchInteractions";
+import { openRecord } from "../../../test/recordInteractions";
 
 let server, lead;
 

@@ -15,7 +15,7 @@ import {
   openRecord,
   searchText,
   typeQuery
-} from "../../../test/searchInteractions";
+} from "../../../test/recordInteractions";
 
 const NO_RESULTS = { leads: [], companies: [], contacts: [], messages: [] };
 

@@ -1,7 +1,14 @@
+import { act } from "@testing-library/react-native";
 import { fillField, pressLabel, pressText } from "./interactions";
+
+// The tab navigator sets state 32 ms after its transition ends.
+const TAB_TRANSITION_MS = 60;
 
 export async function openSearch() {
   await pressLabel(/^Busca(,|$)/);
+  await act(
+    () => new Promise(resolve => setTimeout(resolve, TAB_TRANSITION_MS))
+  );
 }
 
 export async function typeQuery(text) {
@@ -17,4 +24,10 @@ export async function searchText(text) {
 export async function openRecord(name) {
   await searchText(name);
   await pressText(name);
+}
+
+/** Reopens the form of a failed edit, and waits for the frame in which its sheet mounts. */
+export async function reviewFailedEdit() {
+  await pressText(/Toque para rever/);
+  await act(() => new Promise(requestAnimationFrame));
 }
