@@ -88,7 +88,7 @@ export function FollowUpActionsSheet({
       <OptionRow
         isDestructive
         icon="trash-2"
-        label={t("common.delete")}
+        label={t("followUps.delete")}
         onPress={confirmDeletion}
       />
     </Sheet>

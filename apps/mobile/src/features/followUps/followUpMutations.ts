@@ -2,7 +2,7 @@ import type { Records } from "@trato/shared/api";
 import { v4 as createUuid } from "uuid";
 import { buildRequest } from "../../services/api/requests";
 import type { Workspace } from "../../services/workspace";
-import type { Subject } from "../records/subject";
+import { getSubjectKeys, type Subject } from "../records/subject";
 
 type FollowUp = Records["follow_up"];
 
@@ -17,8 +17,7 @@ export function createFollowUp(
   const body = {
     ...fields,
     id: createUuid(),
-    subject_type: subject.type,
-    subject_id: subject.id
+    ...getSubjectKeys(subject)
   };
   const followUp = {
     ...body,

@@ -6,7 +6,7 @@ import { EmptyState } from "../../components/ui/EmptyState";
 import { OptionRow } from "../../components/ui/OptionRow";
 import { Sheet } from "../../components/ui/Sheet";
 import { useRecords } from "../../hooks/useRecords";
-import type { Subject } from "../records/subject";
+import { buildSubjectFilter, type Subject } from "../records/subject";
 import { useAddCard } from "./useAddCard";
 import { usePipelines } from "./usePipelines";
 
@@ -23,8 +23,7 @@ export function AddToPipelineSheet({ subject, onClose }: Props): ReactElement {
   const addCard = useAddCard();
   const cards = useRecords({
     recordType: "card",
-    where: "payload ->> 'subject_id' = ?",
-    params: [subject.id]
+    ...buildSubjectFilter(subject.id)
   });
 
   function openBoard(card: Records["card"]): void {

@@ -102,7 +102,7 @@ export function CreateLeadSheet({
   return (
     <FormSheet
       title={t("pipeline.newLead")}
-      submitLabel={t("pipeline.createLead")}
+      submitLabel={t("records.lead.create")}
       hasUnsavedInput={formState.isDirty}
       onSubmit={() => void submitForm()}
       onClose={onClose}

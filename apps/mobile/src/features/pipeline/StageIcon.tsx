@@ -1,11 +1,12 @@
 import type { Schemas } from "@trato/shared/api";
 import type { ReactElement } from "react";
 import { Icon } from "../../components/ui/Icon";
+import { STAGE_ICONS } from "../records/stageIcons";
 
-const STAGE_ICONS = {
-  open: { name: "circle-dot", color: "textSecondary" },
-  won: { name: "trophy", color: "success" },
-  lost: { name: "circle-x", color: "danger" }
+const STAGE_COLORS = {
+  open: "textSecondary",
+  won: "success",
+  lost: "danger"
 } as const;
 
 interface Props {
@@ -14,5 +15,7 @@ interface Props {
 }
 
 export function StageIcon({ kind, size = 18 }: Props): ReactElement {
-  return <Icon {...STAGE_ICONS[kind]} size={size} />;
+  return (
+    <Icon name={STAGE_ICONS[kind]} color={STAGE_COLORS[kind]} size={size} />
+  );
 }

@@ -2,7 +2,7 @@ import type { Records, Schemas } from "@trato/shared/api";
 import { v4 as createUuid } from "uuid";
 import { buildRequest } from "../../services/api/requests";
 import type { Workspace } from "../../services/workspace";
-import type { Subject } from "../records/subject";
+import { getSubjectKeys, type Subject } from "../records/subject";
 
 type Card = Records["card"];
 
@@ -19,8 +19,7 @@ export function buildQueuedCard(
   return {
     id: createUuid(),
     org_id: user.org_id,
-    subject_type: subject.type,
-    subject_id: subject.id,
+    ...getSubjectKeys(subject),
     subject_name: subject.name,
     value_cents: 0,
     owner_id: user.id,

@@ -1,4 +1,4 @@
-import type { Records, Schemas } from "@trato/shared/api";
+import type { Records } from "@trato/shared/api";
 import { v4 as createUuid } from "uuid";
 import type { LocalChange } from "../../data/localChanges";
 import type { RecordQuery } from "../../data/recordReader";
@@ -79,7 +79,7 @@ function enqueueLead(
   {
     card,
     reusesContactLead = false
-  }: { card?: Schemas["CardOut"]; reusesContactLead?: boolean }
+  }: { card?: Records["card"]; reusesContactLead?: boolean }
 ): void {
   const lead = {
     ...fields,

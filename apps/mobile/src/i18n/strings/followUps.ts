@@ -26,6 +26,7 @@ export const followUps = defineStrings({
     actions: "Opções de {{title}}",
     reschedule: "Reagendar",
     chooseTime: "Outra data ou editar",
+    delete: "Excluir follow-up",
     deleteTitle: "Excluir este follow-up?",
     deleteMessage: "“{{title}}” será excluído para toda a equipe."
   },
@@ -54,6 +55,7 @@ export const followUps = defineStrings({
     actions: "Options for {{title}}",
     reschedule: "Reschedule",
     chooseTime: "Another date, or edit",
+    delete: "Delete follow-up",
     deleteTitle: "Delete this follow-up?",
     deleteMessage: "“{{title}}” will be deleted for the whole team."
   }

@@ -8,7 +8,7 @@ import type { Workspace } from "../workspace";
 
 export const THROTTLE_INTERVAL_MS = 1000;
 // "Overdue" and "unanswered" change with time alone, and no event announces that.
-export const POLL_INTERVAL_MS = 60_000;
+const POLL_INTERVAL_MS = 60_000;
 
 /** Keeps the cached response to `request`, which the server computes from `recordTypes`, fresh. */
 export class AggregateLoader<Response> {

@@ -1,0 +1,221 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { addDays } from "date-fns/addDays";
+import { FakeServer } from "../../../dev/fakeServer/fakeServer";
+import { buildFollowUp } from "../../../dev/fakeServer/routes/myDay";
+import {
+  buildCard,
+  buildPipeline
+} from "../../../dev/fakeServer/routes/pipelines";
+import {
+  getColumn,
+  moveCardTo,
+  openBoard,
+  selectStage
+} from "../../../test/board";
+import { renderSignedInApp } from "../../../test/fakeServerDevice";
+import { pressLabel, pressText } from "../../../test/interactions";
+import { THROTTLE_INTERVAL_MS } from "../../services/sync/aggregateLoader";
+
+const MOVE_PATH = "/cards/{card_id}/move";
+
+let server, stages, card;
+
+beforeEach(() => {
+  server = new FakeServer();
+  ({ stages } = server.records.saveRecord("pipeline", buildPipeline()));
+  card = server.records.saveRecord(
+    "card",
+    buildCard(stages[0], {
+      value_cents: 123456,
+      owner_id: server.userId,
+      stage_entered_at: getTimeAfter(-3)
+    })
+  );
+});
+
+const getTimeAfter = dayCount => addDays(new Date(), dayCount).toISOString();
+const getSavedCard = () => server.records.getRecord("card", card.id);
+
+async function renderBoard() {
+  const device = await renderSignedInApp(server);
+  await openBoard();
+  return device;
+}
+
+it("shows a card's name, value, owner initials and days in stage", async () => {
+  await renderBoard();
+
+  for (const text of ["Ana Souza", "R$ 1.234,56", "BL", "3 dias"]) {
+    expect(
+      getColumn("Novo").getByText(text, { includeHiddenElements: true })
+    ).toBeOnTheScreen();
+  }
+});
+
+it("counts the cards of pages that are not loaded", async () => {
+  for (let index = 0; index < 59; index++) {
+    server.records.saveRecord(
+      "card",
+      buildCard(stages[0], { value_cents: 100 })
+    );
+  }
+
+  await renderBoard();
+
+  expect(
+    getColumn("Novo").getByText("60 cartões · R$ 1.293,56")
+  ).toBeOnTheScreen();
+});
+
+it("explains an empty pipeline", async () => {
+  server.records.deleteRecord("card", card.id);
+
+  await renderBoard();
+
+  expect(
+    screen.getByText("Nenhum cartão ainda. Toque em + para adicionar.")
+  ).toBeOnTheScreen();
+});
+
+it("explains an organization without pipelines", async () => {
+  await renderSignedInApp(new FakeServer());
+
+  await pressLabel("Funil");
+
+  expect(screen.getByText(/Ainda não há funis/)).toBeOnTheScreen();
+});
+
+it.each([
+  ["Sem follow-up", null],
+  ["Follow-up atrasado", getTimeAfter(-1)],
+  ["Amanhã", getTimeAfter(1)]
+])("marks a card with %j", async (expectedText, next_follow_up_at) => {
+  server.records.updateRecord("card", card.id, { next_follow_up_at });
+
+  await renderBoard();
+
+  expect(getColumn("Novo").getByText(expectedText)).toBeOnTheScreen();
+});
+
+it("clears the overdue mark when the follow-up is completed offline", async () => {
+  const due_at = getTimeAfter(-1);
+  server.records.updateRecord("card", card.id, { next_follow_up_at: due_at });
+  server.records.saveRecord(
+    "follow_up",
+    buildFollowUp({
+      subject_id: card.subject_id,
+      owner_id: server.userId,
+      due_at
+    })
+  );
+  const device = await renderBoard();
+  await device.setNetworkMode("airplane");
+
+  await pressLabel("Meu dia");
+  await pressLabel("Concluir Enviar proposta");
+  await openBoard();
+
+  expect(getColumn("Novo").getByText("Sem follow-up")).toBeOnTheScreen();
+});
+
+it("moves a card with a long press and one tap", async () => {
+  await renderBoard();
+
+  await act(async () => fireEvent(screen.getByText("Ana Souza"), "longPress"));
+  await selectStage("Proposta");
+
+  expect(getSavedCard().stage_id).toBe(stages[1].id);
+});
+
+it("updates both columns for a move that is queued offline", async () => {
+  const device = await renderBoard();
+  await device.setNetworkMode("airplane");
+
+  await moveCardTo("Ana Souza", "Proposta");
+
+  expect(
+    getColumn("Novo").getByText("Nenhum cartão · R$ 0,00")
+  ).toBeOnTheScreen();
+  expect(
+    getColumn("Proposta").getByText("1 cartão · R$ 1.234,56")
+  ).toBeOnTheScreen();
+  expect(getColumn("Proposta").getByText("Ana Souza")).toBeOnTheScreen();
+});
+
+it("moves to a won stage only after confirmation", async () => {
+  await renderBoard();
+  await moveCardTo("Ana Souza", "Ganho");
+  expect(getSavedCard().stage_id).toBe(stages[0].id);
+
+  await pressText("Marcar como ganho");
+
+  expect(getSavedCard().stage_id).toBe(stages[3].id);
+});
+
+it("saves the reason of a move to a lost stage", async () => {
+  await renderBoard();
+  await moveCardTo("Ana Souza", "Perdido");
+
+  await pressText("Preço");
+  await pressText("Marcar como perdido");
+
+  expect(getSavedCard()).toMatchObject({
+    stage_id: stages[4].id,
+    lost_reason: "Preço"
+  });
+});
+
+it("snaps to the server's stage with a toast on a conflict", async () => {
+  await renderBoard();
+  const current = server.records.updateRecord("card", card.id, {
+    stage_id: stages[2].id,
+    version: 2
+  });
+  server.http.injectFaults("post", MOVE_PATH, [
+    { status: 409, code: "version_conflict", current }
+  ]);
+
+  await moveCardTo("Ana Souza", "Proposta");
+
+  expect(
+    screen.getByText(/Outra pessoa alterou este item antes/)
+  ).toBeOnTheScreen();
+  expect(getColumn("Negociação").getByText("Ana Souza")).toBeOnTheScreen();
+});
+
+it("requests no totals while another tab is focused", async () => {
+  await renderBoard();
+  await pressLabel("Meu dia");
+  const listTotalsRequests = () =>
+    server.http.listRequests("get", "/pipelines/{pipeline_id}/totals");
+  const initialRequestCount = listTotalsRequests().length;
+
+  await act(async () => {
+    server.publishEvents({
+      type: "card.moved",
+      record_type: "card",
+      data: { ...card, stage_id: stages[1].id }
+    });
+    await new Promise(resolve => setTimeout(resolve, THROTTLE_INTERVAL_MS));
+  });
+
+  expect(listTotalsRequests()).toHaveLength(initialRequestCount);
+});
+
+it("remembers the selected pipeline after a restart", async () => {
+  server.records.saveRecord(
+    "pipeline",
+    buildPipeline({ name: "Pós-venda", created_at: getTimeAfter(1) })
+  );
+  const device = await renderBoard();
+  await pressLabel("Trocar de funil");
+  await pressText("Pós-venda");
+
+  device.stopApp();
+  await device.renderApp();
+  await openBoard();
+
+  expect(screen.getByLabelText("Trocar de funil")).toHaveAccessibilityValue({
+    text: "Pós-venda"
+  });
+});
