@@ -11,13 +11,14 @@ export function getColumn(stageName) {
   return within(screen.getByLabelText(`Etapa ${stageName}`));
 }
 
-export async function selectStage(stageName) {
-  await pressElement(await screen.findByRole("button", { name: stageName }));
+/** Presses a button of the newest sheet. A closed sheet stays mounted until its animation ends. */
+export async function pressSheetButton(name) {
+  await pressElement((await screen.findAllByRole("button", { name })).at(-1));
 }
 
 export async function moveCardTo(cardName, stageName) {
   await pressLabel(`Mover ${cardName}`);
-  await selectStage(stageName);
+  await pressSheetButton(stageName);
 }
 
 /** Searches with the board's "+", and selects the result whose description matches. */

@@ -10,7 +10,7 @@ import {
   getColumn,
   moveCardTo,
   openBoard,
-  selectStage
+  pressSheetButton
 } from "../../../test/board";
 import { renderSignedInApp } from "../../../test/fakeServerDevice";
 import { pressLabel, pressText } from "../../../test/interactions";
@@ -122,7 +122,7 @@ it("moves a card with a long press and one tap", async () => {
   await renderBoard();
 
   await act(async () => fireEvent(screen.getByText("Ana Souza"), "longPress"));
-  await selectStage("Proposta");
+  await pressSheetButton("Proposta");
 
   expect(getSavedCard().stage_id).toBe(stages[1].id);
 });
