@@ -11,7 +11,7 @@ import {
 import { updateFollowUp } from "../../features/followUps/followUpMutations";
 import { updateProfile } from "../../features/settings/profileMutations";
 
-let server, device, followUp;
+let server, device, followUp, clockSpy;
 
 beforeEach(async () => {
   server = new FakeServer();
@@ -26,8 +26,6 @@ beforeEach(async () => {
   await allowNotifications(device);
   await flushPromises();
 });
-
-let clockSpy;
 
 afterEach(() => clockSpy?.mockRestore());
 
@@ -92,6 +90,19 @@ it("replaces a delayed alarm with the server's notification", async () => {
 
   expect(device.push.alerts).toHaveLength(1);
   expect(device.push.scheduled.size).toBe(0);
+});
+
+it("shows the server's notification when the system refused to schedule", async () => {
+  jest.spyOn(console, "warn").mockImplementationOnce(() => undefined);
+  jest
+    .spyOn(device.push, "scheduleNotification")
+    .mockRejectedValueOnce(new Error("refused"));
+  await publishFollowUp({ title: "Ligar" });
+  advanceToDueTime();
+
+  await publishDueNotification();
+
+  expect(device.push.alerts).toHaveLength(1);
 });
 
 it("moves the reminder of a follow-up that is rescheduled offline", async () => {

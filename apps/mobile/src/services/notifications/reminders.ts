@@ -54,7 +54,11 @@ export function updateReminders(context: NotificationContext): void {
     );
     push
       .scheduleNotification(reminder.notification, deviceTime)
-      .catch(logFailure);
+      .catch((error: unknown) => {
+        // Without the entry, the server's notification of the follow-up is shown instead.
+        deleteReminder(context, id);
+        logFailure(error);
+      });
   }
 }
 
@@ -75,6 +79,12 @@ export async function showOverdueReminder(
   if (!(await push.isScheduled(reminder.id))) return;
   await push.cancelNotification(reminder.id);
   await push.showNotification(reminder);
+}
+
+function deleteReminder({ delivery }: NotificationContext, id: string): void {
+  const reminders = { ...delivery.getState().reminders };
+  delete reminders[id];
+  delivery.setState({ reminders });
 }
 
 function buildReminders({

@@ -6,7 +6,7 @@ import { logFailure, type NotificationContext } from "./context";
 import { fetchUpcomingFollowUps, updateReminders } from "./reminders";
 import { updateTray } from "./tray";
 
-/** Keeps the system's notifications and the server's push registration in step with a workspace. */
+/** Synchronizes the system's notifications and the server's push registration with a workspace. */
 export class WorkspaceNotifier {
   private readonly unsubscribers: (() => void)[];
   private readonly inputsByTask = new Map<string, string>();
