@@ -1,4 +1,3 @@
-import { Platform } from "react-native";
 import BlobUtil from "react-native-blob-util";
 import { nativeFileStorage } from "./fileStorage";
 
@@ -14,7 +13,6 @@ beforeEach(() => {
       unlink: jest.fn(),
       cp: jest.fn()
     },
-    ios: { excludeFromBackupKey: jest.fn() },
     config: jest.fn(() => BlobUtil),
     fetch: jest.fn(),
     wrap: path => `wrapped:${path}`
@@ -77,16 +75,6 @@ it("writes into a directory that already exists", async () => {
   await nativeFileStorage.importFile("content://a", "user/a.pdf");
 
   expect(BlobUtil.fs.cp).toHaveBeenCalled();
-});
-
-it("excludes the files from iCloud backups", async () => {
-  jest.replaceProperty(Platform, "OS", "ios");
-
-  await nativeFileStorage.importFile("file:///a.pdf", "user/a.pdf");
-
-  expect(BlobUtil.ios.excludeFromBackupKey).toHaveBeenCalledWith(
-    "/files/media/"
-  );
 });
 
 it("lists no names in a missing directory", async () => {

@@ -1,4 +1,3 @@
-import { Platform } from "react-native";
 import BlobUtil, {
   type FetchBlobResponse,
   type StatefulPromise
@@ -83,8 +82,6 @@ async function createParentDirectory(path: string): Promise<void> {
   } catch (error) {
     if (!(await BlobUtil.fs.isDir(directory))) throw error;
   }
-  if (Platform.OS === "ios")
-    await BlobUtil.ios.excludeFromBackupKey(getAbsolutePath(""));
 }
 
 async function waitForResponse(
