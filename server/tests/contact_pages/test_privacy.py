@@ -48,6 +48,8 @@ def person(whatsapp, agent, board, worker):
     crm.create_note(agent, lead, f"{NAME} contou um {MESSAGE}")
     agent.delete(f"/notes/{crm.create_note(agent, lead, MESSAGE)['id']}").raise_for_status()
     crm.complete_follow_up(agent, crm.create_follow_up(agent, lead))
+    for question in ["Quais leads estão no funil?", f"{NAME} gosta de café?"]:
+        agent.create_record("/assistant/chat", text=question)
     worker.run_queued_tasks()
     return Person(f"/console/contacts/{contact['id']}", conversation_id, lead, company)
 
@@ -114,9 +116,7 @@ def test_erasure_requires_the_confirmation_word(person, console):
     assert NAME in console.get_text(person.path)
 
 
-def test_no_table_has_the_erased_person(
-    person, erase_contact, runtime, client, whatsapp, importer, agent
-):
+def test_no_table_has_the_erased_person(person, erase_contact, runtime, client, whatsapp, importer):
     importer.import_file(f"nome;telefone\n{NAME};5,52199E+12\nZu;98888-7777")
     importer.upload_file(f"nome;telefone;email\nZu;{WA_ID}\nZuzu;;{EMAIL}")
     whatsapp.receive_messages(build_edit("wamid.missing", MESSAGE, wa_id=WA_ID))
@@ -126,7 +126,14 @@ def test_no_table_has_the_erased_person(
         messages=[build_message("text", {"body": MESSAGE}, wa_id=WA_ID)],
     )
     store_pending_webhook(client, envelope)
-    expected_tables = {"contact_import_rows", "events", "media", "message_changes", "webhooks"}
+    expected_tables = {
+        "assistant_messages",
+        "contact_import_rows",
+        "events",
+        "media",
+        "message_changes",
+        "webhooks",
+    }
     assert expected_tables <= find_tables_with_personal_values(runtime)
 
     erase_contact(person.path)

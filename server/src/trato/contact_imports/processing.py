@@ -4,7 +4,7 @@ from datetime import timedelta
 from uuid import UUID
 
 import structlog
-from sqlalchemy import delete, select, update
+from sqlalchemy import delete, select, text, update
 from sqlalchemy.orm import Session
 
 from trato.contact_imports.drafts import parse_row
@@ -71,6 +71,7 @@ def _lock_running_import(session: Session, import_id: UUID) -> ContactImport | N
 
 def _process_next_rows(session: Session, contact_import: ContactImport) -> None:
     lock_imports(session, contact_import.org_id)
+    _refresh_statistics(session, contact_import)
     is_pending = (ImportRow.import_id == contact_import.id) & (
         ImportRow.number > contact_import.last_row_number
     )
@@ -99,6 +100,17 @@ def _process_next_rows(session: Session, contact_import: ContactImport) -> None:
     contact_import.last_row_number = rows[-1].number
     contact_import.failure_count = 0
     enqueue_task(session, BATCH_TASK, contact_import.id)
+
+
+def _refresh_statistics(session: Session, contact_import: ContactImport) -> None:
+    """Run ANALYZE whenever the number of processed batches doubles.
+
+    Tables grow faster than autovacuum analyzes them. With stale statistics, each batch scans all
+    of the organization's contacts, and the import takes quadratic time.
+    """
+    batch_count = contact_import.processed_count // BATCH_SIZE
+    if batch_count.bit_count() == 1:
+        session.execute(text("ANALYZE (SKIP_LOCKED) contacts, companies, contact_import_rows"))
 
 
 def _schedule_retry(runtime: Runtime, import_id: UUID) -> None:

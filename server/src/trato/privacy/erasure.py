@@ -8,6 +8,7 @@ from sqlalchemy.orm import Session
 from trato.activities.messages import load_conversation_messages, select_visible_messages
 from trato.activities.models import Activity
 from trato.activities.serializers import serialize_message_activity
+from trato.assistant.service import erase_assistant_messages
 from trato.auth.actor import Actor
 from trato.cards.models import Card
 from trato.companies.models import Company
@@ -35,6 +36,7 @@ def erase_contact(session: Session, actor: Actor, contact_id: UUID) -> None:
     ids_by_record_type = _list_cached_record_ids(session, personal_data)
     ids_by_record_type["activity"] += _list_message_activity_ids(session, actor, personal_data)
     delete_message_changes(session, personal_data, pending_bodies)
+    _delete_assistant_messages(session, personal_data)
     _delete_events(session, personal_data)
     _release_media(session, personal_data)
     # Foreign keys cascade from leads and from the contact to all of their other records.
@@ -80,6 +82,14 @@ def _list_message_activity_ids(
         for message in load_conversation_messages(session, statement)
         for subject in subjects
     ]
+
+
+def _delete_assistant_messages(session: Session, personal_data: PersonalData) -> None:
+    contact = personal_data.contact
+    record_ids = [contact.id, *personal_data.lead_ids]
+    national_number = contact.phone and contact.phone.removeprefix("+55")
+    search_terms = [term for term in (contact.name, contact.email, national_number) if term]
+    erase_assistant_messages(session, contact.org_id, record_ids, search_terms)
 
 
 def _delete_events(session: Session, personal_data: PersonalData) -> None:
