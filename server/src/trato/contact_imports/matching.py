@@ -3,9 +3,10 @@
 from collections import defaultdict
 from collections.abc import Collection, Iterable
 from dataclasses import dataclass, fields
+from itertools import islice
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Text, any_, func, literal, select, union_all
+from sqlalchemy import ColumnElement, Select, Text, any_, func, literal, select, true, union_all
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
 
@@ -13,6 +14,9 @@ from trato.companies.models import Company
 from trato.contact_imports.drafts import ContactDraft
 from trato.contacts.models import Contact
 from trato.search.terms import normalize_search_text
+
+# Some lists fill every missing address with the same one, which would make matching quadratic.
+_MAX_CANDIDATES_PER_EMAIL = 50
 
 
 @dataclass
@@ -52,7 +56,7 @@ class ContactIndex:
                 return contact
         if draft.email:
             # Colleagues and relatives share an address, so it does not identify a person alone.
-            for contact in self._by_email[draft.email].values():
+            for contact in islice(self._by_email[draft.email].values(), _MAX_CANDIDATES_PER_EMAIL):
                 if not (contact.phone and draft.phone) and _has_compatible_name(contact, draft):
                     return contact
         elif not draft.phone:
@@ -71,15 +75,18 @@ def lock_candidates(
 ) -> list[ContactValues]:
     """Lock and return the contacts that `drafts` can match."""
     phones = [phone for draft in drafts for phone in draft.phones]
-    emails = [draft.email for draft in drafts if draft.email]
+    emails = {draft.email for draft in drafts if draft.email}
     names = [draft.name for draft in drafts if not draft.phone and not draft.email]
     conditions = [
         Contact.phone == any_(literal(phones, ARRAY(Text))),
-        Contact.email == any_(literal(emails, ARRAY(Text))),
         _build_name_filter(Contact, names),
     ]
     candidate_ids = union_all(
-        *(select(Contact.id).where(Contact.org_id == org_id, condition) for condition in conditions)
+        *(
+            select(Contact.id).where(Contact.org_id == org_id, condition)
+            for condition in conditions
+        ),
+        _select_ids_by_email(org_id, list(emails)),
     )
     rows = session.execute(
         select(*(getattr(Contact, field.name) for field in fields(ContactValues)))
@@ -98,6 +105,17 @@ def find_company_ids(session: Session, org_id: UUID, names: list[str]) -> dict[s
         .order_by(Company.created_at)
     )
     return {name.lower(): company_id for name, company_id in rows}
+
+
+def _select_ids_by_email(org_id: UUID, emails: list[str]) -> Select[UUID]:
+    addresses = select(func.unnest(literal(emails, ARRAY(Text))).label("email")).subquery()
+    contacts = (
+        select(Contact.id)
+        .filter_by(org_id=org_id, email=addresses.c.email)
+        .limit(_MAX_CANDIDATES_PER_EMAIL)
+        .lateral()
+    )
+    return select(contacts.c.id).join_from(addresses, contacts, true())
 
 
 def _build_name_filter(model: type[Contact | Company], names: list[str]) -> ColumnElement[bool]:
