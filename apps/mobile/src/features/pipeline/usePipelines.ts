@@ -3,8 +3,7 @@ import { useEffect } from "react";
 import type { RecordQuery } from "../../data/recordReader";
 import { useRecords } from "../../hooks/useRecords";
 import { useServices } from "../../hooks/useServices";
-
-const SELECTED_PIPELINE_KEY = "selectedPipelineId";
+import { useCurrentUser } from "../../hooks/useWorkspace";
 
 export const PIPELINES_QUERY: RecordQuery<"pipeline"> = {
   recordType: "pipeline",
@@ -21,12 +20,12 @@ export function useSelectedPipeline(
 ): Records["pipeline"] | undefined {
   const { keyValueStore } = useServices().platform;
   const pipelines = usePipelines();
-  const selectedId =
-    requestedId ?? keyValueStore.getItem(SELECTED_PIPELINE_KEY);
+  const storageKey = `selected-pipeline-${useCurrentUser().id}`;
+  const selectedId = requestedId ?? keyValueStore.getItem(storageKey);
 
   useEffect(() => {
-    if (requestedId) keyValueStore.setItem(SELECTED_PIPELINE_KEY, requestedId);
-  }, [keyValueStore, requestedId]);
+    if (requestedId) keyValueStore.setItem(storageKey, requestedId);
+  }, [keyValueStore, storageKey, requestedId]);
 
   return pipelines.find(({ id }) => id === selectedId) ?? pipelines[0];
 }
