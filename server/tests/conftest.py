@@ -1,22 +1,29 @@
-import threading
-
+import hypothesis
 import pytest
-import uvicorn
 from fastapi.testclient import TestClient
-from sqlalchemy import delete
 
 from dev.fakes.graph_api.state import FakeGraphApi
 from dev.fakes_app import create_fakes_app
 from dev.storage import clear_redis_namespace, create_temporary_environment, open_runtime
 from dev.tenants import create_page_channel, create_test_tenant
 from tests.support.api_clients import ApiClient
+from tests.support.database import empty_tables
 from tests.support.messenger import MessengerDriver
-from tests.support.waiting import wait_until
+from tests.support.servers import serve_app
 from tests.support.whatsapp import WhatsAppDriver
 from tests.support.worker import InlineWorker
 from trato.app import create_app
 from trato.channels.models import ChannelType
-from trato.core.orm import Base
+
+# Seeded by default. `--hypothesis-profile=thorough` draws more examples, and new ones in each run.
+hypothesis.settings.register_profile(
+    "default",
+    derandomize=True,
+    deadline=None,
+    suppress_health_check=list(hypothesis.HealthCheck),
+)
+hypothesis.settings.load_profile("default")
+hypothesis.settings.register_profile("thorough", derandomize=False, max_examples=1000)
 
 
 @pytest.fixture(scope="session")
@@ -41,13 +48,8 @@ def shared_client(settings):
 def fakes_app(environment):
     with open_runtime(environment) as runtime:
         app = create_fakes_app(runtime, webhook_url=None)
-        server = uvicorn.Server(uvicorn.Config(app, port=environment.fakes_port, log_level="error"))
-        thread = threading.Thread(target=server.run)
-        thread.start()
-        wait_until(lambda: server.started)
-        yield app
-        server.should_exit = True
-        thread.join()
+        with serve_app(app, environment.fakes_port):
+            yield app
 
 
 @pytest.fixture
@@ -55,9 +57,7 @@ def runtime(shared_client, environment):
     """The app's Runtime. PostgreSQL and Redis are emptied after the test."""
     runtime = shared_client.app.state.runtime
     yield runtime
-    with runtime.engine.begin() as connection:
-        for table in reversed(Base.metadata.sorted_tables):
-            connection.execute(delete(table))
+    empty_tables(runtime.engine)
     clear_redis_namespace(environment)
 
 

@@ -1,29 +1,21 @@
 """Transfers over a real socket, because the test client buffers whole bodies."""
 
-import threading
 from contextlib import closing
 from http.client import HTTPConnection
 
 import pytest
-import uvicorn
 
 from dev.storage import find_free_port
 from tests.support.media_files import upload_file
-from tests.support.waiting import wait_until
+from tests.support.servers import serve_app
 from trato.app import create_app
 from trato.media.files import MAX_FILE_BYTES
 
 
 @pytest.fixture(scope="module")
 def server_config(settings):
-    config = uvicorn.Config(create_app(settings), port=find_free_port(), log_level="error")
-    server = uvicorn.Server(config)
-    thread = threading.Thread(target=server.run)
-    thread.start()
-    wait_until(lambda: server.started)
-    yield config
-    server.should_exit = True
-    thread.join()
+    with serve_app(create_app(settings), find_free_port()) as config:
+        yield config
 
 
 @pytest.fixture
