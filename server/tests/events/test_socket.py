@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.crm import create_company, create_contact
 from tests.support.oauth import sign_in_user
 from tests.support.sockets import open_socket, receive_close_code, receive_events_through
 
@@ -46,3 +47,16 @@ def test_token_expiry_closes_the_socket(client, tenant, settings, monkeypatch):
 
     with open_socket(client, tokens["access_token"]) as socket:
         assert receive_close_code(socket) == 4401
+
+
+def test_socket_omits_the_events_of_another_organization(client, manager, other_manager):
+    with (
+        open_socket(client, manager.access_token),
+        open_socket(client, other_manager.access_token) as other_socket,
+    ):
+        create_company(manager)
+        contact = create_contact(other_manager)
+
+        events = receive_events_through(other_socket, "contact.updated")
+
+    assert [event["data"] for event in events] == [contact]
