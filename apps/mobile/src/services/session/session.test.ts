@@ -5,7 +5,11 @@ import {
   waitUntilOnline
 } from "../../../test/fakeServerDevice";
 import { flushPromises } from "../../../test/notifications";
-import { buildRequest } from "../api/requests";
+import {
+  enqueueUnansweredWrite,
+  expireSession,
+  requestUsers
+} from "../../../test/sessions";
 
 const UNAUTHORIZED = { status: 401 };
 
@@ -15,26 +19,6 @@ beforeEach(async () => {
   server = new FakeServer();
   device = await createSignedInDevice(server);
 });
-
-function requestUsers() {
-  return device.workspace.api.sendRequest(buildRequest("get", "/users", {}));
-}
-
-function enqueueUnansweredWrite() {
-  server.http.setRoute("patch", "/me", () => new Promise(() => undefined));
-  device.workspace.outbox.enqueueMutation({
-    request: buildRequest("patch", "/me", { body: {} }),
-    recordType: "user",
-    changes: [],
-    summary: "unsent"
-  });
-}
-
-async function expireSession() {
-  server.http.injectFaults("get", "/users", [UNAUTHORIZED]);
-  server.http.injectFaults("post", "/auth/token", [{ status: 400 }]);
-  await expect(requestUsers()).rejects.toThrow();
-}
 
 function listRefreshRequests() {
   return server.http
@@ -53,27 +37,27 @@ it("resumes the session after a restart with no network", async () => {
 it("refreshes once for five concurrent 401 responses", async () => {
   server.http.injectFaults("get", "/users", Array(5).fill(UNAUTHORIZED));
 
-  await Promise.all(Array.from({ length: 5 }, requestUsers));
+  await Promise.all(Array.from({ length: 5 }, () => requestUsers(device)));
 
   expect(listRefreshRequests()).toHaveLength(1);
 });
 
-it.each(["lostResponse", { status: 503 }])(
+it.each(["lostResponse", { status: 429 }, { status: 503 }])(
   "keeps the session when the refresh fails with %j",
   async fault => {
     server.http.injectFaults("get", "/users", [UNAUTHORIZED, UNAUTHORIZED]);
     server.http.injectFaults("post", "/auth/token", [fault]);
 
-    await expect(requestUsers()).rejects.toThrow();
+    await expect(requestUsers(device)).rejects.toThrow();
 
-    await expect(requestUsers()).resolves.toMatchObject({
+    await expect(requestUsers(device)).resolves.toMatchObject({
       data: { items: [{ id: server.userId }] }
     });
   }
 );
 
 it("returns to sign-in when the server rejects the refresh token", async () => {
-  await expireSession();
+  await expireSession(server, device);
 
   expect(device.session.store.getState()).toEqual({
     status: "signedOut",
@@ -82,8 +66,8 @@ it("returns to sign-in when the server rejects the refresh token", async () => {
 });
 
 it("keeps the outbox when the session expires", async () => {
-  enqueueUnansweredWrite();
-  await expireSession();
+  enqueueUnansweredWrite(server, device);
+  await expireSession(server, device);
 
   await device.session.signIn();
 
@@ -94,7 +78,7 @@ it("keeps the outbox when the session expires", async () => {
 
 it("keeps the session and the outbox when the cache file is unreadable", async () => {
   jest.spyOn(console, "warn").mockImplementationOnce(() => undefined);
-  enqueueUnansweredWrite();
+  enqueueUnansweredWrite(server, device);
   device.stopApp();
 
   device.platform.sqlite.files.set(
@@ -150,12 +134,12 @@ it("keeps the next session while it retries a revocation", async () => {
   );
   device.stopApp();
 
-  await expect(requestUsers()).resolves.toBeDefined();
+  await expect(requestUsers(device)).resolves.toBeDefined();
 });
 
 it("gives an expired session's client no token of the next session", async () => {
   const expiredApi = device.workspace.api;
-  await expireSession();
+  await expireSession(server, device);
 
   await device.session.signIn();
 
