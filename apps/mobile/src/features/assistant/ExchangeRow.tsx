@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "../../components/ui/Button";
 import { Text } from "../../components/ui/Text";
 import { useCurrentTime } from "../../hooks/useCurrentTime";
-import { formatDay, formatTime } from "../../i18n/dates";
+import { formatDayAndTime } from "../../i18n/dates";
 import { useBubbleStyles } from "../conversation/bubble/bubbleStyles";
 import { AnswerText } from "./AnswerText";
 import { CitationChip } from "./CitationChip";
@@ -86,7 +86,7 @@ function AnswerTime({ time }: { time: string }): ReactElement {
   const now = useCurrentTime();
   return (
     <Text variant="micro" color="textTertiary" style={styles.time}>
-      {formatDay(t, time, now)}, {formatTime(time)}
+      {formatDayAndTime(t, time, now)}
     </Text>
   );
 }

@@ -1,9 +1,8 @@
 """Combines adjacent meanings: commands, numbers, durations, years and negations."""
 
 from collections.abc import Iterator
-from itertools import pairwise
 
-from trato.assistant.builtin.lexicon import UNKNOWN, Meaning
+from trato.assistant.builtin.lexicon import IGNORED_CONCEPTS, UNKNOWN, Meaning
 from trato.assistant.queries.arguments import OWNER_ME, OWNER_TEAM
 from trato.assistant.queries.periods import MONTHS
 
@@ -18,7 +17,6 @@ _MINUTES_BY_UNIT = {
     "year": 365 * 1440,
 }
 _YEARS = range(2000, 2100)
-_DISCARDED = {"filler", "courtesy", "command"}
 # A negation applies to the next meaning that is not one of these, as in "haven't I replied".
 _TRANSPARENT_CONCEPTS = {"owner", "past", "arrive"}
 
@@ -26,8 +24,9 @@ _TRANSPARENT_CONCEPTS = {"owner", "past", "arrive"}
 def combine_meanings(meanings: list[Meaning]) -> list[Meaning]:
     if _starts_with_command(meanings):
         return [Meaning("unsupported")]
+    significant = [item for item in meanings if item.concept not in IGNORED_CONCEPTS]
     combined: list[Meaning] = []
-    for meaning in _read_articles([item for item in meanings if item.concept not in _DISCARDED]):
+    for meaning in _resolve_short_words(significant):
         combined.append(meaning)
         while len(combined) > 1 and (merged := _merge_pair(*combined[-2:])):
             combined[-2:] = [merged]
@@ -40,13 +39,16 @@ def _starts_with_command(meanings: list[Meaning]) -> bool:
     return next(concepts, None) == "command"
 
 
-def _read_articles(meanings: list[Meaning]) -> Iterator[Meaning]:
-    """Read "a" as the number 1 before a unit, and omit it elsewhere."""
-    for meaning, following in pairwise([*meanings, UNKNOWN]):
-        if meaning.concept != "article":
-            yield meaning
-        elif following.concept == "unit":
+def _resolve_short_words(meanings: list[Meaning]) -> Iterator[Meaning]:
+    """Read "a" as 1 before a unit and "d" as days after a number, and omit them elsewhere."""
+    neighbors = zip([UNKNOWN, *meanings], meanings, [*meanings[1:], UNKNOWN], strict=False)
+    for previous, meaning, following in neighbors:
+        if meaning.concept == "article" and following.concept == "unit":
             yield Meaning("number", "1")
+        elif meaning.concept == "day_symbol" and previous.concept == "number":
+            yield Meaning("unit", "day")
+        elif meaning.concept not in ("article", "day_symbol"):
+            yield meaning
 
 
 def _merge_pair(first: Meaning, second: Meaning) -> Meaning | None:

@@ -16,6 +16,7 @@ from trato.assistant.words import split_words
 
 MAX_PHRASE_WORDS = 8
 MAX_NUMBER_DIGITS = 4
+IGNORED_CONCEPTS = {"filler", "courtesy", "command"}
 
 # `unsupported` is first, so that `command` precedes the other meanings of its phrases.
 _VOCABULARY_FILES = ["unsupported", "function_words", "arguments", "topics"]
@@ -53,12 +54,7 @@ class Lexicon:
         if self.has_word(word):
             return word
         nearby = process.extract_iter(word, self.words, scorer=OSA.distance, score_cutoff=2)
-        candidates = sorted(
-            known
-            for known, _, _ in nearby
-            if is_typo(word, known)
-            and (known not in self.name_words or has_same_gender(word, known))
-        )
+        candidates = sorted(known for known, _, _ in nearby if self._is_typo(word, known))
         return max(candidates, key=lambda known: _rate_correction(word, known), default=word)
 
     def list_meanings(self, words: Sequence[str]) -> list[Meaning]:
@@ -74,20 +70,24 @@ class Lexicon:
             remaining = remaining[len(phrase) :]
         return meanings
 
-
-def is_typo(typed: str, expected: str) -> bool:
-    """Allow more edits in a longer word. In a short one, a substitution makes another word."""
-    if min(len(typed), len(expected)) < 4 or typed[0] != expected[0]:
-        return False
-    is_substitution = len(typed) == len(expected) and sorted(typed) != sorted(expected)
-    if is_substitution and len(typed) < 6:
-        return False
-    return OSA.distance(typed, expected) <= (2 if len(typed) >= 10 else 1)
+    def _is_typo(self, typed: str, known: str) -> bool:
+        if min(len(typed), len(known)) < 4 or typed[0] != known[0]:
+            return False
+        is_name = known in self.name_words
+        if is_name and not has_same_gender(typed, known):
+            return False
+        # In a short word, a new letter often makes another word. A false match with a name or
+        # with an ignored word would change the answer, so those need a longer word.
+        concepts = {meaning.concept for meaning in self.meanings.get((known,), [])}
+        min_length = 6 if is_name or concepts & IGNORED_CONCEPTS else 5
+        if len(typed) < min_length and not set(typed) <= set(known):
+            return False
+        return OSA.distance(typed, known) <= (2 if len(typed) >= 10 else 1)
 
 
 def has_same_gender(typed_name: str, name: str) -> bool:
     """Tell "Renata" from "Renato" and "Daniela" from "Daniel", which are not typos."""
-    return typed_name.endswith("a") == name.endswith("a")
+    return typed_name.endswith("a") == name.endswith("a") or sorted(typed_name) == sorted(name)
 
 
 def _rate_correction(typed: str, known: str) -> tuple[bool, float]:
