@@ -12,10 +12,10 @@ from pydantic import BaseModel, ValidationError
 from dev.accounts import create_actor, load_account_user
 from dev.seeds import seed_database
 from dev.storage import create_temporary_environment, open_runtime
-from trato.assistant.builtin.engine import build_answer
 from trato.assistant.builtin.questions import interpret_question
 from trato.assistant.context import Context
-from trato.assistant.queries.registry import QUERIES, QueryCall, build_query_call
+from trato.assistant.queries.registry import QUERIES, QueryCall, build_query_call, run_query
+from trato.assistant.queries.results import QueryDeclinedError
 from trato.assistant.schemas import Language
 
 DEVELOPMENT_SET_PATH = Path(__file__).parent / "assistant_questions" / "development.jsonl"
@@ -53,10 +53,13 @@ def load_questions(path: Path) -> Iterator[tuple[str, QueryCall | None]]:
 
 
 def evaluate_question(context: Context, question: str, expected: QueryCall | None) -> Outcome:
-    is_answered = bool(build_answer(context, question).query_names)
-    return Outcome(
-        question, expected, interpret_question(context, question) if is_answered else None
-    )
+    call = interpret_question(context, question)
+    try:
+        if call:
+            run_query(context, call)
+    except QueryDeclinedError:
+        call = None
+    return Outcome(question, expected, call)
 
 
 def _format_call(call: QueryCall | None) -> str:

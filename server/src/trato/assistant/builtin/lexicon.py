@@ -1,7 +1,8 @@
 """Maps the phrases of a question to their meanings."""
 
 import re
-from collections.abc import Iterable, Iterator, Mapping, Sequence
+from collections import ChainMap
+from collections.abc import Iterable, Iterator, MutableMapping, Sequence
 from dataclasses import dataclass
 from functools import cache
 from itertools import product
@@ -37,14 +38,14 @@ UNKNOWN = Meaning("unknown")
 
 @dataclass(frozen=True)
 class Lexicon:
-    meanings: Mapping[Phrase, list[Meaning]]
+    meanings: MutableMapping[Phrase, list[Meaning]]
     words: frozenset[str]
     name_words: frozenset[str] = frozenset()
 
     def add_names(self, meanings: dict[Phrase, list[Meaning]]) -> "Lexicon":
         """Return a copy that also has `meanings`. An existing phrase keeps its own."""
-        words = self.words.union(*meanings)
-        return Lexicon({**meanings, **self.meanings}, words, words - self.words)
+        name_words = frozenset().union(*meanings) - self.words
+        return Lexicon(ChainMap(self.meanings, meanings), self.words | name_words, name_words)
 
     def has_word(self, word: str) -> bool:
         return word in self.words or word.isdecimal()
