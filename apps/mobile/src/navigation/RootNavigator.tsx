@@ -1,10 +1,10 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import {
   NavigationContainer,
   useNavigationContainerRef
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useEffect, useState, type ReactElement, type ReactNode } from "react";
+import { Portal } from "react-native-paper";
 import { ContactScreen } from "../features/contacts/ContactScreen";
 import { ConversationScreen } from "../features/conversation/ConversationScreen";
 import { DocumentsScreen } from "../features/documents/DocumentsScreen";
@@ -61,7 +61,8 @@ export function RootNavigator({ pendingLink, children }: Props): ReactElement {
       onStateChange={reportOpenConversation}
       theme={buildNavigationTheme(useTheme())}
     >
-      <BottomSheetModalProvider>
+      {/* Sheets render here, where they can use the workspace and navigation. */}
+      <Portal.Host>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen
@@ -86,7 +87,7 @@ export function RootNavigator({ pendingLink, children }: Props): ReactElement {
           <Stack.Screen name="FailedWrites" component={FailedWritesScreen} />
         </Stack.Navigator>
         {children}
-      </BottomSheetModalProvider>
+      </Portal.Host>
     </NavigationContainer>
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { GUTTER } from "../../styles/theme";
 import { Button } from "./Button";
@@ -20,22 +20,11 @@ export function FormSheet({
   children,
   ...sheetProps
 }: Props): ReactElement {
-  const isMountedRef = useRef(false);
-  useEffect(() => {
-    isMountedRef.current = true;
-    return () => { isMountedRef.current = false; };
-  }, []);
-
-  // The content stays on screen while the sheet slides out, where a second tap would submit again.
-  function submitIfMounted(): void {
-    if (isMountedRef.current) onSubmit();
-  }
-
   return (
     <Sheet {...sheetProps}>
       <View style={styles.form}>
         {children}
-        <Button label={submitLabel} onPress={submitIfMounted} />
+        <Button label={submitLabel} onPress={onSubmit} />
       </View>
     </Sheet>
   );

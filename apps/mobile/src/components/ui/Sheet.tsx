@@ -1,18 +1,18 @@
-import {
+import BottomSheet, {
   BottomSheetBackdrop,
-  BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps
 } from "@gorhom/bottom-sheet";
 import {
   createContext,
   useEffect,
-  useRef,
+  useLayoutEffect,
   type ReactElement,
   type ReactNode
 } from "react";
 import { useTranslation } from "react-i18next";
 import { BackHandler, Keyboard, View } from "react-native";
+import { Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { GUTTER, MIN_TARGET_SIZE } from "../../styles/theme";
 import { createThemedStyles } from "../../styles/useTheme";
@@ -44,7 +44,6 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const confirmAction = useConfirm();
-  const modalRef = useRef<BottomSheetModal>(null);
 
   function requestClose(): void {
     if (!hasUnsavedInput) return onClose();
@@ -71,10 +70,8 @@ export function Sheet({
     );
   }
 
-  useEffect(() => {
-    Keyboard.dismiss();
-    modalRef.current?.present();
-  }, []);
+  // A layout effect runs before the content mounts, so a field with autoFocus keeps the keyboard.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener(
@@ -88,46 +85,45 @@ export function Sheet({
   });
 
   return (
-    <BottomSheetModal
-      ref={modalRef}
-      // The modal also reports the dismissal that follows unmounting, when the ref is null.
-      onDismiss={() => modalRef.current && onClose()}
-      enablePanDownToClose={!hasUnsavedInput}
-      backdropComponent={renderBackdrop}
-      backgroundComponent={null}
-      handleComponent={null}
-      style={styles.sheet}
-      stackBehavior="push"
-      topInset={insets.top + TOP_MARGIN}
-      keyboardBlurBehavior="restore"
-      // Otherwise iOS reads the whole sheet as one element.
-      accessible={false}
-      accessibilityLabel={title}
-    >
-      <BottomSheetScrollView
-        aria-modal
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom: insets.bottom + GUTTER }}
+    <Portal>
+      <BottomSheet
+        onClose={onClose}
+        enablePanDownToClose={!hasUnsavedInput}
+        backdropComponent={renderBackdrop}
+        backgroundComponent={null}
+        handleComponent={null}
+        style={styles.sheet}
+        topInset={insets.top + TOP_MARGIN}
+        keyboardBlurBehavior="restore"
+        // Otherwise iOS reads the whole sheet as one element.
+        accessible={false}
+        accessibilityLabel={title}
       >
-        <View style={styles.handle} />
-        <View style={styles.header}>
-          <Text
-            role="heading"
-            variant="title"
-            numberOfLines={2}
-            style={styles.title}
-          >
-            {title}
-          </Text>
-          <IconButton
-            icon="x"
-            label={t("common.close")}
-            onPress={requestClose}
-          />
-        </View>
-        <IsInSheetContext value>{children}</IsInSheetContext>
-      </BottomSheetScrollView>
-    </BottomSheetModal>
+        <BottomSheetScrollView
+          aria-modal
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ paddingBottom: insets.bottom + GUTTER }}
+        >
+          <View style={styles.handle} />
+          <View style={styles.header}>
+            <Text
+              role="heading"
+              variant="title"
+              numberOfLines={2}
+              style={styles.title}
+            >
+              {title}
+            </Text>
+            <IconButton
+              icon="x"
+              label={t("common.close")}
+              onPress={requestClose}
+            />
+          </View>
+          <IsInSheetContext value>{children}</IsInSheetContext>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </Portal>
   );
 }
 
