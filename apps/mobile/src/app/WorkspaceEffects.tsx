@@ -1,6 +1,8 @@
 import { useEffect } from "react";
+import { useDuplicateResolution } from "../features/contacts/useDuplicateResolution";
 import { useForegroundReport } from "../features/notifications/useForegroundReport";
 import { useRevertedWriteToast } from "../features/outbox/useRevertedWriteToast";
+import { useRejectedCardToast } from "../features/pipeline/useExistingCardToast";
 import { useIsForeground } from "../hooks/useIsForeground";
 import { useSyncedList } from "../hooks/useSyncedList";
 import { useWorkspace } from "../hooks/useWorkspace";
@@ -12,6 +14,8 @@ export function WorkspaceEffects(): null {
   useForegroundReconnection();
   useForegroundReport();
   useRevertedWriteToast();
+  useRejectedCardToast();
+  useDuplicateResolution();
   return null;
 }
 

@@ -37,7 +37,8 @@ export function TabNavigator(): ReactElement {
         tabBarLabelStyle: {
           fontSize: 11,
           fontWeight: "600",
-          marginHorizontal: -4
+          // Overlaps the item's padding, so that "Assistente" fits a 320 dp screen.
+          minWidth: 62
         },
         tabBarBadgeStyle: {
           color: colors.onAccent,

@@ -1,5 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { fillField, pressText } from "../interactions";
+import { fillField, openConversation, pressText } from "../interactions";
 import { searchText } from "../recordInteractions";
 import {
   connectClient,
@@ -34,6 +34,16 @@ function waitUntilCached(device, recordType) {
   );
 }
 
+it("opens an empty thread for a new number", async () => {
+  const tenant = await createTenant();
+  await launchApp(tenant, tenant.agent);
+  await searchText("(11) 98765-4321");
+
+  await pressText("Conversar no WhatsApp");
+
+  expect(await screen.findByText("Nenhuma mensagem ainda.")).toBeOnTheScreen();
+});
+
 it("delivers a template to a new number", async () => {
   const tenant = await createTenant();
   await launchApp(tenant, tenant.agent);
@@ -54,7 +64,13 @@ it("delivers a template queued offline when the server already has that conversa
   await waitUntilCached(colleague, "conversation");
 
   await sendTemplateToNumber("(11) 98765-4321");
+  device.stopApp();
+  await device.renderApp();
   await device.setNetworkMode("online");
+  await waitFor(() =>
+    expect(device.workspace.outbox.entries.getState()).toEqual([])
+  );
+  await openConversation("Ana Souza");
 
   await expectOneDeliveredTemplate(tenant);
   expect(await screen.findByText("Vocês entregam?")).toBeOnTheScreen();

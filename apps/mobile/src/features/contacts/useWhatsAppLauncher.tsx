@@ -14,7 +14,6 @@ import {
   type ContactFields
 } from "./contactMutations";
 import { buildConversationsQuery, findContactByPhone } from "./contactQueries";
-import { useDuplicateResolution } from "./useDuplicateResolution";
 
 type Contact = Records["contact"];
 
@@ -40,7 +39,6 @@ export function useWhatsAppLauncher(): WhatsAppLauncher {
     where: "payload ->> 'type' = 'whatsapp'",
     orderBy: "payload ->> 'display_name'"
   });
-  useDuplicateResolution();
 
   function findContact(recipient: Recipient): Contact | undefined {
     return "id" in recipient

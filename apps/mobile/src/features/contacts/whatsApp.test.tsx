@@ -10,7 +10,7 @@ import {
   buildContact
 } from "../../../dev/fakeServer/routes/records";
 import { renderSignedInApp } from "../../../test/fakeServerDevice";
-import { pressText } from "../../../test/interactions";
+import { fillField, pressLabel, pressText } from "../../../test/interactions";
 import { openRecord, searchText } from "../../../test/recordInteractions";
 
 const START_PATH = "/contacts/{contact_id}/conversations";
@@ -131,4 +131,29 @@ it("moves to the server's thread when a conversation started offline already exi
 
   expect(await screen.findByText("Qual o prazo?")).toBeOnTheScreen();
   expect(device.workspace.outbox.entries.getState()).toEqual([]);
+});
+
+describe("the inbox's New conversation form", () => {
+  beforeEach(async () => {
+    await renderSignedInApp(server);
+    await pressLabel(/^Conversas(,|$)/);
+    await pressLabel("Nova conversa");
+  });
+
+  it("starts a conversation with a new contact", async () => {
+    await fillField("Telefone", "21 98888-7777");
+    await fillField("Nome", "Bia Melo");
+
+    await pressText("Iniciar conversa");
+
+    expect(server.records.listRecords("conversation")).toMatchObject([
+      { contact: { name: "Bia Melo", phone: "+5521988887777" } }
+    ]);
+  });
+
+  it("requires a phone number", async () => {
+    await pressText("Iniciar conversa");
+
+    expect(screen.getByText("Informe o telefone.")).toBeOnTheScreen();
+  });
 });

@@ -1,8 +1,9 @@
 import { useIsFocused } from "@react-navigation/native";
 import type { Records } from "@trato/shared/api";
 import { useEffect, useRef, useState } from "react";
+import { useChildList } from "../../hooks/useChildList";
 import { useIsForeground } from "../../hooks/useIsForeground";
-import { useSyncedList, type PagedList } from "../../hooks/useSyncedList";
+import type { PagedList } from "../../hooks/useSyncedList";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { buildRequest, type ApiRequest } from "../../services/api/requests";
 import type { RecordPage } from "../../services/sync/pageLoader";
@@ -37,7 +38,8 @@ export function useThread(
   const [pageSize] = useState(
     opensAtMessage ? TARGETED_PAGE_SIZE : THREAD_PAGE_SIZE
   );
-  const thread = useSyncedList(
+  const thread = useChildList(
+    conversation.id,
     {
       recordType: "message",
       where: "payload ->> 'conversation_id' = ?",

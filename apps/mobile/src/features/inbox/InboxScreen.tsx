@@ -10,6 +10,7 @@ import { useCurrentTime } from "../../hooks/useCurrentTime";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
 import { useRecord } from "../../hooks/useRecords";
 import type { TabRouteProps } from "../../navigation/routes";
+import { NewConversationButton } from "../contacts/NewConversationButton";
 import { TransferSheet } from "../conversation/TransferSheet";
 import { ActiveFilterBar } from "./ActiveFilterBar";
 import { InboxFilterSheet } from "./InboxFilterSheet";
@@ -52,12 +53,15 @@ export function InboxScreen({
     <TabScreen
       title={t("inbox.title")}
       actions={
-        <IconButton
-          icon="list-filter"
-          variant={isScoped ? "tinted" : "outlined"}
-          label={t("inbox.filter")}
-          onPress={() => setIsChoosingScope(true)}
-        />
+        <>
+          <NewConversationButton />
+          <IconButton
+            icon="list-filter"
+            variant={isScoped ? "tinted" : "outlined"}
+            label={t("inbox.filter")}
+            onPress={() => setIsChoosingScope(true)}
+          />
+        </>
       }
     >
       <ChipRow>

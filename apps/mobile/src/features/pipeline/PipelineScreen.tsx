@@ -8,7 +8,6 @@ import type { TabRouteProps } from "../../navigation/routes";
 import { buildRequest } from "../../services/api/requests";
 import { AddCardSheet } from "./AddCardSheet";
 import { Board } from "./Board";
-import { useRejectedCardToast } from "./useExistingCardToast";
 import { PIPELINES_QUERY, useSelectedPipeline } from "./usePipelines";
 
 export function PipelineScreen({
@@ -27,7 +26,6 @@ export function PipelineScreen({
     () => navigation.setParams({ stageId: undefined }),
     [navigation]
   );
-  useRejectedCardToast();
 
   if (!pipeline) {
     return (

@@ -46,19 +46,17 @@ export function buildCnpjSchema(t: TFunction): FieldSchema<string | null> {
 }
 
 export function buildTagsSchema(t: TFunction): FieldSchema<string[]> {
-  return z
-    .pipe(z.string(), z.transform(parseTags))
-    .check(
-      z.refine(
-        tags =>
-          tags.length <= MAX_TAG_COUNT &&
-          tags.every(tag => tag.length <= MAX_TAG_LENGTH),
-        t("records.validation.tags", {
-          maxCount: MAX_TAG_COUNT,
-          maxLength: MAX_TAG_LENGTH
-        })
-      )
-    );
+  return z.pipe(z.string(), z.transform(parseTags)).check(
+    z.refine(
+      tags =>
+        tags.length <= MAX_TAG_COUNT &&
+        tags.every(tag => tag.length <= MAX_TAG_LENGTH),
+      t("records.validation.tags", {
+        maxCount: MAX_TAG_COUNT,
+        maxLength: MAX_TAG_LENGTH
+      })
+    )
+  );
 }
 
 /** Blank text parses to null. Other text is invalid when `normalizeText` returns null. */
