@@ -56,6 +56,12 @@ def test_smtp_url_requires_a_sender(monkeypatch, capsys):
     assert "MAIL_SENDER: is required" in read_exit_message(capsys)
 
 
+def test_assistant_base_url_requires_a_model(monkeypatch, capsys):
+    monkeypatch.setenv("ASSISTANT_BASE_URL", "http://localhost:8080/v1")
+
+    assert "ASSISTANT_MODEL: is required" in read_exit_message(capsys)
+
+
 def test_s3_media_store_requires_an_endpoint(monkeypatch, capsys):
     monkeypatch.setenv("MEDIA_STORE", "s3://trato")
 

@@ -93,6 +93,13 @@ class Settings(BaseSettings):
             raise ValueError("is required when SMTP_URL is set")
         return sender
 
+    @field_validator("assistant_model")
+    @classmethod
+    def _require_model(cls, model: str | None, info: ValidationInfo) -> str | None:
+        if model is None and info.data.get("assistant_base_url"):
+            raise ValueError("is required when ASSISTANT_BASE_URL is set")
+        return model
+
     def derive_key(self, purpose: str) -> bytes:
         """Return a 32-byte key that is independent for each `purpose`."""
         return hmac.digest(self.secret_key.get_secret_value().encode(), purpose.encode(), "sha256")
