@@ -13,6 +13,8 @@ import { addMyDayRoutes } from "./routes/myDay";
 import { addPipelineRoutes } from "./routes/pipelines";
 import { addRecordRoutes } from "./routes/records";
 
+export const EVENT_PAGE_SIZE = 500;
+
 /** An in-memory Trato server with one signed-in user, for component tests. */
 export class FakeServer {
   readonly records = new RecordStore();
@@ -25,7 +27,7 @@ export class FakeServer {
   constructor() {
     this.http.setRoute("get", "/health", () => ({ status: "ok" as const }));
     this.http.setRoute("get", "/events", ({ query }) =>
-      this.sockets.getEventPage(query.after_sequence)
+      this.sockets.getEventPage(query.after_sequence, EVENT_PAGE_SIZE)
     );
     addAccountRoutes(this);
     addConversationRoutes(this);

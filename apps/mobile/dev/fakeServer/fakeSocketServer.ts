@@ -45,12 +45,13 @@ export class FakeSocketServer {
     listeners.forEach(listener => listener.onClose(code));
   }
 
-  getEventPage(afterSequence: number): Schemas["EventPage"] {
+  getEventPage(afterSequence: number, limit = Infinity): Schemas["EventPage"] {
+    const lastSequence = Math.min(afterSequence + limit, this.lastSequence);
     return {
-      items: this.events.slice(afterSequence),
+      items: this.events.slice(afterSequence, lastSequence),
       after_sequence: afterSequence,
-      last_sequence: this.lastSequence,
-      has_more: false
+      last_sequence: lastSequence,
+      has_more: lastSequence < this.lastSequence
     };
   }
 }

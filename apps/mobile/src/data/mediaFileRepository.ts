@@ -13,21 +13,7 @@ const COLUMNS = "media_id AS mediaId, variant, path, size";
 
 /** The index, in the cache's database, of the complete files that the server also has. */
 export class MediaFileRepository {
-  constructor(private readonly database: SqliteDatabase) {
-    database.execute(
-      `CREATE TABLE IF NOT EXISTS media_files (
-        media_id TEXT NOT NULL,
-        variant TEXT NOT NULL,
-        path TEXT NOT NULL,
-        size INTEGER NOT NULL,
-        PRIMARY KEY (media_id, variant)
-      )`
-    );
-    database.execute(
-      `CREATE INDEX IF NOT EXISTS records_by_media ON records (payload ->> 'media_id')
-       WHERE payload ->> 'media_id' IS NOT NULL`
-    );
-  }
+  constructor(private readonly database: SqliteDatabase) {}
 
   listFiles(): StoredFile[] {
     return this.database.execute(`SELECT ${COLUMNS} FROM media_files`);

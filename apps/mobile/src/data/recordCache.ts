@@ -7,10 +7,13 @@ import { migrateDatabase, runTransaction } from "./database";
 import { applyLocalChange, type LocalChange } from "./localChanges";
 import { RecordReader, type RecordQuery } from "./recordReader";
 
-/** A record as the server had it at event `sequence`; `record` is null when it is gone. */
-export interface RecordSnapshot {
+interface RecordKey {
   recordType: RecordType;
   id: string;
+}
+
+/** A record as the server had it at event `sequence`; `record` is null when it is gone. */
+export interface RecordSnapshot extends RecordKey {
   sequence: number;
   record: object | null;
 }
@@ -41,7 +44,8 @@ export class RecordCache {
   listRecords<Type extends RecordType>(
     query: RecordQuery<Type>
   ): Records[Type][] {
-    return this.reader.listRecords(query);
+    const revision = this.revisions.getState()[query.recordType] ?? 0;
+    return this.reader.listRecords(query, revision);
   }
 
   getRecord<Type extends RecordType>(
@@ -59,28 +63,30 @@ export class RecordCache {
     return row?.sequence ?? null;
   }
 
+  /** Makes the next page of events reset the cache, also after a restart. */
+  deleteEventCursor(): void {
+    this.database.execute("DELETE FROM event_cursor");
+  }
+
   /** Stores what a response or an event says. A snapshot older than the stored one is ignored. */
   storeSnapshots(snapshots: RecordSnapshot[], eventCursor?: number): void {
-    const locallyChangedIds = new Set(
-      this.localChanges.map(change => change.id)
+    const removedConversations = snapshots.filter(
+      ({ recordType, record }) =>
+        recordType === "conversation" && record === null
     );
-    const changedTypes = snapshots.map(snapshot => snapshot.recordType);
     runTransaction(this.database, () => {
-      for (const snapshot of snapshots) {
-        const isStored = this.writeSnapshot(snapshot);
-        if (locallyChangedIds.has(snapshot.id))
-          this.writeLocalPayload(snapshot);
-        if (
-          isStored &&
-          snapshot.recordType === "conversation" &&
-          snapshot.record === null
-        ) {
-          this.deleteThread(snapshot.id);
-          changedTypes.push("message");
-        }
-      }
+      this.writeSnapshots(snapshots);
+      const locallyChangedIds = new Set(
+        this.localChanges.map(change => change.id)
+      );
+      this.writeLocalPayloads(
+        snapshots.filter(snapshot => locallyChangedIds.has(snapshot.id))
+      );
+      removedConversations.forEach(removal => this.deleteThread(removal));
       if (eventCursor !== undefined) this.writeEventCursor(eventCursor);
     });
+    const changedTypes = snapshots.map(snapshot => snapshot.recordType);
+    if (removedConversations.length > 0) changedTypes.push("message");
     this.announceChanges(changedTypes);
   }
 
@@ -93,52 +99,52 @@ export class RecordCache {
       ...changes.filter(change => !previous.has(change))
     ];
     this.localChanges = changes;
-    runTransaction(this.database, () =>
-      differences.forEach(change => {
-        this.writeLocalPayload(change);
-        this.aggregates.saveBaseline(change.recordType, change.id);
-      })
-    );
+    runTransaction(this.database, () => {
+      this.writeLocalPayloads(differences);
+      for (const { recordType, id } of differences)
+        this.aggregates.saveBaseline(recordType, id);
+    });
     this.announceChanges(differences.map(change => change.recordType));
   }
 
-  /** Forgets the server's records and aggregates, and continues from event `sequence`. */
-  resetRecords(sequence: number): void {
-    const rows = this.database.execute<{ record_type: RecordType }>(
-      "SELECT DISTINCT record_type FROM records"
+  /** Replaces the server's records with `snapshots`, and continues from event `sequence`. */
+  resetRecords(sequence: number, snapshots: RecordSnapshot[] = []): void {
+    const rows = this.database.execute<{ recordType: RecordType }>(
+      "SELECT DISTINCT record_type AS recordType FROM records"
     );
     runTransaction(this.database, () => {
       this.database.execute("DELETE FROM records");
       this.aggregates.deleteAggregates();
-      this.localChanges.forEach(change => this.writeLocalPayload(change));
+      this.writeSnapshots(snapshots);
+      this.writeLocalPayloads(this.localChanges);
       this.writeEventCursor(sequence);
     });
-    this.announceChanges(rows.map(row => row.record_type));
-  }
-
-  private writeSnapshot({
-    recordType,
-    id,
-    sequence,
-    record
-  }: RecordSnapshot): boolean {
-    const writtenRows = this.database.execute(
-      `INSERT INTO records (record_type, id, sequence, server_payload) VALUES (?, ?, ?, ?)
-       ON CONFLICT DO UPDATE SET sequence = excluded.sequence, server_payload = excluded.server_payload
-       WHERE excluded.sequence >= sequence
-       RETURNING id`,
-      [recordType, id, sequence, record && JSON.stringify(record)]
+    this.announceChanges(
+      [...rows, ...snapshots].map(({ recordType }) => recordType)
     );
-    return writtenRows.length > 0;
   }
 
-  private writeLocalPayload({
-    recordType,
-    id
-  }: {
-    recordType: RecordType;
-    id: string;
-  }): void {
+  private writeSnapshots(snapshots: RecordSnapshot[]): void {
+    // One statement, because preparing it costs more than writing a row.
+    this.database.execute(
+      `INSERT INTO records (record_type, id, sequence, server_payload)
+       SELECT value ->> 'recordType', value ->> 'id', value ->> 'sequence', value ->> 'record'
+       FROM json_each(?) WHERE TRUE
+       ON CONFLICT DO UPDATE SET sequence = excluded.sequence, server_payload = excluded.server_payload
+       WHERE excluded.sequence >= sequence`,
+      [JSON.stringify(snapshots)]
+    );
+  }
+
+  /** Applies the outbox's changes to each of `records`, once even if it is listed repeatedly. */
+  private writeLocalPayloads(records: RecordKey[]): void {
+    const distinctRecords = new Map(
+      records.map(record => [`${record.recordType}:${record.id}`, record])
+    );
+    distinctRecords.forEach(record => this.writeLocalPayload(record));
+  }
+
+  private writeLocalPayload({ recordType, id }: RecordKey): void {
     const [row] = this.database.execute<{ server_payload: string | null }>(
       "SELECT server_payload FROM records WHERE record_type = ? AND id = ?",
       [recordType, id]
@@ -156,11 +162,13 @@ export class RecordCache {
     );
   }
 
-  private deleteThread(conversationId: string): void {
+  /** Deletes the messages of a removed conversation, except those that followed its return. */
+  private deleteThread({ id, sequence }: RecordSnapshot): void {
     this.database.execute(
       `DELETE FROM records
-       WHERE record_type = 'message' AND payload ->> 'conversation_id' = ? AND local_payload IS NULL`,
-      [conversationId]
+       WHERE record_type = 'message' AND payload ->> 'conversation_id' = ? AND local_payload IS NULL
+         AND sequence <= ?`,
+      [id, sequence]
     );
   }
 
@@ -173,7 +181,6 @@ export class RecordCache {
   private announceChanges(recordTypes: RecordType[]): void {
     const revisions = { ...this.revisions.getState() };
     for (const recordType of new Set(recordTypes)) {
-      this.reader.invalidateResults(recordType);
       this.aggregates.invalidateResults(recordType);
       revisions[recordType] = (revisions[recordType] ?? 0) + 1;
     }

@@ -8,6 +8,7 @@ import { useWorkspace } from "../../hooks/useWorkspace";
 import { buildRequest, type ApiRequest } from "../../services/api/requests";
 import type { RecordPage } from "../../services/sync/pageLoader";
 import { markConversationRead } from "./conversationMutations";
+import { buildThreadQuery } from "./threadQuery";
 
 export const THREAD_PAGE_SIZE = 40;
 // The server's maximum, which reaches an old message in the fewest requests.
@@ -40,16 +41,7 @@ export function useThread(
   );
   const thread = useChildList(
     conversation.id,
-    {
-      recordType: "message",
-      where: "payload ->> 'conversation_id' = ?",
-      params: [conversation.id],
-      // Unsent messages stay last, because the server dates each one when it receives it.
-      orderBy: `server_payload IS NULL DESC,
-        julianday(payload ->> 'created_at') DESC,
-        payload ->> 'sequence' DESC`,
-      limit: pageSize
-    },
+    buildThreadQuery(conversation.id, pageSize),
     buildThreadRequest(conversation.id, pageSize)
   );
   useReadMarker(conversation, getLastSequence(thread.items));

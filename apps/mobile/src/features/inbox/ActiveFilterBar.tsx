@@ -7,7 +7,7 @@ import { Text } from "../../components/ui/Text";
 import { useRecord } from "../../hooks/useRecords";
 import { GUTTER } from "../../styles/theme";
 import { createThemedStyles } from "../../styles/useTheme";
-import type { InboxScope } from "./useConversationList";
+import type { InboxScope } from "./inboxQuery";
 
 interface Props {
   scope: InboxScope;

@@ -9,7 +9,7 @@ import { Text } from "../../components/ui/Text";
 import { useRecords } from "../../hooks/useRecords";
 import { GUTTER } from "../../styles/theme";
 import { STATUS_ICONS } from "../conversation/useConversationActions";
-import type { InboxScope } from "./useConversationList";
+import type { InboxScope } from "./inboxQuery";
 
 const STATUS_OPTIONS: { status: InboxScope["status"]; icon: IconName }[] = [
   { status: null, icon: "messages-square" },

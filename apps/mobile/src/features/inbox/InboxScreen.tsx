@@ -15,11 +15,8 @@ import { TransferSheet } from "../conversation/TransferSheet";
 import { ActiveFilterBar } from "./ActiveFilterBar";
 import { InboxFilterSheet } from "./InboxFilterSheet";
 import { InboxRow } from "./InboxRow";
-import {
-  useConversationList,
-  type InboxFilter,
-  type InboxScope
-} from "./useConversationList";
+import type { InboxFilter, InboxScope } from "./inboxQuery";
+import { useConversationList } from "./useConversationList";
 import { useThreadPrefetch } from "./useThreadPrefetch";
 
 const DEFAULT_SCOPE: InboxScope = { channelId: null, status: null };

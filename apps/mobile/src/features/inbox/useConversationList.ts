@@ -1,53 +1,23 @@
-import type { Records, Schemas } from "@trato/shared/api";
+import type { Records } from "@trato/shared/api";
 import { useSyncedList, type SyncedList } from "../../hooks/useSyncedList";
 import { useCurrentUser } from "../../hooks/useWorkspace";
-import type { SqlValue } from "../../platform/sqlite";
 import { buildRequest } from "../../services/api/requests";
-
-const PAGE_SIZE = 40;
-
-export type InboxFilter = Schemas["InboxFilter"];
-
-export interface InboxScope {
-  channelId: string | null;
-  /** Null selects the conversations that are not closed. */
-  status: Schemas["ConversationStatus"] | null;
-}
-
-type Condition = [sql: string, ...params: SqlValue[]];
+import {
+  buildInboxQuery,
+  INBOX_PAGE_SIZE,
+  type InboxFilter,
+  type InboxScope
+} from "./inboxQuery";
 
 export function useConversationList(
   filter: InboxFilter,
-  { channelId, status }: InboxScope
+  scope: InboxScope
 ): SyncedList<Records["conversation"]> {
-  const filterConditions: Record<InboxFilter, Condition> = {
-    all: ["TRUE"],
-    mine: ["payload ->> 'assignee_id' = ?", useCurrentUser().id],
-    unassigned: ["payload ->> 'assignee_id' IS NULL"],
-    unread: ["payload ->> 'unread_count' > 0"],
-    unanswered: ["payload ->> 'unanswered_since' IS NOT NULL"]
-  };
-  const conditions: Condition[] = [
-    status
-      ? ["payload ->> 'status' = ?", status]
-      : ["payload ->> 'status' <> 'closed'"],
-    filterConditions[filter]
-  ];
-  if (channelId) conditions.push(["payload ->> 'channel_id' = ?", channelId]);
-
+  const { channelId, status } = scope;
   return useSyncedList(
-    {
-      recordType: "conversation",
-      where: conditions.map(([sql]) => sql).join(" AND "),
-      params: conditions.flatMap(([, ...params]) => params),
-      orderBy:
-        filter === "unanswered"
-          ? "julianday(payload ->> 'unanswered_since'), id"
-          : "julianday(payload ->> 'last_message_at') DESC, id DESC",
-      limit: PAGE_SIZE
-    },
+    buildInboxQuery(filter, scope, useCurrentUser().id),
     buildRequest("get", "/conversations", {
-      query: { filter, status, channel_id: channelId, limit: PAGE_SIZE }
+      query: { filter, status, channel_id: channelId, limit: INBOX_PAGE_SIZE }
     })
   );
 }

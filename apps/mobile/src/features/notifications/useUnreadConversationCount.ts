@@ -14,6 +14,8 @@ export const MAX_BADGE_COUNT = 99;
 const UNREAD_QUERY = {
   recordType: "conversation",
   where: "payload ->> 'status' <> 'closed' AND payload ->> 'unread_count' > 0",
+  // The order of the index of unread conversations.
+  orderBy: "julianday(payload ->> 'last_message_at') DESC",
   limit: MAX_BADGE_COUNT + 1
 } satisfies RecordQuery<"conversation">;
 

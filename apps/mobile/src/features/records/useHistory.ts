@@ -10,17 +10,25 @@ import { PAGE_SIZE } from "./ShowMoreButton";
 import { getSubjectKeys, type Subject } from "./subject";
 
 // A conversation that the user may no longer see stays in the cache with a null payload.
-const IS_HIDDEN_MESSAGE = `payload ->> 'kind' = 'message'
-  AND payload ->> '$.payload.conversation_id' IN (
-    SELECT id FROM records WHERE record_type = 'conversation' AND payload IS NULL
-  )`;
+const IS_HIDDEN_MESSAGE = `payload ->> 'kind' = 'message' AND EXISTS (
+  SELECT 1 FROM records AS conversation
+  WHERE conversation.record_type = 'conversation'
+    AND conversation.id = records.payload ->> '$.payload.conversation_id'
+    AND conversation.payload IS NULL
+)`;
 
 // The conversations of a lead's contact, or of the contacts of a company and of its leads.
-const IS_SUBJECT_CONVERSATION = `payload ->> '$.contact.company_id' = ?
-  OR payload ->> 'contact_id' IN (
+// Each branch of a UNION has an index; with OR, SQLite reads every conversation.
+const IS_SUBJECT_CONVERSATION = `id IN (
+  SELECT id FROM records WHERE record_type = 'conversation' AND payload ->> '$.contact.company_id' = ?
+  UNION ALL
+  SELECT id FROM records WHERE record_type = 'conversation' AND payload ->> 'contact_id' IN (
+    SELECT payload ->> 'contact_id' FROM records WHERE record_type = 'lead' AND id = ?
+    UNION ALL
     SELECT payload ->> 'contact_id' FROM records
-    WHERE record_type = 'lead' AND ? IN (id, payload ->> 'company_id')
-  )`;
+    WHERE record_type = 'lead' AND payload ->> 'company_id' = ?
+  )
+)`;
 
 /** Returns the subject's timeline, newest first. */
 export function useHistory(subject: Subject): PagedList<Records["activity"]> {
@@ -56,7 +64,7 @@ function useReloadOnConversationChange(
   const conversations = useRecords({
     recordType: "conversation",
     where: IS_SUBJECT_CONVERSATION,
-    params: [subjectId, subjectId]
+    params: [subjectId, subjectId, subjectId]
   });
   const loadedConversationsRef = useRef(conversations);
   useEffect(() => {

@@ -230,6 +230,49 @@ describe("retention", () => {
     expect(listStoredPaths(device)).toEqual([]);
   });
 
+  describe("after a cache reset", () => {
+    let document, path;
+
+    function changeRole() {
+      return publishEvent({
+        type: "user.updated",
+        record_type: "user",
+        data: { ...device.workspace.getUser(), role: "manager" }
+      });
+    }
+
+    beforeEach(async () => {
+      document = await receiveDocument();
+      path = await downloadFile(getDocumentMedia(document));
+    });
+
+    it("keeps only the files of the library's documents", async () => {
+      await downloadFile(await receiveMedia());
+
+      await changeRole();
+
+      expect(listStoredPaths(device)).toEqual([path]);
+    });
+
+    it("deletes the file of a document that has left the library", async () => {
+      server.records.deleteRecord("document", document.id);
+
+      await changeRole();
+
+      expect(listStoredPaths(device)).toEqual([]);
+    });
+
+    it("deletes the documents' files when the plan has lost documents", async () => {
+      await publishEvent({
+        type: "organization.updated",
+        record_type: "organization",
+        data: { ...device.workspace.getOrganization(), plan_features: [] }
+      });
+
+      expect(listStoredPaths(device)).toEqual([]);
+    });
+  });
+
   it("keeps a document's file when a conversation that attached it is removed", async () => {
     const document = await receiveDocument();
     const path = await downloadFile(

@@ -105,6 +105,22 @@ it("empties the cache when the user's role changes", async () => {
   await waitFor(() => expect(getCachedSnippet()).toBeUndefined());
 });
 
+it("repeats a failed reset after a restart", async () => {
+  publishSnippet("antiga");
+  server.http.injectFaults("get", "/me", ["noResponse"]);
+  server.publishEvents({
+    type: "user.updated",
+    record_type: "user",
+    data: { ...device.workspace.getUser(), role: "manager" }
+  });
+  await waitFor(() => expect(device.workspace.getUser().role).toBe("manager"));
+
+  device.stopApp();
+  await waitUntilOnline(device);
+
+  expect(getCachedSnippet()).toBeUndefined();
+});
+
 it("reconnects with a new token, without going offline, when the socket's token expires", async () => {
   const statuses = [];
   device.workspace.realtime.status.subscribe(status => statuses.push(status));

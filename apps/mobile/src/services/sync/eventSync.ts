@@ -10,6 +10,9 @@ import type { ApiClient } from "../api/apiClient";
 import { getErrorCode } from "../api/errors";
 import { buildRequest, type ApiRequest } from "../api/requests";
 
+// The server's maximum.
+const DOCUMENT_PAGE_SIZE = 200;
+
 export type EventPage = Schemas["EventPage"];
 
 /** The records that a response holds, by type. */
@@ -43,18 +46,20 @@ export class EventSync {
 
   /** Applies a page from the socket, after the events that are missing before it. */
   async applySocketPage(page: EventPage): Promise<void> {
-    const accessScope = this.getAccessScope();
     const cursor = this.cache.getEventCursor();
-    if (cursor === null) return this.resetCache();
     if (page.after_sequence === cursor) this.storePage(page);
-    else await this.fetchMissedEvents(cursor);
-    if (accessScope !== this.getAccessScope()) await this.resetCache();
+    else if (cursor !== null) await this.fetchMissedEvents(cursor);
+    if (this.isResetNeeded()) await this.resetCache();
+  }
+
+  private isResetNeeded(): boolean {
+    return this.cache.getEventCursor() === null;
   }
 
   private async fetchMissedEvents(cursor: number): Promise<void> {
     let page = { last_sequence: cursor, has_more: true };
     try {
-      while (page.has_more) {
+      while (page.has_more && !this.isResetNeeded()) {
         const query = { after_sequence: page.last_sequence };
         const { data } = await this.api.sendRequest(
           buildRequest("get", "/events", { query })
@@ -64,16 +69,18 @@ export class EventSync {
       }
     } catch (error) {
       if (getErrorCode(error) !== "cursor_expired") throw error;
-      await this.resetCache();
+      this.cache.deleteEventCursor();
     }
   }
 
   private storePage(page: EventPage): void {
     if (page.last_sequence === page.after_sequence) return;
+    const accessScope = this.getAccessScope();
     this.cache.storeSnapshots(
       page.items.map(convertEventToSnapshot),
       page.last_sequence
     );
+    if (accessScope !== this.getAccessScope()) this.cache.deleteEventCursor();
   }
 
   private async resetCache(): Promise<void> {
@@ -81,11 +88,33 @@ export class EventSync {
       buildRequest("get", "/me", {})
     );
     const organization = data.organization ? [data.organization] : [];
-    this.cache.resetRecords(sequence);
-    this.cache.storeSnapshots(
-      buildSnapshots({ user: [data.user], organization }, sequence)
-    );
+    const snapshots = [
+      ...buildSnapshots({ user: [data.user], organization }, sequence),
+      ...(data.organization?.plan_features.includes("documents")
+        ? await this.refetchDocuments()
+        : [])
+    ];
+    this.cache.resetRecords(sequence, snapshots);
     this.resetCount.setState(count => count + 1);
+  }
+
+  /** A downloaded file is deleted with its record, so a reset must not leave the library empty. */
+  private async refetchDocuments(): Promise<RecordSnapshot[]> {
+    const [cachedDocument] = this.cache.listRecords({
+      recordType: "document",
+      limit: 1
+    });
+    if (!cachedDocument) return [];
+    const snapshots: RecordSnapshot[] = [];
+    const query = { limit: DOCUMENT_PAGE_SIZE, cursor: null as string | null };
+    do {
+      const { data, sequence } = await this.api.sendRequest(
+        buildRequest("get", "/documents", { query })
+      );
+      snapshots.push(...buildSnapshots({ document: data.items }, sequence));
+      query.cursor = data.next_cursor;
+    } while (query.cursor !== null);
+    return snapshots;
   }
 }
 
