@@ -2,16 +2,20 @@ import {
   DefaultTheme,
   type Theme as NavigationTheme
 } from "@react-navigation/native";
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper";
+// Paper's Babel plugin bundles the whole library for an import of MD3LightTheme or MD3DarkTheme.
+import {
+  DefaultTheme as DefaultPaperTheme,
+  type MD3Theme
+} from "react-native-paper";
 import type { Theme } from "./theme";
 
 export function buildPaperTheme({ isDark, colors }: Theme): MD3Theme {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   const { surface } = colors;
   return {
-    ...baseTheme,
+    ...DefaultPaperTheme,
+    dark: isDark,
     colors: {
-      ...baseTheme.colors,
+      ...DefaultPaperTheme.colors,
       primary: colors.accent,
       onPrimary: colors.onAccent,
       primaryContainer: colors.accentTint,
