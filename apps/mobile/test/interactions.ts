@@ -14,7 +14,8 @@ export async function pressLabel(label) {
 }
 
 export async function fillField(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
 }
 
 export async function openConversation(contactName) {

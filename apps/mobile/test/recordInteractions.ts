@@ -1,14 +1,8 @@
 import { act } from "@testing-library/react-native";
 import { fillField, pressLabel, pressText } from "./interactions";
 
-// The tab navigator sets state 32 ms after its transition ends.
-const TAB_TRANSITION_MS = 60;
-
 export async function openSearch() {
   await pressLabel(/^Busca(,|$)/);
-  await act(
-    () => new Promise(resolve => setTimeout(resolve, TAB_TRANSITION_MS))
-  );
 }
 
 export async function typeQuery(text) {

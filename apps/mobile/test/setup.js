@@ -1,4 +1,11 @@
+const { stopRunningDevices } = require("./runningDevices");
+
+// Hooks run in the order of registration. Testing Library's own cleanup yields to the event loop
+// before it unmounts, and the timers of a running app would then set state outside `act`.
+afterEach(stopRunningDevices);
+
 const { configure } = require("@testing-library/react-native");
+require("./failOnConsoleOutput");
 
 jest.mock(
   "react-native-safe-area-context",

@@ -10,10 +10,17 @@ import {
 } from "../dev/standIns/storage";
 import { getAppServices } from "../src/services/appServices";
 import { createTestMediaAdapters } from "./mediaAdapters";
+import { runningDevices } from "./runningDevices";
 
-const runningDevices = [];
+// Not an import, so that tests of services do not load every screen.
+function loadApp() {
+  return require("../src/app/App").App;
+}
 
-afterEach(() => runningDevices.splice(0).forEach(device => device.stopApp()));
+// With a cold Babel cache, loading takes longer than a test's timeout.
+beforeAll(() => {
+  if (expect.getState().testPath.endsWith(".tsx")) loadApp();
+});
 
 /** A phone whose storage outlives the app's process. */
 class TestDevice {
@@ -55,8 +62,7 @@ class TestDevice {
   }
 
   async renderApp() {
-    // Required here so that tests of services do not load every screen.
-    const { App } = require("../src/app/App");
+    const App = loadApp();
     this.view = render(<App platformAdapters={this.platform} />);
     await act(async () => undefined);
   }

@@ -6,12 +6,22 @@ import { waitUntilOnline } from "../../fakeServerDevice";
 import { pressText } from "../../interactions";
 import { createTestDevice } from "../../testDevice";
 
+// Uvicorn closes an idle connection after 5 s. While rendering blocks the event loop, Node's fetch
+// does not notice that, and would send the next request on the closed connection.
+const NO_KEEP_ALIVE = { Connection: "close" };
+
 globalThis.WebSocket = WebSocket;
+
+// React's setting for end-to-end tests: a real server's responses and events arrive outside `act`.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
 
 /** Calls the process that serves the fake Graph API and the endpoints for tests. */
 export const fakes = axios.create({
   baseURL: process.env.FAKES_URL,
-  adapter: "fetch"
+  adapter: "fetch",
+  headers: NO_KEEP_ALIVE
 });
 
 /** Creates an organization with a `manager`, an `agent`, a `second_agent` and a WhatsApp channel. */
@@ -36,6 +46,11 @@ export async function listProviderMessages({ phone_number_id }) {
   ).data;
 }
 
+function sendWithoutKeepAlive(config) {
+  config.headers.set(NO_KEEP_ALIVE);
+  return getAdapter("fetch")(config);
+}
+
 function createDevice(tenant, user) {
   async function submitSignInPage(url) {
     const body = new URLSearchParams({
@@ -44,6 +59,7 @@ function createDevice(tenant, user) {
     });
     const response = await fetch(url, {
       method: "POST",
+      headers: NO_KEEP_ALIVE,
       body,
       redirect: "manual"
     });
@@ -52,7 +68,7 @@ function createDevice(tenant, user) {
 
   return createTestDevice({
     apiUrl: process.env.API_URL,
-    httpAdapter: getAdapter("fetch"),
+    httpAdapter: sendWithoutKeepAlive,
     openSocket: openNativeSocket,
     browserSignIn: createBrowserSignIn(
       "br.com.trato.app:/oauth",
