@@ -62,6 +62,7 @@ def serve_stack() -> None:
         click.echo(f"App preview          {environment.preview_url}")
         click.echo(f"Write as a customer  {environment.fakes_url}")
         click.echo(f"Shop with web chat   {environment.fakes_url}/shop")
+        click.echo(f"Manager's console    {environment.api_url}/console")
         click.echo(f"API                  {environment.api_url}")
         click.echo(f"Logins (password {DEV_PASSWORD}):")
         for account_name in ACCOUNT_NAMES:
