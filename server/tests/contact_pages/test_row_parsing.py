@@ -16,6 +16,7 @@ def parse_cells(**cells):
         "(0xx21) 98888.7777",
         "0 15 21 98888-7777",
         "21/8888-7777",
+        "（２１）９８８８８－７７７７",
         "'21988887777",
         "21988887777,00",
         "21,988,887,777",
@@ -31,7 +32,7 @@ def test_phone_spelling_gives_the_first_mobile_number(cell):
     assert parse_cells(name="Ana", phone=cell).phone == "+5521988887777"
 
 
-@pytest.mark.parametrize("area_code", ["21", "(21)", "021", "21,0", "2,1E+01"])
+@pytest.mark.parametrize("area_code", ["21", "(21)", "021", "21,0", "2,1E+01", "２１"])
 def test_area_code_column_completes_a_local_number(area_code):
     assert parse_cells(area_code=area_code, phone="98888-7777").phone == "+5521988887777"
 

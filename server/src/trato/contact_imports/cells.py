@@ -1,6 +1,7 @@
 """Parses the phone numbers, e-mail addresses and tags that one cell holds."""
 
 import re
+import unicodedata
 from collections.abc import Sequence
 
 from pydantic import TypeAdapter, ValidationError
@@ -107,6 +108,8 @@ def _parse_phone_number(text: str, area_code: str) -> str | None:
 
 def _remove_number_format(cell: str) -> str:
     """Return the digits of a cell that is formatted as a number, if it shows all of them."""
+    # NFKC turns full-width digits and punctuation into ASCII.
+    cell = unicodedata.normalize("NFKC", cell)
     if match := _DECIMAL_NUMBER.fullmatch(cell):
         return re.sub("[.,]", "", match[1])
     if match := _SCIENTIFIC_NUMBER.fullmatch(cell):
