@@ -35,8 +35,6 @@ def pages(console, whatsapp, manager, board, template_id, meta_app):
         responses[path] = console.get(path)
         links = re.findall(r'(?:href|src)="([/?][^"#]*)', responses[path].text)
         pending_paths |= {urljoin(path, unescape(link)) for link in links} - responses.keys()
-        # Another domain serves and tests this section.
-        pending_paths.discard("/console/contacts")
     return responses
 
 
