@@ -7,13 +7,14 @@ from tests.support.spreadsheets import build_xlsx
 from trato.contact_imports import spreadsheets
 from trato.contact_imports.drafts import parse_row
 from trato.contact_imports.errors import UnreadableFileError
-from trato.contact_imports.spreadsheets import read_spreadsheet
+from trato.contact_imports.spreadsheets import read_spreadsheet, validate_file
 
 CLEAN_TEXT = "nome;telefone\r\nConceição;(21) 98888-7777\r\n"
 EXPECTED_CONTACTS = [("Conceição", "+5521988887777")]
 
 
 def read_drafts(content):
+    validate_file(BytesIO(content))
     spreadsheet = read_spreadsheet(BytesIO(content))
     return [parse_row(spreadsheet.fields, row.cells) for row in spreadsheet.rows]
 

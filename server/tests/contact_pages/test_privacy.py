@@ -118,7 +118,7 @@ def test_erasure_requires_the_confirmation_word(person, console):
 
 def test_no_table_has_the_erased_person(person, erase_contact, runtime, client, whatsapp, importer):
     importer.import_file(f"nome;telefone\n{NAME};5,52199E+12\nZu;98888-7777")
-    importer.upload_file(f"nome;telefone;email\nZu;{WA_ID}\nZuzu;;{EMAIL}")
+    importer.stage_file(f"nome;telefone;email\nZu;{WA_ID}\nZuzu;;{EMAIL}")
     whatsapp.receive_messages(build_edit("wamid.missing", MESSAGE, wa_id=WA_ID))
     envelope = build_whatsapp_envelope(
         whatsapp.phone_number_id,
@@ -126,8 +126,10 @@ def test_no_table_has_the_erased_person(person, erase_contact, runtime, client, 
         messages=[build_message("text", {"body": MESSAGE}, wa_id=WA_ID)],
     )
     store_pending_webhook(client, envelope)
+    importer.upload_file(f"nome\n{NAME}")
     expected_tables = {
         "assistant_messages",
+        "contact_import_file_chunks",
         "contact_import_rows",
         "events",
         "media",
@@ -185,6 +187,14 @@ def test_running_import_keeps_a_person_with_the_same_name(person, erase_contact,
     erase_contact(person.path)
 
     assert list_contact_fields(agent, "phone") == [("+5511988887777",)]
+
+
+def test_erasure_explains_a_cancelled_upload(person, erase_contact, importer, console):
+    path = importer.upload_file(f"nome\n{NAME}").url.path
+
+    erase_contact(person.path)
+
+    assert "foram apagados durante a leitura" in console.get_text(path)
 
 
 def test_media_objects_are_deleted(person, erase_contact, settings, tenant):

@@ -35,9 +35,15 @@ class ImportDriver:
         files = {"file": ("contatos.csv", content)}
         return self._console.submit_form("/console/contacts/import", files)
 
+    def stage_file(self, content):
+        """Return the import's page after the worker has parsed `content`."""
+        path = self.upload_file(content).raise_for_status().url.path
+        self._worker.run_queued_tasks()
+        return self._console.get(path).raise_for_status()
+
     def start_import(self, content, **column_fields):
         """Return the path of the import's page."""
-        path = self.upload_file(content).raise_for_status().url.path
+        path = self.stage_file(content).url.path
         self._console.submit_form(path, **column_fields).raise_for_status()
         return path
 

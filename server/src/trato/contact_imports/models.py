@@ -13,6 +13,8 @@ from trato.core.orm import Base, TenantModel, build_tenant_foreign_key, build_te
 
 
 class ImportStatus(StrEnum):
+    STAGING = "staging"
+    REFUSED = "refused"
     PREVIEW = "preview"
     RUNNING = "running"
     FINISHED = "finished"
@@ -20,7 +22,7 @@ class ImportStatus(StrEnum):
 
 
 class ContactImport(TenantModel):
-    """An uploaded spreadsheet. Its rows are stored as ImportRow, and the file is not kept."""
+    """An uploaded spreadsheet. Staging replaces its FileChunk rows with ImportRow rows."""
 
     __tablename__ = "contact_imports"
     __table_args__ = (build_tenant_key(),)
@@ -28,7 +30,9 @@ class ContactImport(TenantModel):
     file_name: Mapped[str]
     # Set when the workbook has several sheets.
     sheet_name: Mapped[str | None]
-    status: Mapped[ImportStatus] = mapped_column(default=ImportStatus.PREVIEW)
+    status: Mapped[ImportStatus] = mapped_column(default=ImportStatus.STAGING)
+    # The cause of the status REFUSED, as text for the user.
+    refusal_message: Mapped[str | None]
     # The header cell and the `columns.ContactField` of each column.
     column_titles: Mapped[list[str]] = mapped_column(default=list)
     column_fields: Mapped[list[str]] = mapped_column(default=list)
@@ -40,7 +44,7 @@ class ContactImport(TenantModel):
     updated_count: Mapped[int] = mapped_column(default=0)
     unchanged_count: Mapped[int] = mapped_column(default=0)
     rejected_count: Mapped[int] = mapped_column(default=0)
-    # Consecutive failures of the current batch.
+    # Consecutive failures of staging, or of the current batch.
     failure_count: Mapped[int] = mapped_column(default=0)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
     updated_at: Mapped[datetime] = mapped_column(
@@ -50,6 +54,18 @@ class ContactImport(TenantModel):
     @property
     def processed_count(self) -> int:
         return self.created_count + self.updated_count + self.unchanged_count + self.rejected_count
+
+
+class FileChunk(Base):
+    """A part of an uploaded file that is not staged yet."""
+
+    __tablename__ = "contact_import_file_chunks"
+    __table_args__ = (build_tenant_foreign_key("import_id", "contact_imports", "CASCADE"),)
+
+    import_id: Mapped[UUID] = mapped_column(primary_key=True)
+    index: Mapped[int] = mapped_column(primary_key=True)
+    org_id: Mapped[UUID]
+    content: Mapped[bytes]
 
 
 class ImportRow(Base):

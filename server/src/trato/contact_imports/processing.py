@@ -11,6 +11,7 @@ from trato.contact_imports.drafts import parse_row
 from trato.contact_imports.errors import RejectedRowError
 from trato.contact_imports.merging import merge_drafts
 from trato.contact_imports.models import ContactImport, ImportRow, ImportStatus
+from trato.contact_imports.staging import STAGING_TASK
 from trato.core.clock import get_current_time
 from trato.core.records import acquire_advisory_lock
 from trato.core.runtime import Runtime
@@ -44,14 +45,14 @@ def process_batch(runtime: Runtime, import_id: UUID) -> None:
 
 def enqueue_stalled_imports(runtime: Runtime) -> None:
     """Recover imports whose task was lost with Redis or a worker."""
+    tasks_by_status = {ImportStatus.STAGING: STAGING_TASK, ImportStatus.RUNNING: BATCH_TASK}
+    statement = select(ContactImport.id, ContactImport.status).where(
+        ContactImport.status.in_(tasks_by_status),
+        ContactImport.updated_at < get_current_time() - STALL_TIMEOUT,
+    )
     with runtime.sessions.begin() as session:
-        for import_id in session.scalars(
-            select(ContactImport.id).where(
-                ContactImport.status == ImportStatus.RUNNING,
-                ContactImport.updated_at < get_current_time() - STALL_TIMEOUT,
-            )
-        ):
-            enqueue_task(session, BATCH_TASK, import_id)
+        for import_id, status in session.execute(statement):
+            enqueue_task(session, tasks_by_status[status], import_id)
 
 
 def delete_expired_imports(runtime: Runtime) -> None:

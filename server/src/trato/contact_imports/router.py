@@ -38,8 +38,7 @@ def submit_upload(
     renderer: Renderer, session: DatabaseSession, actor: CurrentManager, form: SubmittedForm
 ) -> Response:
     try:
-        # The savepoint keeps an incomplete import out of the list on the error page.
-        with form.capture_errors(), session.begin_nested():
+        with form.capture_errors():
             upload = form.require_file("file")
             contact_import = service.create_import(session, actor, upload.file, upload.filename)
             return renderer.redirect_to(f"{router.prefix}/{contact_import.id}")
@@ -53,6 +52,11 @@ def show_import(
     renderer: Renderer, session: DatabaseSession, actor: CurrentManager, import_id: UUID
 ) -> Response:
     contact_import = load_record(session, actor.org_id, ContactImport, import_id)
+    if contact_import.status == ImportStatus.STAGING:
+        template_name = "console/contacts/import_staging.html"
+        return renderer.render_page(template_name, contact_import=contact_import)
+    if contact_import.status == ImportStatus.REFUSED:
+        return _render_upload(renderer, FormState(), refused_import=contact_import)
     if contact_import.status == ImportStatus.PREVIEW:
         fields = enumerate(contact_import.column_fields)
         form = FormState({f"column-{index}": field for index, field in fields})
@@ -105,10 +109,13 @@ def submit_import_deletion(
     return renderer.redirect_to(router.prefix, "Planilha descartada.")
 
 
-def _render_upload(renderer: Renderer, form: FormState) -> Response:
+def _render_upload(
+    renderer: Renderer, form: FormState, refused_import: ContactImport | None = None
+) -> Response:
     return renderer.render_page(
         "console/contacts/import_upload.html",
         form,
+        refused_import=refused_import,
         max_size=MAX_UPLOAD_BYTES,
         max_row_count=MAX_ROW_COUNT,
         imports=service.list_imports(renderer.session, renderer.actor),

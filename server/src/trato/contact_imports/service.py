@@ -2,11 +2,9 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from itertools import islice
 from typing import IO
 from uuid import UUID
 
-from openpyxl.utils import get_column_letter
 from sqlalchemy import Select, select
 from sqlalchemy.orm import Session
 
@@ -16,8 +14,9 @@ from trato.contact_imports.drafts import ContactDraft, parse_row
 from trato.contact_imports.errors import RejectedRowError
 from trato.contact_imports.models import ContactImport, ImportRow, ImportStatus
 from trato.contact_imports.processing import BATCH_SIZE, BATCH_TASK
-from trato.contact_imports.spreadsheets import read_spreadsheet
-from trato.core.bulk_insert import copy_batch
+from trato.contact_imports.spreadsheets import validate_file
+from trato.contact_imports.staging import STAGING_TASK
+from trato.contact_imports.uploaded_files import store_uploaded_file
 from trato.core.errors import InvalidFieldError
 from trato.core.task_queue import enqueue_task
 from trato.exports.workbooks import write_workbook
@@ -52,30 +51,15 @@ class ImportPreview:
 def create_import(
     session: Session, actor: Actor, file: IO[bytes], file_name: str | None
 ) -> ContactImport:
-    """Store the rows of `file` for a preview. Raise UnreadableFileError."""
-    spreadsheet = read_spreadsheet(file)
+    """Store `file` for a worker to parse. Raise UnreadableFileError for its size or format."""
+    validate_file(file)
     contact_import = ContactImport(
-        org_id=actor.org_id,
-        file_name=normalize_file_name(file_name, DEFAULT_MIME),
-        sheet_name=spreadsheet.sheet_name,
+        org_id=actor.org_id, file_name=normalize_file_name(file_name, DEFAULT_MIME)
     )
     session.add(contact_import)
     session.flush()
-    foreign_key = {"org_id": actor.org_id, "import_id": contact_import.id}
-    nonempty_indexes: set[int] = set()
-    while rows := list(islice(spreadsheet.rows, BATCH_SIZE)):
-        copy_batch(session, ImportRow, [foreign_key | row._asdict() for row in rows])
-        nonempty_indexes |= {index for row in rows for index, cell in enumerate(row.cells) if cell}
-        contact_import.row_count += len(rows)
-    titles, fields = dict(enumerate(spreadsheet.titles)), dict(enumerate(spreadsheet.fields))
-    indexes = range(max(nonempty_indexes, default=0) + 1)
-    contact_import.column_titles = [
-        titles.get(index) or f"Coluna {get_column_letter(index + 1)}" for index in indexes
-    ]
-    contact_import.column_fields = [
-        fields.get(index, ContactField.IGNORED).value for index in indexes
-    ]
-    contact_import.nonempty_column_indexes = sorted(nonempty_indexes)
+    store_uploaded_file(session, contact_import, file)
+    enqueue_task(session, STAGING_TASK, contact_import.id)
     return contact_import
 
 

@@ -65,19 +65,22 @@ class Spreadsheet:
     rows: Iterator[SheetRow]
 
 
-def read_spreadsheet(file: IO[bytes]) -> Spreadsheet:
-    """Read `file` by its content, whatever its extension. Raise UnreadableFileError."""
+def validate_file(file: IO[bytes]) -> None:
+    """Check the size and format of `file` without parsing it. Raise UnreadableFileError."""
     if file.seek(0, SEEK_END) > MAX_UPLOAD_BYTES:
         limit = format_file_size(MAX_UPLOAD_BYTES)
         raise UnreadableFileError(f"O arquivo passa de {limit}. {_SPLIT_ADVICE}")
-    file.seek(0)
-    leading_bytes = file.read(16)
-    file.seek(0)
     for signature, message in _UNSUPPORTED_FORMATS.items():
-        if leading_bytes.startswith(signature):
+        if _has_signature(file, signature):
             raise UnreadableFileError(f"{message} {_SAVE_ADVICE}")
-    is_workbook = leading_bytes.startswith(_ZIP_SIGNATURE)
-    sheet_name, rows = _read_workbook(file) if is_workbook else (None, _read_csv(file))
+    if _is_workbook(file) and _read_uncompressed_size(file) > MAX_UNCOMPRESSED_BYTES:
+        limit = format_file_size(MAX_UNCOMPRESSED_BYTES)
+        raise UnreadableFileError(f"Descompactada, a planilha passa de {limit}. {_SPLIT_ADVICE}")
+
+
+def read_spreadsheet(file: IO[bytes]) -> Spreadsheet:
+    """Read a validated `file` by its content, whatever its extension. Raise UnreadableFileError."""
+    sheet_name, rows = _read_workbook(file) if _is_workbook(file) else (None, _read_csv(file))
     sample_rows = list(islice(rows, _SAMPLE_ROW_COUNT))
     header = find_header(sample_rows)
     sample_rows = [row for row in sample_rows if row.number > header.number]
@@ -89,7 +92,23 @@ def read_spreadsheet(file: IO[bytes]) -> Spreadsheet:
     return Spreadsheet(sheet_name, header.cells, fields, _limit_row_count(data_rows))
 
 
+def _has_signature(file: IO[bytes], signature: bytes) -> bool:
+    file.seek(0)
+    return file.read(len(signature)) == signature
+
+
+def _is_workbook(file: IO[bytes]) -> bool:
+    return _has_signature(file, _ZIP_SIGNATURE)
+
+
+def _read_uncompressed_size(file: IO[bytes]) -> int:
+    with _translate_workbook_errors(), ZipFile(file) as archive:
+        # zipfile never decompresses more than the size that a member declares.
+        return sum(member.file_size for member in archive.infolist())
+
+
 def _read_csv(file: IO[bytes]) -> Iterator[SheetRow]:
+    file.seek(0)
     content = _DELIMITER_DECLARATION.sub(b"", _convert_to_utf8(file.read()))
     delimiter = max(_CSV_DELIMITERS, key=lambda candidate: _score_delimiter(content, candidate))
     return _number_rows(_parse_csv(content, delimiter, is_strict=True))
@@ -136,14 +155,6 @@ def _parse_csv(content: bytes, delimiter: str, *, is_strict: bool) -> Iterator[l
 def _read_workbook(file: IO[bytes]) -> tuple[str | None, Iterator[SheetRow]]:
     """Return the rows of the sheet with the best header, and its name if there are others."""
     with _translate_workbook_errors():
-        with ZipFile(file) as archive:
-            # zipfile never decompresses more than the size that a member declares.
-            uncompressed_size = sum(member.file_size for member in archive.infolist())
-        if uncompressed_size > MAX_UNCOMPRESSED_BYTES:
-            limit = format_file_size(MAX_UNCOMPRESSED_BYTES)
-            raise UnreadableFileError(
-                f"Descompactada, a planilha passa de {limit}. {_SPLIT_ADVICE}"
-            )
         workbook = load_workbook(file, read_only=True, data_only=True, keep_links=False)
         sheets = [sheet for sheet in workbook.worksheets if sheet.sheet_state == "visible"]
         sheet = max(sheets, key=_score_sheet)

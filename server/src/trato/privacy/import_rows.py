@@ -1,4 +1,4 @@
-"""Erases a person from the pending and rejected rows of imports."""
+"""Erases a person from the files, pending rows and rejected rows of imports."""
 
 import re
 from collections.abc import Sequence
@@ -10,12 +10,20 @@ from trato.contact_imports.cells import get_area_code, parse_phone_numbers
 from trato.contact_imports.drafts import read_name
 from trato.contact_imports.models import ContactImport, ImportRow
 from trato.contact_imports.processing import BATCH_SIZE, lock_imports
+from trato.contact_imports.staging import cancel_staging
 from trato.contacts.models import Contact
 from trato.core.separators import remove_separators
 from trato.search.terms import normalize_search_text
 
+_CANCELLATION_MESSAGE = (
+    "Os dados de uma pessoa foram apagados durante a leitura. "
+    "Confira se ela está na planilha e envie de novo."
+)
+
 
 def delete_import_rows(session: Session, contact: Contact) -> None:
+    # A file that is not parsed yet cannot be searched, so it is deleted whole.
+    cancel_staging(session, contact.org_id, _CANCELLATION_MESSAGE)
     lock_imports(session, contact.org_id)
     imports = session.scalars(select(ContactImport).filter_by(org_id=contact.org_id))
     for contact_import in imports.all():

@@ -106,6 +106,8 @@ def upgrade() -> None:
         sa.Column(
             "status",
             sa.Enum(
+                "staging",
+                "refused",
                 "preview",
                 "running",
                 "finished",
@@ -116,6 +118,7 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("refusal_message", sa.Text(), nullable=True),
         sa.Column("column_titles", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("column_fields", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("nonempty_column_indexes", postgresql.ARRAY(sa.Integer()), nullable=False),
@@ -375,6 +378,20 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_authorization_codes")),
         sa.UniqueConstraint("code_hash", name=op.f("uq_authorization_codes_code_hash")),
+    )
+    op.create_table(
+        "contact_import_file_chunks",
+        sa.Column("import_id", sa.Uuid(), nullable=False),
+        sa.Column("index", sa.Integer(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["org_id", "import_id"],
+            ["contact_imports.org_id", "contact_imports.id"],
+            name=op.f("fk_contact_import_file_chunks_org_id_import_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("import_id", "index", name=op.f("pk_contact_import_file_chunks")),
     )
     op.create_table(
         "contact_import_rows",
