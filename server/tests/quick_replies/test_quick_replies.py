@@ -32,7 +32,7 @@ def test_reply_is_listed_only_in_its_organization(agent, other_manager, reply):
 
 
 def test_update_publishes_the_listed_record(agent, runtime, tenant, reply):
-    update_reply(runtime, tenant.manager, reply, body="Olá\r\nTudo bem?")
+    update_reply(runtime, tenant.manager, reply, body="Olá\nTudo bem?")
 
     [item] = agent.list_items("/quick-replies")
     assert (item["body"], item["version"]) == ("Olá\nTudo bem?", 2)

@@ -1,61 +1,29 @@
 """A manager connects and edits channels. Credentials are stored only after Meta accepts them."""
 
 from contextlib import suppress
-from typing import Annotated
 from uuid import UUID
 
-from pydantic import StringConstraints
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from trato.auth.actor import Actor
 from trato.channels.credentials import ChannelCredentials, encrypt_credentials
-from trato.channels.events import ChannelUpdated
+from trato.channels.events import publish_channel
 from trato.channels.limits import get_channel_limits
 from trato.channels.meta_app import ChannelFaultError, MetaAppClient, load_credentials
 from trato.channels.models import Channel, ChannelType
-from trato.channels.schemas import ChannelOut
+from trato.channels.schemas import (
+    ChannelRename,
+    MetaChannelUpdate,
+    MetaConnection,
+    WhatsAppConnection,
+)
 from trato.channels.service import create_channel
 from trato.core.errors import ConflictError
 from trato.core.records import acquire_advisory_lock, load_record
 from trato.core.runtime import Runtime, get_session_runtime
-from trato.core.schemas import InputSchema, Name
-from trato.events.publishing import publish_event
 from trato.message_templates.syncing import request_template_sync
 from trato.organizations.models import PlanFeature
-
-_MetaId = Annotated[
-    str, StringConstraints(strip_whitespace=True, min_length=1, pattern=r"^[0-9]{1,32}$")
-]
-# Printable ASCII, because the value goes into an HTTP header.
-_OptionalSecret = Annotated[
-    str, StringConstraints(strip_whitespace=True, max_length=2048, pattern=r"^[!-~]*$")
-]
-_Secret = Annotated[_OptionalSecret, StringConstraints(min_length=1)]
-
-
-class ChannelRename(InputSchema):
-    display_name: Name
-
-
-class MetaConnection(ChannelRename):
-    """For Messenger and Instagram, whose Page token identifies the account."""
-
-    access_token: _Secret
-    app_secret: _Secret
-
-
-class WhatsAppConnection(MetaConnection):
-    phone_number_id: _MetaId
-    business_account_id: _MetaId
-
-
-class MetaChannelUpdate(ChannelRename):
-    """An empty credential keeps the stored one."""
-
-    access_token: _OptionalSecret = ""
-    app_secret: _OptionalSecret = ""
-    has_human_agent_approval: bool = False
 
 
 def get_required_feature(channel_type: ChannelType) -> PlanFeature | None:
@@ -117,8 +85,7 @@ def update_meta_channel(session: Session, channel: Channel, update: MetaChannelU
 
 def rename_channel(session: Session, channel: Channel, update: ChannelRename) -> None:
     channel.display_name = update.display_name
-    session.flush()
-    publish_event(session, channel.org_id, ChannelUpdated(data=ChannelOut.model_validate(channel)))
+    publish_channel(session, channel)
 
 
 def subscribe_channel(runtime: Runtime, channel: Channel) -> None:

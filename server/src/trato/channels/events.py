@@ -1,6 +1,10 @@
 from typing import Literal
 
+from sqlalchemy.orm import Session
+
+from trato.channels.models import Channel
 from trato.channels.schemas import ChannelOut
+from trato.events.publishing import publish_event
 from trato.events.schemas import BaseEvent
 
 
@@ -11,3 +15,8 @@ class ChannelUpdated(BaseEvent):
 
 
 EVENT_TYPES = [ChannelUpdated]
+
+
+def publish_channel(session: Session, channel: Channel) -> None:
+    session.flush()
+    publish_event(session, channel.org_id, ChannelUpdated(data=ChannelOut.model_validate(channel)))

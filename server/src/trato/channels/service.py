@@ -5,11 +5,10 @@ from sqlalchemy.orm import Session
 
 from trato.auth.actor import Actor
 from trato.channels.credentials import ChannelCredentials, encrypt_credentials
-from trato.channels.events import ChannelUpdated
+from trato.channels.events import publish_channel
 from trato.channels.models import Channel, ChannelType
 from trato.channels.schemas import ChannelOut
 from trato.core.runtime import get_session_runtime
-from trato.events.publishing import publish_event
 
 
 def create_channel(
@@ -34,8 +33,7 @@ def create_channel(
         encrypted_credentials=encrypt_credentials(settings, credentials) if credentials else None,
     )
     session.add(channel)
-    session.flush()
-    publish_event(session, org_id, ChannelUpdated(data=ChannelOut.model_validate(channel)))
+    publish_channel(session, channel)
     return channel
 
 

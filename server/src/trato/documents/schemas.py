@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from trato.core.schemas import InputSchema, InputText, OutputSchema
+from trato.core.schemas import InputSchema, InputText, OutputSchema, VersionedUpdate
 from trato.media.naming import MAX_FILE_NAME_LENGTH
 
 
@@ -30,5 +30,5 @@ class DocumentCreate(DocumentFields):
     media_id: UUID
 
 
-class DocumentUpdate(DocumentFields):
-    version: int
+class DocumentUpdate(DocumentFields, VersionedUpdate):
+    pass

@@ -24,9 +24,7 @@ _BY_FOLDER_AND_NAME = Keyset((Document.folder, Document.name, Document.id))
 def list_documents(session: Session, actor: Actor, query: PageQuery) -> Page[DocumentOut]:
     actor.require_plan_feature(PlanFeature.DOCUMENTS)
     statement = select(Document).where(Document.org_id == actor.org_id)
-    documents = session.scalars(_BY_FOLDER_AND_NAME.restrict_to_page(statement, query))
-    items = [DocumentOut.model_validate(document) for document in documents]
-    return _BY_FOLDER_AND_NAME.build_page(items, query)
+    return _BY_FOLDER_AND_NAME.load_page(session, statement, query, DocumentOut)
 
 
 def get_document(session: Session, actor: Actor, document_id: UUID) -> DocumentOut:

@@ -16,13 +16,10 @@ _BY_NAME = Keyset((MessageTemplate.name, MessageTemplate.id))
 
 
 def list_templates(session: Session, actor: Actor, query: TemplateQuery) -> Page[TemplateOut]:
-    statement = select(MessageTemplate).where(
-        MessageTemplate.org_id == actor.org_id, MessageTemplate.status == TemplateStatus.APPROVED
+    statement = select(MessageTemplate).filter_by(
+        org_id=actor.org_id, status=TemplateStatus.APPROVED, **query.get_filters("channel_id")
     )
-    if query.channel_id:
-        statement = statement.where(MessageTemplate.channel_id == query.channel_id)
-    templates = session.scalars(_BY_NAME.restrict_to_page(statement, query))
-    return _BY_NAME.build_page([TemplateOut.model_validate(item) for item in templates], query)
+    return _BY_NAME.load_page(session, statement, query, TemplateOut)
 
 
 def set_parameter_variables(

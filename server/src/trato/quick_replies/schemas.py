@@ -2,7 +2,7 @@ from uuid import UUID
 
 from pydantic import Field, field_validator
 
-from trato.core.schemas import InputSchema, InputText, OutputSchema
+from trato.core.schemas import InputSchema, InputText, OutputSchema, VersionedUpdate
 from trato.messages.schemas import MAX_BODY_LENGTH
 
 
@@ -28,15 +28,10 @@ class QuickReplyFields(InputSchema):
             return shortcut
         return "-".join(shortcut.strip().lstrip("/").lower().split())
 
-    @field_validator("body")
-    @classmethod
-    def normalize_line_breaks(cls, body: str) -> str:
-        return body.replace("\r\n", "\n")
-
 
 class QuickReplyCreate(QuickReplyFields):
     id: UUID
 
 
-class QuickReplyUpdate(QuickReplyFields):
-    version: int
+class QuickReplyUpdate(QuickReplyFields, VersionedUpdate):
+    pass

@@ -50,8 +50,7 @@ _STARTER_REPLIES = [
 
 def list_quick_replies(session: Session, actor: Actor, query: PageQuery) -> Page[QuickReplyOut]:
     statement = select(QuickReply).where(QuickReply.org_id == actor.org_id)
-    replies = session.scalars(_BY_SHORTCUT.restrict_to_page(statement, query))
-    return _BY_SHORTCUT.build_page([QuickReplyOut.model_validate(item) for item in replies], query)
+    return _BY_SHORTCUT.load_page(session, statement, query, QuickReplyOut)
 
 
 def get_quick_reply(session: Session, actor: Actor, reply_id: UUID) -> QuickReplyOut:

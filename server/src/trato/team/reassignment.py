@@ -7,16 +7,13 @@ from uuid import UUID
 from sqlalchemy import Select, func, select
 from sqlalchemy.orm import Session
 
-from trato.cards.events import CardEvent
+from trato.cards.events import publish_card
 from trato.cards.models import Card
-from trato.cards.schemas import CardOut
 from trato.conversations.events import publish_conversation
 from trato.conversations.models import Conversation
 from trato.core.records import RecordT
-from trato.events.publishing import publish_event
-from trato.follow_ups.events import FollowUpUpdated
+from trato.follow_ups.events import publish_follow_up
 from trato.follow_ups.models import FollowUp
-from trato.follow_ups.schemas import FollowUpOut
 from trato.pipelines.models import Stage, StageKind
 from trato.users.models import User
 
@@ -45,19 +42,23 @@ def reassign_conversations(session: Session, user: User, assignee_id: UUID | Non
 
 
 def reassign_cards(session: Session, user: User, owner_id: UUID) -> None:
-    for card in _lock_rows(session, Card, _select_open_cards(user)):
-        card.owner_id = owner_id
-        card.version += 1
-        payload = CardEvent(type="card.updated", data=CardOut.model_validate(card))
-        publish_event(session, user.org_id, payload)
+    cards = _lock_rows(session, Card, _select_open_cards(user))
+    _set_owner(cards, owner_id)
+    for card in cards:
+        publish_card(session, card)
 
 
 def reassign_follow_ups(session: Session, user: User, owner_id: UUID) -> None:
-    for follow_up in _lock_rows(session, FollowUp, _select_open_follow_ups(user)):
-        follow_up.owner_id = owner_id
-        follow_up.version += 1
-        payload = FollowUpUpdated(data=FollowUpOut.model_validate(follow_up))
-        publish_event(session, user.org_id, payload)
+    follow_ups = _lock_rows(session, FollowUp, _select_open_follow_ups(user))
+    _set_owner(follow_ups, owner_id)
+    for follow_up in follow_ups:
+        publish_follow_up(session, follow_up)
+
+
+def _set_owner(records: Sequence[Card | FollowUp], owner_id: UUID) -> None:
+    for record in records:
+        record.owner_id = owner_id
+        record.version += 1
 
 
 def _select_conversations(user: User) -> Select[Conversation]:

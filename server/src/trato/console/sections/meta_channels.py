@@ -12,6 +12,7 @@ from trato.channels.meta_app import (
     build_webhook_url,
 )
 from trato.channels.models import Channel, ChannelType
+from trato.channels.schemas import MetaChannelUpdate, MetaConnection, WhatsAppConnection
 from trato.console.dependencies import CurrentManager, create_console_router
 from trato.console.rendering import Renderer
 from trato.core.dependencies import CurrentRuntime, DatabaseSession
@@ -86,7 +87,7 @@ def submit_new_meta_channel(
     channel_type: _MetaChannelType,
 ) -> Response:
     is_whatsapp = channel_type == ChannelType.WHATSAPP
-    schema = connections.WhatsAppConnection if is_whatsapp else connections.MetaConnection
+    schema = WhatsAppConnection if is_whatsapp else MetaConnection
     with form.capture_errors(_ERROR_MESSAGES):
         connection = form.parse_values(schema)
         channel = connections.connect_meta_channel(session, actor, channel_type, connection)
@@ -114,7 +115,7 @@ def show_meta_channel(
 
 @router.get("/{channel_id:uuid}/edit")
 def show_meta_channel_settings(renderer: Renderer, channel: _MetaChannel) -> Response:
-    values = connections.MetaChannelUpdate.model_validate(channel, from_attributes=True)
+    values = MetaChannelUpdate.model_validate(channel, from_attributes=True)
     form = FormState(values.model_dump())
     return renderer.render_page("console/channels/edit_meta.html", form, channel=channel)
 
@@ -124,7 +125,7 @@ def submit_meta_channel_settings(
     renderer: Renderer, session: DatabaseSession, form: SubmittedForm, channel: _MetaChannel
 ) -> Response:
     with form.capture_errors(_ERROR_MESSAGES):
-        update = form.parse_values(connections.MetaChannelUpdate)
+        update = form.parse_values(MetaChannelUpdate)
         connections.update_meta_channel(session, channel, update)
         return renderer.redirect_to(f"{router.prefix}/{channel.id}", "Canal salvo.")
     return renderer.render_page("console/channels/edit_meta.html", form, channel=channel)

@@ -3,8 +3,9 @@ from uuid import UUID
 
 from fastapi import Depends, Response
 
-from trato.channels.connections import ChannelRename, load_managed_channel, rename_channel
+from trato.channels.connections import load_managed_channel, rename_channel
 from trato.channels.models import Channel
+from trato.channels.schemas import ChannelRename
 from trato.console.dependencies import CurrentManager, create_console_router
 from trato.console.rendering import Renderer
 from trato.core.dependencies import DatabaseSession
