@@ -5,7 +5,7 @@ import pytest
 from tests.support.assistant import ask_question, post_conversation_request, post_question
 from tests.support.crm import create_contact, create_lead, get_error
 from tests.support.waiting import run_concurrently
-from trato.assistant.service import erase_assistant_messages
+from trato.assistant.erasure import erase_assistant_messages
 
 
 def list_history_texts(user):

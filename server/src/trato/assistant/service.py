@@ -1,10 +1,9 @@
 """Each user's stored questions and answers."""
 
-import re
-from collections.abc import Collection, Sequence
+from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import delete, func, or_, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from trato.assistant.context import Context
@@ -19,11 +18,9 @@ from trato.conversations.visibility import build_visibility_filter
 from trato.core.errors import ConflictError
 from trato.core.pagination import Keyset, Page, PageQuery
 from trato.core.records import find_created_record
-from trato.events.models import StoredEvent
-from trato.events.publishing import publish_event, publish_removal
+from trato.events.publishing import publish_event
 from trato.leads.models import Lead
 from trato.organizations.models import PlanFeature
-from trato.search.terms import normalize_search_text
 
 _NEWEST_FIRST = Keyset((AssistantMessage.sequence,), is_descending=True)
 
@@ -76,41 +73,6 @@ def store_answer(context: Context, request: ChatRequest, answer: Answer) -> Chat
         _publish_message(session, message)
     question_out, answer_out = _serialize_messages(session, actor, [question, reply])
     return ChatAnswer(**dict(answer_out), question=question_out)
-
-
-def erase_assistant_messages(
-    session: Session, org_id: UUID, record_ids: Collection[UUID], names: Collection[str] = ()
-) -> None:
-    """Delete, for every user, each question and answer about a person, and their events.
-
-    `record_ids` are the person's contact and leads. `names` finds the questions that were
-    declined, which cite nothing.
-    """
-    is_about_person = or_(
-        AssistantMessage.cited_ids.overlap(list(record_ids)),
-        *(
-            AssistantMessage.search_text.regexp_match(rf"\W{re.escape(name)}(\W|$)")
-            for name in map(normalize_search_text, names)
-            if name
-        ),
-    )
-    exchange_id = func.coalesce(AssistantMessage.question_id, AssistantMessage.id)
-    in_organization = AssistantMessage.org_id == org_id
-    exchange_ids = select(exchange_id).where(in_organization, is_about_person).correlate(None)
-    deleted_rows = session.execute(
-        delete(AssistantMessage)
-        .where(in_organization, exchange_id.in_(exchange_ids))
-        .returning(AssistantMessage.id, AssistantMessage.user_id)
-    ).all()
-    session.execute(
-        delete(StoredEvent).where(
-            StoredEvent.org_id == org_id,
-            StoredEvent.user_id.in_({row.user_id for row in deleted_rows}),
-            StoredEvent.payload["data"]["id"].astext.in_([str(row.id) for row in deleted_rows]),
-        )
-    )
-    for message_id, user_id in deleted_rows:
-        publish_removal(session, org_id, "assistant_message", message_id, user_id=user_id)
 
 
 def _load_contact_ids(

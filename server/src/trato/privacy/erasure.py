@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 from trato.activities.messages import load_conversation_messages, select_visible_messages
 from trato.activities.models import Activity
 from trato.activities.serializers import serialize_message_activity
-from trato.assistant.service import erase_assistant_messages
+from trato.assistant.erasure import erase_assistant_messages
 from trato.auth.actor import Actor
 from trato.cards.models import Card
 from trato.companies.models import Company
