@@ -1,7 +1,7 @@
 """Scores the built-in engine on labelled questions: `npm run evaluate:assistant`."""
 
 import os
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
 from pathlib import Path
 from typing import Any
@@ -12,11 +12,12 @@ from pydantic import BaseModel, ValidationError
 from dev.accounts import create_actor, load_account_user
 from dev.seeds import seed_database
 from dev.storage import create_temporary_environment, open_runtime
-from trato.assistant.builtin.questions import interpret_question
+from trato.assistant.builtin.questions import build_lexicons, interpret_question
 from trato.assistant.context import Context
 from trato.assistant.queries.registry import QUERIES, QueryCall, build_query_call, run_query
 from trato.assistant.queries.results import QueryDeclinedError
 from trato.assistant.schemas import Language
+from trato.core.runtime import Runtime
 
 DEVELOPMENT_SET_PATH = Path(__file__).parent / "assistant_questions" / "development.jsonl"
 
@@ -52,14 +53,29 @@ def load_questions(path: Path) -> Iterator[tuple[str, QueryCall | None]]:
             raise click.ClickException(f"line {line_number}: {error}") from error
 
 
-def evaluate_question(context: Context, question: str, expected: QueryCall | None) -> Outcome:
-    call = interpret_question(context, question)
+def evaluate_questions(
+    runtime: Runtime, questions: Iterable[tuple[str, QueryCall | None]]
+) -> Iterator[Outcome]:
+    """Ask each question as the seeded manager. Each distinct query call runs once."""
+    with runtime.sessions() as session:
+        manager = create_actor(session, load_account_user(session, "manager"))
+        context = Context(session, manager, Language.PORTUGUESE)
+        lexicons = build_lexicons(context)
+        is_answered_by_call: dict[str, bool] = {}
+        for question, expected in questions:
+            call = interpret_question(context, lexicons, question)
+            key = _format_call(call)
+            if key not in is_answered_by_call:
+                is_answered_by_call[key] = call is not None and _is_answered(context, call)
+            yield Outcome(question, expected, call if is_answered_by_call[key] else None)
+
+
+def _is_answered(context: Context, call: QueryCall) -> bool:
     try:
-        if call:
-            run_query(context, call)
+        run_query(context, call)
     except QueryDeclinedError:
-        call = None
-    return Outcome(question, expected, call)
+        return False
+    return True
 
 
 def _format_call(call: QueryCall | None) -> str:
@@ -102,10 +118,7 @@ def main(path: Path) -> None:
     questions = list(load_questions(absolute_path))
     with create_temporary_environment() as environment, open_runtime(environment) as runtime:
         seed_database(runtime)
-        with runtime.sessions() as session:
-            manager = create_actor(session, load_account_user(session, "manager"))
-            context = Context(session, manager, Language.PORTUGUESE)
-            click.echo(format_report([evaluate_question(context, *item) for item in questions]))
+        click.echo(format_report(list(evaluate_questions(runtime, questions))))
 
 
 if __name__ == "__main__":

@@ -1,17 +1,16 @@
 import pytest
 
-from dev.accounts import create_actor, create_dev_user, load_account_user
+from dev.accounts import create_dev_user
 from dev.evaluate_assistant import (
     DEVELOPMENT_SET_PATH,
     Outcome,
-    evaluate_question,
+    evaluate_questions,
     format_report,
     load_questions,
 )
 from dev.seeds import seed_database
 from tests.support.assistant import ask_question
 from trato.assistant.builtin.intents import load_intents
-from trato.assistant.context import Context
 from trato.assistant.data_files import load_data_file
 from trato.assistant.queries.registry import build_query_call
 from trato.assistant.schemas import Language
@@ -20,13 +19,8 @@ from trato.users.models import Role
 
 def test_development_set_has_few_misses_and_fewer_wrong_answers(runtime):
     seed_database(runtime)
-    with runtime.sessions() as session:
-        manager = create_actor(session, load_account_user(session, "manager"))
-        context = Context(session, manager, Language.PORTUGUESE)
 
-        outcomes = [
-            evaluate_question(context, *item) for item in load_questions(DEVELOPMENT_SET_PATH)
-        ]
+    outcomes = list(evaluate_questions(runtime, load_questions(DEVELOPMENT_SET_PATH)))
 
     misses = [outcome for outcome in outcomes if outcome.actual != outcome.expected]
     wrong_answers = [miss for miss in misses if miss.actual]

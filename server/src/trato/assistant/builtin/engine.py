@@ -1,7 +1,7 @@
 from fastapi.concurrency import run_in_threadpool
 
 from trato.assistant.builtin.drafts import rank_reply_options
-from trato.assistant.builtin.questions import interpret_question
+from trato.assistant.builtin.questions import build_lexicons, interpret_question
 from trato.assistant.builtin.summary import build_summary
 from trato.assistant.context import Context
 from trato.assistant.engine import Answer, decline_question
@@ -24,7 +24,7 @@ class BuiltinEngine:
 
 
 def build_answer(context: Context, question: str) -> Answer:
-    call = interpret_question(context, question)
+    call = interpret_question(context, build_lexicons(context), question)
     if call is None:
         return decline_question(context)
     try:

@@ -11,13 +11,17 @@ from trato.assistant.schemas import Language
 from trato.assistant.words import split_words
 
 
-def interpret_question(context: Context, question: str) -> QueryCall | None:
-    words = split_words(question)
+def build_lexicons(context: Context) -> list[Lexicon]:
+    """Return each language's lexicon with the organization's names, the user's language first."""
     languages = dict.fromkeys([context.locale.language, *Language])
-    lexicon = choose_lexicon(
-        words,
-        (load_lexicon(item).add_names(build_name_phrases(context, item)) for item in languages),
-    )
+    return [load_lexicon(item).add_names(build_name_phrases(context, item)) for item in languages]
+
+
+def interpret_question(
+    context: Context, lexicons: list[Lexicon], question: str
+) -> QueryCall | None:
+    words = split_words(question)
+    lexicon = choose_lexicon(words, lexicons)
     if call := choose_query(_list_meanings(words, lexicon, find_mention(context, words, lexicon))):
         return call
     # A name such as "Loja Nova" has only vocabulary words, which find_mention does not look up.
