@@ -25,10 +25,10 @@ def test_count_and_total_include_the_cards_that_are_not_listed(agent, add_deal):
     for index in range(12):
         add_deal(agent, f"Cliente {index}", "Ganho", reais=1000)
 
-    lines = list_answer_lines(agent, "quanto vendi hoje")
+    lines = list_answer_lines(agent, "quanto vendi nos últimos 7 dias")
 
     assert (lines[0], lines[-1]) == (
-        "Negócios ganhos (hoje, Bruno Lima): 12 · R$ 12.000,00",
+        "Negócios ganhos (últimos 7 dias, Bruno Lima): 12 · R$ 12.000,00",
         "• e mais 2",
     )
 
@@ -116,7 +116,7 @@ def test_ranking_orders_users_by_value_won(manager, agent, second_agent, add_dea
     for user, reais in [(agent, 100), (agent, 100), (second_agent, 300)]:
         add_deal(user, "Ana Souza", "Ganho", reais)
 
-    assert list_answer_lines(manager, "quem vendeu mais?")[1:] == [
+    assert list_answer_lines(manager, "quem vendeu mais nos últimos 7 dias?")[1:] == [
         "• Carla Dias: 1 · R$ 300,00",
         "• Bruno Lima: 2 · R$ 200,00",
     ]

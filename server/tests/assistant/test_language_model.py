@@ -19,7 +19,7 @@ from tests.support.waiting import wait_until
 from trato.assistant.language_model.engine import MAX_TOOL_ROUNDS
 from trato.assistant.language_model.prompts import MAX_TRANSCRIPT_LENGTH
 
-NEW_LEADS_CALL = build_tool_completion("list_new_leads", {"period": "today", "tag": None})
+NEW_LEADS_CALL = build_tool_completion("list_new_leads", {"period": "last_7_days", "tag": None})
 UNAVAILABLE = (503, "assistant_unavailable")
 
 
