@@ -11,10 +11,12 @@ from sqlalchemy import select
 from dev.messenger_payloads import build_event, build_messenger_envelope
 from dev.webhook_payloads import build_message, build_whatsapp_envelope, sign_webhook
 from tests.support import crm
+from tests.support.database import count_rows
 from tests.support.media_files import count_objects, upload_file
 from tests.support.messenger import CUSTOMER_ID
 from tests.support.services import call_service
 from tests.support.spreadsheets import list_contact_fields
+from trato.contact_imports.models import ImportRow
 from trato.core.orm import Base
 from trato.webchat.service import connect_web_chat
 
@@ -187,6 +189,17 @@ def test_running_import_keeps_a_person_with_the_same_name(person, erase_contact,
     erase_contact(person.path)
 
     assert list_contact_fields(agent, "phone") == [("+5511988887777",)]
+
+
+def test_erasure_deletes_more_import_rows_than_a_statement_has_parameters(
+    erase_contact, importer, runtime, agent
+):
+    contact = crm.create_contact(agent, NAME, email=EMAIL)
+    importer.stage_file("email\n" + f"{EMAIL}\n" * 2**16)
+
+    erase_contact(f"/console/contacts/{contact['id']}")
+
+    assert count_rows(runtime, ImportRow) == 0
 
 
 def test_erasure_explains_a_cancelled_upload(person, erase_contact, importer, console):

@@ -3,7 +3,7 @@
 import re
 from collections.abc import Sequence
 
-from sqlalchemy import delete, select
+from sqlalchemy import ARRAY, Integer, any_, delete, literal, select
 from sqlalchemy.orm import Session
 
 from trato.contact_imports.cells import get_area_code, parse_phone_numbers
@@ -36,7 +36,9 @@ def delete_import_rows(session: Session, contact: Contact) -> None:
             or _has_email(contact, cells)
             or _has_only_name(contact, contact_import.column_fields, cells)
         ]
-        session.execute(delete(ImportRow).where(is_in_import, ImportRow.number.in_(row_numbers)))
+        # One array, because a statement has at most 65,535 parameters.
+        is_match = ImportRow.number == any_(literal(row_numbers, ARRAY(Integer)))
+        session.execute(delete(ImportRow).where(is_in_import, is_match))
 
 
 def _has_phone(contact: Contact, cells: Sequence[str]) -> bool:
