@@ -14,7 +14,7 @@ def test_lead_summary_has_its_card_note_and_contact(agent, add_deal):
         "• Vendas · R$ 100,00 · Proposta há 2 dias · Bruno Lima",
         "• Nenhum follow-up agendado",
         "• Última nota: Prefere MDF branco",
-        "• +5511987654321",
+        "• (11) 98765-4321",
     ]
 
 

@@ -39,10 +39,16 @@ def format_file_size(byte_count: int) -> str:
     return f"{format_number(byte_count / 1024**2, 1).removesuffix(',0')} MB"
 
 
+def format_phone(phone: str) -> str:
+    """Return a Brazilian E.164 number as (11) 98888-7777, and any other unchanged."""
+    return f"({phone[3:5]}) {phone[5:-4]}-{phone[-4:]}" if phone.startswith("+55") else phone
+
+
 FILTERS = {
     "format_datetime": format_datetime,
     "format_short_datetime": format_short_datetime,
     "format_number": format_number,
     "format_count": format_count,
     "format_file_size": format_file_size,
+    "format_phone": format_phone,
 }

@@ -32,6 +32,7 @@ from trato.notes.schemas import NoteQuery
 from trato.notes.service import list_notes
 from trato.search.records import search_records
 from trato.search.terms import parse_search_query
+from trato.web.formatting import format_phone
 
 MAX_RELATED_ROWS = 3
 MAX_NOTE_LENGTH = 200
@@ -113,7 +114,7 @@ def _describe_record(context: Context, record: Record) -> Iterator[ResultLine]:
             contact = load_record(session, actor.org_id, Contact, contact_id)
             yield from _describe_contact(context, contact)
         case Company():
-            if details := join_details(record.phone, record.email, record.tax_id):
+            if details := join_details(_format_phone_and_email(record), record.tax_id):
                 yield ResultLine(details)
             contact_query = ContactQuery(company_id=record.id, limit=MAX_RELATED_ROWS)
             for item in list_contacts(session, actor, contact_query).items:
@@ -146,7 +147,7 @@ def _describe_subject(context: Context, subject_id: UUID) -> Iterator[str]:
 
 def _describe_contact(context: Context, contact: Contact) -> Iterator[ResultLine]:
     locale = context.locale
-    if details := join_details(contact.phone, contact.email):
+    if details := _format_phone_and_email(contact):
         yield ResultLine(details)
     for conversation in list_contact_conversations(context.session, context.actor, contact.id):
         last_message = locale.format_text(
@@ -156,3 +157,7 @@ def _describe_contact(context: Context, contact: Contact) -> Iterator[ResultLine
         )
         text = join_details(last_message, describe_handling(context, conversation))
         yield ResultLine(text, cite_conversation(conversation))
+
+
+def _format_phone_and_email(record: Company | Contact) -> str:
+    return join_details(record.phone and format_phone(record.phone), record.email)

@@ -1,11 +1,10 @@
 {% extends "console/contacts/layout.html" %}
-{% from "console/contacts/formatting.html" import format_phone %}
 {% block title %}{{ contact.name }}{% endblock %}
 {% block subtitle %}Contato desde {{ contact.created_at | format_datetime(timezone) }}{% endblock %}
 {% block content %}
 <dl class="card properties">
   {% for label, value in [
-    ("Telefone", contact.phone and format_phone(contact.phone)),
+    ("Telefone", contact.phone and contact.phone | format_phone),
     ("E-mail", contact.email),
     ("Empresa", company and company.name),
     ("Etiquetas", contact.tags | join(", ")),

@@ -1,5 +1,4 @@
 {% extends "console/contacts/layout.html" %}
-{% from "console/contacts/formatting.html" import format_phone %}
 {% block title %}Contatos{% endblock %}
 {% block back %}{% endblock %}
 {% block subtitle %}Os clientes da empresa. Para editar um contato, use o aplicativo.{% endblock %}
@@ -19,7 +18,7 @@
 {% if page.items %}
 <ul class="list">
   {% for contact in page.items %}
-  {{ ui.row(contact.name, format_phone(contact.phone) if contact.phone else contact.email, "/console/contacts/" ~ contact.id, ui.avatar(contact.name)) }}
+  {{ ui.row(contact.name, contact.phone | format_phone if contact.phone else contact.email, "/console/contacts/" ~ contact.id, ui.avatar(contact.name)) }}
   {% endfor %}
 </ul>
 {% if query.q and page.items | length == query.limit %}
