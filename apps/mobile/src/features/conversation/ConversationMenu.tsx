@@ -2,10 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import type { Records } from "@trato/shared/api";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Divider } from "react-native-paper";
 import { IconButton } from "../../components/ui/IconButton";
-import { OptionRow } from "../../components/ui/OptionRow";
-import { Sheet } from "../../components/ui/Sheet";
+import { MenuSheet } from "../../components/ui/MenuSheet";
 import { useCurrentUser, useHasPlanFeature } from "../../hooks/useWorkspace";
 import { SummarySheet } from "../assistant/SummarySheet";
 import { ConversationFollowUpSheet } from "../followUps/ConversationFollowUpSheet";
@@ -34,11 +32,6 @@ export function ConversationMenu({
   const closeSheet = (): void => setOpenSheet(null);
   const sheetProps = { conversation, onClose: closeSheet };
 
-  function runAction(action: () => void): void {
-    closeSheet();
-    action();
-  }
-
   function openContact(): void {
     navigation.navigate("Contact", { contactId: conversation.contact_id });
   }
@@ -51,51 +44,48 @@ export function ConversationMenu({
         onPress={() => setOpenSheet("menu")}
       />
       {openSheet === "menu" && (
-        <Sheet title={conversation.contact.name} onClose={closeSheet}>
-          {conversation.assignee_id !== user.id && (
-            <OptionRow
-              icon="user-round-check"
-              label={t("conversation.assignToMe")}
-              onPress={() => runAction(assignToSelf)}
-            />
-          )}
-          <OptionRow
-            icon="user-round-plus"
-            label={t("conversation.menu.createLead")}
-            onPress={() => setOpenSheet("lead")}
-          />
-          <OptionRow
-            icon="calendar-plus"
-            label={t("conversation.menu.followUp")}
-            onPress={() => setOpenSheet("followUp")}
-          />
-          {hasAssistant && (
-            <OptionRow
-              icon="sparkles"
-              label={t("conversation.menu.summarize")}
-              onPress={() => setOpenSheet("summary")}
-            />
-          )}
-          <OptionRow
-            icon="contact-round"
-            label={t("conversation.menu.openContact")}
-            onPress={() => runAction(openContact)}
-          />
-          <Divider />
-          {NEXT_STATUSES[conversation.status].map(status => (
-            <OptionRow
-              key={status}
-              icon={STATUS_ICONS[status]}
-              label={t(`conversation.changeStatus.${status}`)}
-              onPress={() => runAction(() => changeStatus(status))}
-            />
-          ))}
-          <OptionRow
-            icon="arrow-right-left"
-            label={t("conversation.transfer.action")}
-            onPress={() => setOpenSheet("transfer")}
-          />
-        </Sheet>
+        <MenuSheet
+          title={conversation.contact.name}
+          onClose={closeSheet}
+          items={[
+            conversation.assignee_id !== user.id && {
+              icon: "user-round-check",
+              label: t("conversation.assignToMe"),
+              onPress: assignToSelf
+            },
+            {
+              icon: "user-round-plus",
+              label: t("conversation.menu.createLead"),
+              onPress: () => setOpenSheet("lead")
+            },
+            {
+              icon: "calendar-plus",
+              label: t("conversation.menu.followUp"),
+              onPress: () => setOpenSheet("followUp")
+            },
+            hasAssistant && {
+              icon: "sparkles",
+              label: t("conversation.menu.summarize"),
+              onPress: () => setOpenSheet("summary")
+            },
+            {
+              icon: "contact-round",
+              label: t("conversation.menu.openContact"),
+              onPress: openContact
+            },
+            ...NEXT_STATUSES[conversation.status].map((status, index) => ({
+              icon: STATUS_ICONS[status],
+              label: t(`conversation.changeStatus.${status}`),
+              startsGroup: index === 0,
+              onPress: () => changeStatus(status)
+            })),
+            {
+              icon: "arrow-right-left",
+              label: t("conversation.transfer.action"),
+              onPress: () => setOpenSheet("transfer")
+            }
+          ]}
+        />
       )}
       {openSheet === "lead" && <CreateLeadSheet {...sheetProps} />}
       {openSheet === "followUp" && (

@@ -1,8 +1,7 @@
 import type { Records } from "@trato/shared/api";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { OptionRow } from "../../components/ui/OptionRow";
-import { Sheet } from "../../components/ui/Sheet";
+import { MenuSheet } from "../../components/ui/MenuSheet";
 import { buildSnippet } from "./buildSnippet";
 import type { ThreadScope } from "./threadContext";
 import { useMessageActions } from "./useMessageActions";
@@ -21,21 +20,10 @@ export function MessageMenuSheet({
   const { t } = useTranslation();
   const actions = useMessageActions(message, scope);
   return (
-    <Sheet
+    <MenuSheet
       title={buildSnippet(t, message.kind, message.body)}
+      items={actions}
       onClose={onClose}
-    >
-      {actions.map(action => (
-        <OptionRow
-          key={action.name}
-          icon={action.icon}
-          label={action.label}
-          onPress={() => {
-            onClose();
-            action.onPress();
-          }}
-        />
-      ))}
-    </Sheet>
+    />
   );
 }

@@ -5,8 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { useRecyclingState } from "@shopify/flash-list";
 import { Badge } from "../../components/ui/Badge";
 import { IconButton } from "../../components/ui/IconButton";
-import { OptionRow } from "../../components/ui/OptionRow";
-import { Sheet } from "../../components/ui/Sheet";
+import { MenuSheet } from "../../components/ui/MenuSheet";
 import { Text } from "../../components/ui/Text";
 import { Touchable } from "../../components/ui/Touchable";
 import { getDocumentMedia } from "../../services/media/mediaReference";
@@ -27,11 +26,6 @@ export const DocumentRow = memo(function DocumentRow({
   const isStored = useMediaFile(media).uri !== null;
   const actions = useMediaActions(media);
   const [isSheetOpen, setIsSheetOpen] = useRecyclingState(false, [document.id]);
-
-  function runAction(action: () => void): void {
-    setIsSheetOpen(false);
-    action();
-  }
 
   return (
     <View style={styles.row}>
@@ -69,25 +63,27 @@ export const DocumentRow = memo(function DocumentRow({
         }
       />
       {isSheetOpen && (
-        <Sheet title={document.name} onClose={() => setIsSheetOpen(false)}>
-          {!isStored && (
-            <OptionRow
-              icon="cloud-download"
-              label={t("documents.keepOffline")}
-              onPress={() => runAction(actions.downloadMedia)}
-            />
-          )}
-          <OptionRow
-            icon="share-2"
-            label={t("media.share")}
-            onPress={() => runAction(actions.shareMedia)}
-          />
-          <OptionRow
-            icon="download"
-            label={t("media.save")}
-            onPress={() => runAction(actions.saveMedia)}
-          />
-        </Sheet>
+        <MenuSheet
+          title={document.name}
+          onClose={() => setIsSheetOpen(false)}
+          items={[
+            !isStored && {
+              icon: "cloud-download",
+              label: t("documents.keepOffline"),
+              onPress: actions.downloadMedia
+            },
+            {
+              icon: "share-2",
+              label: t("media.share"),
+              onPress: actions.shareMedia
+            },
+            {
+              icon: "download",
+              label: t("media.save"),
+              onPress: actions.saveMedia
+            }
+          ]}
+        />
       )}
     </View>
   );
