@@ -8,6 +8,7 @@ import { Touchable } from "../../components/ui/Touchable";
 import { useOpenUrl } from "../../components/useOpenUrl";
 import { GUTTER } from "../../styles/theme";
 import { createThemedStyles } from "../../styles/useTheme";
+import { buildMailtoUrl, buildTelUrl } from "./contactUrls";
 import { useContactConversations } from "./useContact";
 import { useContactByPhone } from "./useContactByPhone";
 import { useWhatsAppLauncher, type Recipient } from "./useWhatsAppLauncher";
@@ -69,7 +70,7 @@ function ActionBar({ phone, email, recipient }: ActionBarProps): ReactElement {
       <ActionButton
         icon="phone"
         label={t("records.actions.call")}
-        onPress={phone ? () => openUrl(`tel:${phone}`) : undefined}
+        onPress={phone ? () => openUrl(buildTelUrl(phone)) : undefined}
       />
       <ActionButton
         icon="mail"
@@ -84,11 +85,6 @@ function ActionBar({ phone, email, recipient }: ActionBarProps): ReactElement {
       {channelSheet}
     </View>
   );
-}
-
-/** Encodes `email`, so that a "?" or "," in it cannot add headers or recipients. */
-function buildMailtoUrl(email: string): string {
-  return `mailto:${email.split("@").map(encodeURIComponent).join("@")}`;
 }
 
 interface ActionButtonProps {

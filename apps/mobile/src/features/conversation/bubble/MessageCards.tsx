@@ -6,6 +6,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 import type { IconName } from "../../../components/ui/Icon";
+import { buildMailtoUrl, buildTelUrl } from "../../contacts/contactUrls";
 import { DetailCard, type CardContent } from "./DetailCard";
 
 const LINK_ICONS: Record<Schemas["LinkKind"], IconName> = {
@@ -56,12 +57,12 @@ function buildContactCard(
       ...contact.phones.map(phone => ({
         icon: "phone" as const,
         label: formatPhoneNumber(phone),
-        url: `tel:${phone.replace(/[^\d+]/g, "")}`
+        url: buildTelUrl(phone)
       })),
       ...contact.emails.map(email => ({
         icon: "mail" as const,
         label: email,
-        url: `mailto:${email.split("@").map(encodeURIComponent).join("@")}`
+        url: buildMailtoUrl(email)
       }))
     ]
   };
