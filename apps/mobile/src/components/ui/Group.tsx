@@ -1,5 +1,5 @@
 import { Children, Fragment, type ReactElement, type ReactNode } from "react";
-import { View } from "react-native";
+import { View, type AccessibilityProps } from "react-native";
 import { Divider } from "react-native-paper";
 import { GUTTER } from "../../styles/theme";
 import { createThemedStyles } from "../../styles/useTheme";
@@ -38,22 +38,27 @@ export function IconTile({
   icon,
   isTinted
 }: {
-  icon: IconName;
+  /** A glyph's name, or the element to show. */
+  icon: IconName | ReactElement;
   isTinted?: boolean;
 }): ReactElement {
   const styles = useStyles();
   return (
     <View style={[styles.tile, isTinted && styles.tintedTile]}>
-      <Icon
-        name={icon}
-        size={18}
-        color={isTinted ? "accent" : "textSecondary"}
-      />
+      {typeof icon === "string" ? (
+        <Icon
+          name={icon}
+          size={18}
+          color={isTinted ? "accent" : "textSecondary"}
+        />
+      ) : (
+        icon
+      )}
     </View>
   );
 }
 
-interface RowProps {
+export interface GroupRowProps extends AccessibilityProps {
   title: string;
   onPress: () => void;
   detail?: ReactNode;
@@ -63,7 +68,8 @@ interface RowProps {
   trailing?: ReactNode;
   /** True for a row that adds or starts something; it takes the accent color. */
   isAction?: boolean;
-  accessibilityHint?: string;
+  /** The line limit of `title` and of `detail`; 0 for none. */
+  maxLineCount?: number;
 }
 
 /** A row of a Group, or of a plain section. */
@@ -74,8 +80,9 @@ export function GroupRow({
   leading,
   trailing,
   isAction,
+  maxLineCount = 2,
   ...touchableProps
-}: RowProps): ReactElement {
+}: GroupRowProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable feedback="fill" style={styles.row} {...touchableProps}>
@@ -84,12 +91,16 @@ export function GroupRow({
         <Text
           variant="title"
           color={isAction ? "accent" : "text"}
-          numberOfLines={2}
+          numberOfLines={maxLineCount}
         >
           {title}
         </Text>
         {!!detail && (
-          <Text variant="detail" color="textSecondary" numberOfLines={2}>
+          <Text
+            variant="detail"
+            color="textSecondary"
+            numberOfLines={maxLineCount}
+          >
             {detail}
           </Text>
         )}

@@ -2,7 +2,7 @@ import type { Records } from "@trato/shared/api";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { Avatar } from "../../components/ui/Avatar";
+import { StatusAvatar } from "../../components/StatusDot";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { OptionRow } from "../../components/ui/OptionRow";
 import { Sheet } from "../../components/ui/Sheet";
@@ -53,11 +53,9 @@ export function TransferSheet({
       {colleagues.map(colleague => (
         <OptionRow
           key={colleague.id}
-          leading={<Avatar name={colleague.name} size={36} />}
+          leading={<StatusAvatar user={colleague} size={36} />}
           label={colleague.name}
-          description={t(
-            `conversation.transfer.availability.${colleague.status}`
-          )}
+          description={t(`settings.statuses.${colleague.status}`)}
           onPress={() => selectAssignee(colleague)}
         />
       ))}

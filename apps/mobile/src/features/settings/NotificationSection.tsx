@@ -58,7 +58,7 @@ export function NotificationSection(): ReactElement {
           <SwitchRow
             key={field}
             icon={icon}
-            label={t(`settings.toggles.${field}`)}
+            title={t(`settings.toggles.${field}`)}
             isOn={user[field]}
             onChange={isOn => updateProfile(workspace, { [field]: isOn })}
           />
@@ -91,7 +91,7 @@ function TestNotificationRow(): ReactElement {
   return (
     <SettingsRow
       icon="bell-ring"
-      label={t("settings.sendTest")}
+      title={t("settings.sendTest")}
       trailing={isSending && <ActivityIndicator size={18} />}
       onPress={() => void sendTestNotification()}
     />

@@ -4,22 +4,16 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import * as z from "zod/mini";
-import { StatusDot } from "../../components/StatusDot";
 import { Avatar } from "../../components/ui/Avatar";
 import { FormSheet } from "../../components/ui/FormSheet";
-import { Group, SectionHeading } from "../../components/ui/Group";
-import { Icon } from "../../components/ui/Icon";
+import { Group } from "../../components/ui/Group";
 import { IconButton } from "../../components/ui/IconButton";
 import { Text } from "../../components/ui/Text";
 import { TextField } from "../../components/ui/TextField";
-import { useServices } from "../../hooks/useServices";
 import { useCurrentUser, useWorkspace } from "../../hooks/useWorkspace";
 import { GUTTER } from "../../styles/theme";
 import { buildNameSchema } from "../records/fieldSchemas";
 import { updateProfile } from "./profileMutations";
-import { SettingsRow } from "./SettingsRow";
-
-const STATUSES = ["online", "away", "offline"] as const;
 
 export function ProfileSection(): ReactElement {
   const { t } = useTranslation();
@@ -48,40 +42,6 @@ export function ProfileSection(): ReactElement {
         </View>
       </Group>
       {isEditing && <NameSheet onClose={() => setIsEditing(false)} />}
-    </>
-  );
-}
-
-export function AvailabilitySection(): ReactElement {
-  const { t } = useTranslation();
-  const workspace = useWorkspace();
-  const user = useCurrentUser();
-  const { platform } = useServices().platform.push;
-  return (
-    <>
-      <SectionHeading title={t("settings.availability")} />
-      <Group>
-        {STATUSES.map(status => (
-          <SettingsRow
-            key={status}
-            role="radio"
-            isChecked={status === user.status}
-            icon={<StatusDot status={status} size={14} />}
-            label={t(`settings.statuses.${status}`)}
-            description={
-              status === "offline"
-                ? t(`settings.offlineEffects.${platform}`)
-                : t(`settings.statusEffects.${status}`)
-            }
-            trailing={
-              <View style={styles.check}>
-                {status === user.status && <Icon name="check" color="accent" />}
-              </View>
-            }
-            onPress={() => updateProfile(workspace, { status })}
-          />
-        ))}
-      </Group>
     </>
   );
 }
@@ -126,6 +86,5 @@ const styles = StyleSheet.create({
     padding: GUTTER,
     paddingRight: 4
   },
-  texts: { flex: 1, gap: 2, marginLeft: 12 },
-  check: { width: 20 }
+  texts: { flex: 1, gap: 2, marginLeft: 12 }
 });

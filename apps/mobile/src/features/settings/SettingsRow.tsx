@@ -1,59 +1,21 @@
-import { useState, type ReactElement, type ReactNode } from "react";
-import { View } from "react-native";
+import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 import { Switch } from "react-native-paper";
-import { Icon, type IconName } from "../../components/ui/Icon";
+import { GroupRow, type GroupRowProps } from "../../components/ui/Group";
+import { Icon } from "../../components/ui/Icon";
 import { OptionRow } from "../../components/ui/OptionRow";
 import { Sheet } from "../../components/ui/Sheet";
-import { Text } from "../../components/ui/Text";
-import { Touchable } from "../../components/ui/Touchable";
-import { GUTTER } from "../../styles/theme";
-import { createThemedStyles } from "../../styles/useTheme";
 
-interface RowProps {
-  /** A glyph's name, or an element for the tile. */
-  icon: IconName | ReactElement;
-  label: string;
-  description?: string;
-}
+type RowProps = Pick<GroupRowProps, "icon" | "title">;
 
-interface SettingsRowProps extends RowProps {
-  onPress: () => void;
-  trailing?: ReactNode;
-  role?: "button" | "radio" | "switch";
-  isChecked?: boolean;
-}
-
-export function SettingsRow({
-  icon,
-  label,
-  description,
-  onPress,
-  trailing = <Icon name="chevron-right" size={18} color="textTertiary" />,
-  role = "button",
-  isChecked
-}: SettingsRowProps): ReactElement {
-  const styles = useStyles();
+/** A row whose texts are never truncated. It ends in a chevron unless it has `trailing`. */
+export function SettingsRow(props: GroupRowProps): ReactElement {
   return (
-    <Touchable
-      feedback="fill"
-      role={role}
-      aria-checked={isChecked}
-      onPress={onPress}
-      style={styles.row}
-    >
-      <View style={styles.tile}>
-        {typeof icon === "string" ? <Icon name={icon} size={18} /> : icon}
-      </View>
-      <View style={styles.texts}>
-        <Text style={styles.label}>{label}</Text>
-        {!!description && (
-          <Text variant="caption" color="textSecondary">
-            {description}
-          </Text>
-        )}
-      </View>
-      {trailing}
-    </Touchable>
+    <GroupRow
+      maxLineCount={0}
+      trailing={<Icon name="chevron-right" size={18} color="textTertiary" />}
+      {...props}
+    />
   );
 }
 
@@ -68,12 +30,11 @@ export function SwitchRow({
   onChange,
   ...rowProps
 }: SwitchRowProps): ReactElement {
-  const styles = useStyles();
   return (
     <SettingsRow
       {...rowProps}
       role="switch"
-      isChecked={isOn}
+      aria-checked={isOn}
       onPress={() => onChange(!isOn)}
       trailing={
         <View aria-hidden style={styles.inert}>
@@ -108,11 +69,11 @@ export function ChoiceRow<Value extends string>({
     <>
       <SettingsRow
         {...rowProps}
-        description={optionLabels[value]}
+        detail={optionLabels[value]}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Sheet title={rowProps.label} onClose={() => setIsOpen(false)}>
+        <Sheet title={rowProps.title} onClose={() => setIsOpen(false)}>
           {(Object.keys(optionLabels) as Value[]).map(option => (
             <OptionRow
               key={option}
@@ -127,24 +88,4 @@ export function ChoiceRow<Value extends string>({
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 12,
-    minHeight: 62,
-    paddingHorizontal: GUTTER,
-    paddingVertical: 10
-  },
-  tile: {
-    alignItems: "center",
-    justifyContent: "center",
-    width: 36,
-    height: 36,
-    borderRadius: 12,
-    backgroundColor: colors.muted
-  },
-  texts: { flex: 1, gap: 1 },
-  label: { fontWeight: "600" },
-  inert: { pointerEvents: "none" }
-}));
+const styles = StyleSheet.create({ inert: { pointerEvents: "none" } });

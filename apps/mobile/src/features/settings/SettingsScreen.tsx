@@ -9,9 +9,11 @@ import { Text } from "../../components/ui/Text";
 import { useServices } from "../../hooks/useServices";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { GUTTER } from "../../styles/theme";
-import { AppearanceSection, FilesSection } from "./DeviceSections";
+import { AppearanceSection } from "./AppearanceSection";
+import { AvailabilitySection } from "./AvailabilitySection";
+import { FilesSection } from "./FilesSection";
 import { NotificationSection } from "./NotificationSection";
-import { AvailabilitySection, ProfileSection } from "./ProfileSection";
+import { ProfileSection } from "./ProfileSection";
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();

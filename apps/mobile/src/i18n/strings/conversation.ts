@@ -42,12 +42,7 @@ export const conversation = defineStrings({
       empty: "Não há mais ninguém na equipe para receber esta conversa.",
       release: "Deixar sem responsável",
       done: "Conversa transferida para {{name}}.",
-      released: "A conversa ficou sem responsável.",
-      availability: {
-        online: "Disponível",
-        away: "Ausente",
-        offline: "Offline"
-      }
+      released: "A conversa ficou sem responsável."
     },
     moreOptions: "Mais opções",
     attach: "Anexar",
@@ -174,8 +169,7 @@ export const conversation = defineStrings({
       empty: "There's no one else on the team to take this conversation.",
       release: "Leave unassigned",
       done: "Conversation transferred to {{name}}.",
-      released: "The conversation is now unassigned.",
-      availability: { online: "Online", away: "Away", offline: "Offline" }
+      released: "The conversation is now unassigned."
     },
     moreOptions: "More options",
     attach: "Attach",

@@ -6,45 +6,9 @@ import { useConfirm } from "../../components/ui/ConfirmProvider";
 import { Group, SectionHeading } from "../../components/ui/Group";
 import { Text } from "../../components/ui/Text";
 import { useToast } from "../../components/ui/ToastProvider";
-import { useServices } from "../../hooks/useServices";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { formatFileSize } from "../media/fileDescriptions";
-import { ChoiceRow, SettingsRow } from "./SettingsRow";
-
-export function AppearanceSection(): ReactElement {
-  const { t } = useTranslation();
-  const { preferences } = useServices();
-  const { language, theme } = useStore(preferences);
-  return (
-    <>
-      <SectionHeading title={t("settings.appearance")} />
-      <Group>
-        <ChoiceRow
-          icon="languages"
-          label={t("settings.language")}
-          value={language}
-          optionLabels={{
-            system: t("settings.followDevice"),
-            "pt-BR": "Português (Brasil)",
-            en: "English"
-          }}
-          onChange={value => preferences.setState({ language: value })}
-        />
-        <ChoiceRow
-          icon="sun-moon"
-          label={t("settings.theme")}
-          value={theme}
-          optionLabels={{
-            system: t("settings.followDevice"),
-            light: t("settings.lightTheme"),
-            dark: t("settings.darkTheme")
-          }}
-          onChange={value => preferences.setState({ theme: value })}
-        />
-      </Group>
-    </>
-  );
-}
+import { SettingsRow } from "./SettingsRow";
 
 export function FilesSection(): ReactElement {
   const { t } = useTranslation();
@@ -55,7 +19,7 @@ export function FilesSection(): ReactElement {
       <Group>
         <SettingsRow
           icon="folder"
-          label={t("documents.title")}
+          title={t("documents.title")}
           onPress={() => navigation.navigate("Documents")}
         />
         <StorageRow />
@@ -87,8 +51,8 @@ function StorageRow(): ReactElement {
   return (
     <SettingsRow
       icon="hard-drive"
-      label={t("settings.storage")}
-      description={t("settings.storageUsed", { size })}
+      title={t("settings.storage")}
+      detail={t("settings.storageUsed", { size })}
       trailing={
         byteCount > 0 && (
           <Text variant="notice" color="accent">
