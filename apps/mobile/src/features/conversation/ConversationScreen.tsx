@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { LoadPlaceholder } from "../../components/LoadPlaceholder";
 import { StackScreen } from "../../components/StackScreen";
+import { FailedWritesBanner } from "../../components/SyncBanners";
 import { useCurrentTime } from "../../hooks/useCurrentTime";
 import { useRecord } from "../../hooks/useRecords";
 import { useSyncedList, type Reloadable } from "../../hooks/useSyncedList";
@@ -43,6 +44,7 @@ function PlaceholderScreen({ source }: { source: Reloadable }): ReactElement {
   const { t } = useTranslation();
   return (
     <StackScreen title={t("conversation.title")}>
+      <FailedWritesBanner />
       <LoadPlaceholder
         source={source}
         emptyIcon="lock"

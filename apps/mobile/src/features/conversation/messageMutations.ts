@@ -73,7 +73,8 @@ export function sendMessage(
         fields: buildSummaryFields(conversation, message)
       }
     ],
-    summary: message.body ?? message.media_file_name ?? ""
+    // The entry must name the customer after a transfer removes the conversation from the cache.
+    summary: conversation.contact.name
   });
 }
 

@@ -1,9 +1,8 @@
 import type { Records } from "@trato/shared/api";
 import { useTranslation } from "react-i18next";
-import { useToast } from "../../components/ui/ToastProvider";
-import { useServices } from "../../hooks/useServices";
 import type { RowAction } from "./rowActions";
 import type { ThreadScope } from "./threadContext";
+import { useCopyMessage } from "./useCopyMessage";
 
 type Message = Records["message"];
 
@@ -15,8 +14,7 @@ export function useMessageActions(
   scope: ThreadScope
 ): RowAction[] {
   const { t } = useTranslation();
-  const { clipboard } = useServices().platform;
-  const showToast = useToast();
+  const copyMessage = useCopyMessage();
   const actions: RowAction[] = [];
 
   const isQuotable =
@@ -35,10 +33,7 @@ export function useMessageActions(
       name: "copy",
       icon: "copy",
       label: t("conversation.copy"),
-      onPress() {
-        clipboard.copyText(text);
-        showToast({ text: t("conversation.copied") });
-      }
+      onPress: () => copyMessage(text)
     });
   }
   return actions;

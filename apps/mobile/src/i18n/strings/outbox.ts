@@ -5,7 +5,9 @@ export const outbox = defineStrings({
     title: "Não enviados",
     banner_one: "{{count}} item não foi enviado. Toque para ver.",
     banner_other: "{{count}} itens não foram enviados. Toque para ver.",
-    empty: "Tudo foi enviado.",
+    empty: "Nenhum envio com falha.",
+    messageTo: "Mensagem para {{name}}",
+    noteAbout: "Nota interna sobre {{name}}",
     openConversation: "Abrir conversa",
     discardTitle: "Descartar este item?",
     discardMessage: "Ele e o que depende dele serão apagados deste aparelho."
@@ -14,7 +16,9 @@ export const outbox = defineStrings({
     title: "Unsent",
     banner_one: "{{count}} item wasn't sent. Tap to review.",
     banner_other: "{{count}} items weren't sent. Tap to review.",
-    empty: "Everything was sent.",
+    empty: "Nothing has failed to send.",
+    messageTo: "Message to {{name}}",
+    noteAbout: "Internal note about {{name}}",
     openConversation: "Open conversation",
     discardTitle: "Discard this item?",
     discardMessage:
