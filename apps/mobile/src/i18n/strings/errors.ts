@@ -8,6 +8,13 @@ export const errors = defineStrings({
       "Não foi possível falar com o servidor. Confira sua internet.",
     not_found: "Este item foi removido ou está com outra pessoa da equipe.",
     invalid_request: "O servidor não aceitou estes dados.",
+    record_deleted: "Este item já foi excluído.",
+    manager_required: "Só um gerente pode fazer isto.",
+    no_membership: "Sua conta foi desativada. Fale com o gerente.",
+    service_unavailable:
+      "O Trato está fora do ar. Tente de novo em alguns minutos.",
+    payload_too_large: "O conteúdo é grande demais para enviar.",
+    content_too_large: "O arquivo é grande demais para enviar.",
     plan_feature_required:
       "Este recurso não faz parte do plano da sua empresa. Para usá-lo, fale com quem administra a conta.",
     already_assigned: "Outra pessoa assumiu esta conversa antes.",
@@ -64,6 +71,12 @@ export const errors = defineStrings({
     network_error: "Couldn't reach the server. Check your connection.",
     not_found: "This item was removed or is with a teammate.",
     invalid_request: "The server didn't accept this data.",
+    record_deleted: "This item has been deleted.",
+    manager_required: "Only a manager can do this.",
+    no_membership: "Your account was deactivated. Talk to your manager.",
+    service_unavailable: "Trato is down. Try again in a few minutes.",
+    payload_too_large: "The content is too large to send.",
+    content_too_large: "The file is too large to send.",
     plan_feature_required:
       "This feature isn't part of your company's plan. To upgrade, talk to whoever manages the account.",
     already_assigned: "Someone else took this conversation first.",
