@@ -5,7 +5,7 @@ import { IconButton } from "../../components/ui/IconButton";
 import { Text } from "../../components/ui/Text";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { createThemedStyles } from "../../styles/useTheme";
-import type { Attachment } from "./attachments";
+import { discardAttachment, type Attachment } from "./attachments";
 import { describeFile, isViewableImage } from "./fileDescriptions";
 import { FileIcon } from "./FileIcon";
 import { useMediaFile } from "./useMediaFile";
@@ -17,17 +17,18 @@ interface Props {
 
 /** One attachment in the composer. Removing it deletes its imported copy. */
 export function AttachmentPreview({
-  attachment: { media, upload },
+  attachment,
   onRemove
 }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const mediaStore = useWorkspace().media;
+  const { media } = attachment;
   const { uri } = useMediaFile(media);
 
   function removeAttachment(): void {
     onRemove();
-    if (upload) mediaStore.discardImport(upload);
+    discardAttachment(mediaStore, attachment);
   }
 
   return (

@@ -1,4 +1,4 @@
-import type { Records } from "@trato/shared/api";
+import type { Schemas } from "@trato/shared/api";
 import type { TFunction } from "i18next";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -21,17 +21,20 @@ import {
 import { formatFileSize } from "./fileDescriptions";
 
 // A JPEG of this size is well under 5 MB, the smallest image limit of any channel.
-const PHOTO_OPTIONS = { maxCount: 10, maxDimension: 1600 };
+const MAX_PHOTO_DIMENSION = 1600;
 
 interface Props {
-  channel: Records["channel"];
+  limits: Schemas["MediaLimit"][];
+  /** The most files that one selection can have. */
+  maxCount: number;
   /** Receives at least one attachment. `onClose` follows. */
   onSelect: (attachments: Attachment[]) => void;
   onClose: () => void;
 }
 
 export function AttachmentSheet({
-  channel,
+  limits,
+  maxCount,
   onSelect,
   onClose
 }: Props): ReactElement {
@@ -43,7 +46,7 @@ export function AttachmentSheet({
   const [isChoosingDocument, setIsChoosingDocument] = useState(false);
   const [isPicking, setIsPicking] = useState(false);
   const [errorText, setErrorText] = useState("");
-  const limits = channel.limits.media;
+  const photoOptions = { maxCount, maxDimension: MAX_PHOTO_DIMENSION };
 
   function finishSelection(results: (Attachment | AttachmentRefusal)[]): void {
     const attachments = results.filter(result => "media" in result);
@@ -61,6 +64,9 @@ export function AttachmentSheet({
     setIsPicking(true);
     try {
       const files = await selection;
+      // The system's document picker takes no limit.
+      if (files.length > maxCount)
+        return setErrorText(t("media.tooManyFiles", { count: maxCount }));
       finishSelection(
         await Promise.all(
           files.map(file => attachPickedFile(mediaStore, limits, file))
@@ -101,7 +107,7 @@ export function AttachmentSheet({
             icon="images"
             label={t("media.photos")}
             isDisabled={isPicking}
-            onPress={() => void attachFiles(pickers.pickPhotos(PHOTO_OPTIONS))}
+            onPress={() => void attachFiles(pickers.pickPhotos(photoOptions))}
           />
           <OptionRow
             icon="file"

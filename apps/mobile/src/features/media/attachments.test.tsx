@@ -114,6 +114,33 @@ it("deletes the copy of an attachment that is removed from the composer", async 
   expect(listStoredPaths(device)).toEqual([]);
 });
 
+describe("leaving the conversation with an attachment", () => {
+  beforeEach(async () => {
+    await openAttachmentSheet();
+    await pickFiles(PHOTO);
+    await screen.findByLabelText("Remover sala.jpg");
+    await pressLabel("Voltar");
+  });
+
+  it("keeps the attachment on Cancel", async () => {
+    await pressText("Cancelar");
+
+    expect(screen.getByLabelText("Remover sala.jpg")).toBeOnTheScreen();
+  });
+
+  it("returns to the inbox on Discard", async () => {
+    await pressText("Descartar");
+
+    expect(screen.getByLabelText("Filtrar conversas")).toBeOnTheScreen();
+  });
+
+  it("deletes the imported copy on Discard", async () => {
+    await pressText("Descartar");
+
+    expect(listStoredPaths(device)).toEqual([]);
+  });
+});
+
 it("explains a denied photo permission", async () => {
   await openAttachmentSheet();
   device.platform.media.pickers.pickPhotos.mockRejectedValue(

@@ -106,6 +106,14 @@ export async function attachPickedFile(
   };
 }
 
+/** Deletes the imported copy of an attachment that will not be sent. */
+export function discardAttachment(
+  mediaStore: MediaStore,
+  { upload }: Attachment
+): void {
+  if (upload) mediaStore.discardImport(upload);
+}
+
 function checkFile(
   limits: MediaLimit[],
   { fileName, mime, size }: Pick<PickedFile, "fileName" | "mime" | "size">

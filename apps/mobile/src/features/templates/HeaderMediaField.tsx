@@ -27,7 +27,7 @@ export function HeaderMediaField({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const [isPicking, setIsPicking] = useState(false);
-  const media = channel.limits.media.filter(limit => limit.kind === kind);
+
   return (
     <>
       {value ? (
@@ -48,7 +48,8 @@ export function HeaderMediaField({
       )}
       {isPicking && (
         <AttachmentSheet
-          channel={{ ...channel, limits: { ...channel.limits, media } }}
+          limits={channel.limits.media.filter(limit => limit.kind === kind)}
+          maxCount={1}
           onSelect={([attachment]) => onChange(attachment ?? null)}
           onClose={() => setIsPicking(false)}
         />

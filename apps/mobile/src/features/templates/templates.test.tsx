@@ -141,6 +141,30 @@ describe("with an image header", () => {
     ).toBeOnTheScreen();
   });
 
+  it("limits the photo picker to one photo", async () => {
+    const device = await openTemplateForm({ parameters });
+
+    await pressLabel("Foto");
+    await pressText("Fotos e vídeos");
+
+    expect(device.platform.media.pickers.pickPhotos).toHaveBeenCalledWith(
+      expect.objectContaining({ maxCount: 1 })
+    );
+  });
+
+  it("refuses a selection of several files", async () => {
+    const device = await openTemplateForm({ parameters });
+    device.platform.media.pickers.pickFiles.mockResolvedValue([
+      createPickedFile(device),
+      createPickedFile(device)
+    ]);
+
+    await pressLabel("Foto");
+    await pressText("Arquivos do aparelho");
+
+    expect(screen.getByText("Escolha só um arquivo.")).toBeOnTheScreen();
+  });
+
   it("uploads the image and sends its id", async () => {
     scenario.updateChannel("whatsapp", {
       media: [

@@ -46,6 +46,10 @@ export const conversation = defineStrings({
     },
     moreOptions: "Mais opções",
     attach: "Anexar",
+    discardAttachmentsTitle: "Sair sem enviar?",
+    discardAttachmentsMessage_one: "O anexo que você escolheu será descartado.",
+    discardAttachmentsMessage_other:
+      "Os {{count}} anexos que você escolheu serão descartados.",
     tooLong: "Texto longo demais ({{counter}}). Divida em partes.",
     note: {
       start: "Escrever nota interna",
@@ -173,6 +177,11 @@ export const conversation = defineStrings({
     },
     moreOptions: "More options",
     attach: "Attach",
+    discardAttachmentsTitle: "Leave without sending?",
+    discardAttachmentsMessage_one:
+      "The attachment you chose will be discarded.",
+    discardAttachmentsMessage_other:
+      "The {{count}} attachments you chose will be discarded.",
     tooLong: "Text is too long ({{counter}}). Split it into parts.",
     note: {
       start: "Write internal note",

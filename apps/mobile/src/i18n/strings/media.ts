@@ -44,6 +44,8 @@ export const media = defineStrings({
     removeAttachment: "Remover {{fileName}}",
     permissionDenied:
       "O Trato não tem acesso às suas fotos. Libere o acesso nos ajustes do aparelho.",
+    tooManyFiles_one: "Escolha só um arquivo.",
+    tooManyFiles_other: "Escolha até {{count}} arquivos por vez.",
     pickerFailed: "Não foi possível abrir o que você escolheu. Tente de novo.",
     refusals: {
       unsupported:
@@ -97,6 +99,8 @@ export const media = defineStrings({
     removeAttachment: "Remove {{fileName}}",
     permissionDenied:
       "Trato can't access your photos. Allow it in the device's settings.",
+    tooManyFiles_one: "Choose only one file.",
+    tooManyFiles_other: "Choose up to {{count}} files at a time.",
     pickerFailed: "Couldn't open what you chose. Try again.",
     refusals: {
       unsupported:

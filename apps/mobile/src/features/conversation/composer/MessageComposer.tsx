@@ -29,6 +29,7 @@ import { ReplyPreview } from "./ReplyPreview";
 import { SubmitButton } from "./SubmitButton";
 
 const SHORTCUT = /^\/(\S*)$/;
+const MAX_SELECTION_COUNT = 10;
 
 type SheetName = "menu" | "quickReplies" | "attachments";
 
@@ -180,7 +181,8 @@ export function MessageComposer({
       />
       {openSheet === "attachments" && (
         <AttachmentSheet
-          channel={channel}
+          limits={limits.media}
+          maxCount={MAX_SELECTION_COUNT}
           onSelect={addAttachments}
           onClose={closeSheet}
         />
