@@ -3,9 +3,12 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackdropProps
 } from "@gorhom/bottom-sheet";
+import { useIsFocused } from "@react-navigation/native";
 import {
   createContext,
+  useContext,
   useEffect,
+  useEffectEvent,
   useLayoutEffect,
   type ReactElement,
   type ReactNode
@@ -24,6 +27,7 @@ const TOP_MARGIN = 24;
 
 /** True inside a sheet, where a text field must tell the sheet to rise above the keyboard. */
 export const IsInSheetContext = createContext(false);
+const RequestCloseContext = createContext<(() => void) | undefined>(undefined);
 
 interface Props {
   title: string;
@@ -34,7 +38,12 @@ interface Props {
 }
 
 /** A bottom sheet that is open while it is mounted. `onClose` must unmount it. */
-export function Sheet({
+export function Sheet(props: Props): ReactElement | null {
+  // The portal is above every screen, so the sheet would cover one that a notification opens.
+  return useIsFocused() ? <VisibleSheet {...props} /> : null;
+}
+
+function VisibleSheet({
   title,
   onClose,
   hasUnsavedInput = false,
@@ -56,74 +65,80 @@ export function Sheet({
     });
   }
 
-  function renderBackdrop(props: BottomSheetBackdropProps): ReactElement {
-    return (
-      <BottomSheetBackdrop
-        {...props}
-        accessible={false}
-        appearsOnIndex={0}
-        disappearsOnIndex={-1}
-        opacity={0.4}
-        pressBehavior={0}
-        onPress={requestClose}
-      />
-    );
-  }
-
   // A layout effect runs before the content mounts, so a field with autoFocus keeps the keyboard.
   useLayoutEffect(() => Keyboard.dismiss(), []);
 
+  const handleBackPress = useEffectEvent(() => {
+    requestClose();
+    return true;
+  });
+  // The newest listener runs first, so one subscription per sheet closes the topmost sheet.
   useEffect(() => {
-    const subscription = BackHandler.addEventListener(
-      "hardwareBackPress",
-      () => {
-        requestClose();
-        return true;
-      }
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () =>
+      handleBackPress()
     );
     return () => subscription.remove();
-  });
+  }, []);
 
   return (
     <Portal>
-      <BottomSheet
-        onClose={onClose}
-        enablePanDownToClose={!hasUnsavedInput}
-        backdropComponent={renderBackdrop}
-        backgroundComponent={null}
-        handleComponent={null}
-        style={styles.sheet}
-        topInset={insets.top + TOP_MARGIN}
-        keyboardBlurBehavior="restore"
-        // Otherwise iOS reads the whole sheet as one element.
-        accessible={false}
-        accessibilityLabel={title}
-      >
-        <BottomSheetScrollView
-          aria-modal
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={{ paddingBottom: insets.bottom + GUTTER }}
+      <RequestCloseContext value={requestClose}>
+        <BottomSheet
+          onClose={onClose}
+          enablePanDownToClose={!hasUnsavedInput}
+          backdropComponent={Backdrop}
+          backgroundComponent={null}
+          handleComponent={null}
+          style={styles.sheet}
+          topInset={insets.top + TOP_MARGIN}
+          keyboardBlurBehavior="restore"
+          // Otherwise iOS reads the whole sheet as one element.
+          accessible={false}
+          accessibilityLabel={title}
         >
-          <View style={styles.handle} />
-          <View style={styles.header}>
-            <Text
-              role="heading"
-              variant="title"
-              numberOfLines={2}
-              style={styles.title}
-            >
-              {title}
-            </Text>
-            <IconButton
-              icon="x"
-              label={t("common.close")}
-              onPress={requestClose}
-            />
-          </View>
-          <IsInSheetContext value>{children}</IsInSheetContext>
-        </BottomSheetScrollView>
-      </BottomSheet>
+          <BottomSheetScrollView
+            aria-modal
+            keyboardShouldPersistTaps="handled"
+            stickyHeaderIndices={[0]}
+            contentContainerStyle={{ paddingBottom: insets.bottom + GUTTER }}
+          >
+            <View style={styles.header}>
+              <View style={styles.handle} />
+              <View style={styles.titleRow}>
+                <Text
+                  role="heading"
+                  variant="title"
+                  numberOfLines={2}
+                  style={styles.title}
+                >
+                  {title}
+                </Text>
+                <IconButton
+                  icon="x"
+                  label={t("common.close")}
+                  onPress={requestClose}
+                />
+              </View>
+            </View>
+            <IsInSheetContext value>{children}</IsInSheetContext>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </RequestCloseContext>
     </Portal>
+  );
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.4}
+      pressBehavior={0}
+      onPress={useContext(RequestCloseContext)}
+    />
   );
 }
 
@@ -142,7 +157,8 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: 2,
     backgroundColor: colors.divider
   },
-  header: {
+  header: { backgroundColor: colors.surface },
+  titleRow: {
     flexDirection: "row",
     alignItems: "center",
     paddingLeft: MIN_TARGET_SIZE + 4,

@@ -1,13 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { ChannelIcon } from "../../components/ChannelIcon";
+import { SectionHeading } from "../../components/ui/Group";
 import type { IconName } from "../../components/ui/Icon";
 import { OptionRow } from "../../components/ui/OptionRow";
 import { Sheet } from "../../components/ui/Sheet";
-import { Text } from "../../components/ui/Text";
 import { useRecords } from "../../hooks/useRecords";
-import { GUTTER } from "../../styles/theme";
 import { STATUS_ICONS } from "../conversation/useConversationActions";
 import type { InboxScope } from "./inboxQuery";
 
@@ -42,14 +40,7 @@ export function InboxFilterSheet({
 
   return (
     <Sheet title={t("inbox.filter")} onClose={onClose}>
-      <Text
-        role="heading"
-        variant="notice"
-        color="textSecondary"
-        style={styles.heading}
-      >
-        {t("inbox.status")}
-      </Text>
+      <SectionHeading title={t("inbox.status")} />
       {STATUS_OPTIONS.map(({ status, icon }) => (
         <OptionRow
           key={icon}
@@ -59,14 +50,7 @@ export function InboxFilterSheet({
           onPress={() => updateScope({ status })}
         />
       ))}
-      <Text
-        role="heading"
-        variant="notice"
-        color="textSecondary"
-        style={styles.heading}
-      >
-        {t("inbox.channel")}
-      </Text>
+      <SectionHeading title={t("inbox.channel")} />
       <OptionRow
         icon="inbox"
         label={t("inbox.allChannels")}
@@ -85,7 +69,3 @@ export function InboxFilterSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom: 2 }
-});

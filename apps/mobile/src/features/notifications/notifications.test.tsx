@@ -104,6 +104,18 @@ it("returns to the tabs for a notification that links to the inbox", async () =>
   ).toBeNull();
 });
 
+it("hides an open sheet when a notification opens another screen", async () => {
+  const device = await renderNotifiedApp();
+  await pressLabel(/^Conversas/);
+  await pressLabel("Filtrar conversas");
+  await screen.findByText("Todos os canais");
+  const { id } = device.push.emitNotification({ url: "trato://settings" });
+
+  await act(async () => device.push.pressNotification(id));
+
+  expect(screen.queryByText("Todos os canais")).toBeNull();
+});
+
 it("opens the link that launched the app after sign-in", async () => {
   Linking.getInitialURL.mockResolvedValueOnce("trato://settings");
   await (await createSignedOutDevice(server)).renderApp();
