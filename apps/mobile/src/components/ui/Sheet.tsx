@@ -1,12 +1,7 @@
-import BottomSheet, {
-  BottomSheetBackdrop,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps
-} from "@gorhom/bottom-sheet";
+import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { useIsFocused } from "@react-navigation/native";
 import {
   createContext,
-  useContext,
   useEffect,
   useEffectEvent,
   useLayoutEffect,
@@ -14,7 +9,13 @@ import {
   type ReactNode
 } from "react";
 import { useTranslation } from "react-i18next";
-import { BackHandler, Keyboard, View } from "react-native";
+import {
+  BackHandler,
+  Keyboard,
+  Pressable,
+  StyleSheet,
+  View
+} from "react-native";
 import { Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { GUTTER, MIN_TARGET_SIZE } from "../../styles/theme";
@@ -27,7 +28,6 @@ const TOP_MARGIN = 24;
 
 /** True inside a sheet, where a text field must tell the sheet to rise above the keyboard. */
 export const IsInSheetContext = createContext(false);
-const RequestCloseContext = createContext<(() => void) | undefined>(undefined);
 
 interface Props {
   title: string;
@@ -82,67 +82,58 @@ function VisibleSheet({
 
   return (
     <Portal>
-      <RequestCloseContext value={requestClose}>
-        <BottomSheet
-          onClose={onClose}
-          enablePanDownToClose={!hasUnsavedInput}
-          backdropComponent={Backdrop}
-          backgroundComponent={null}
-          handleComponent={null}
-          style={styles.sheet}
-          topInset={insets.top + TOP_MARGIN}
-          keyboardBlurBehavior="restore"
-          // Otherwise iOS reads the whole sheet as one element.
-          accessible={false}
-          accessibilityLabel={title}
+      <Pressable
+        accessible={false}
+        aria-hidden
+        onPress={requestClose}
+        style={[StyleSheet.absoluteFill, styles.backdrop]}
+      />
+      <BottomSheet
+        onClose={onClose}
+        enablePanDownToClose={!hasUnsavedInput}
+
+        backgroundComponent={null}
+        handleComponent={null}
+        style={styles.sheet}
+        topInset={insets.top + TOP_MARGIN}
+        keyboardBlurBehavior="restore"
+        // Otherwise iOS reads the whole sheet as one element.
+        accessible={false}
+        accessibilityLabel={title}
+      >
+        <BottomSheetScrollView
+          aria-modal
+          keyboardShouldPersistTaps="handled"
+          stickyHeaderIndices={[0]}
+          contentContainerStyle={{ paddingBottom: insets.bottom + GUTTER }}
         >
-          <BottomSheetScrollView
-            aria-modal
-            keyboardShouldPersistTaps="handled"
-            stickyHeaderIndices={[0]}
-            contentContainerStyle={{ paddingBottom: insets.bottom + GUTTER }}
-          >
-            <View style={styles.header}>
-              <View style={styles.handle} />
-              <View style={styles.titleRow}>
-                <Text
-                  role="heading"
-                  variant="title"
-                  numberOfLines={2}
-                  style={styles.title}
-                >
-                  {title}
-                </Text>
-                <IconButton
-                  icon="x"
-                  label={t("common.close")}
-                  onPress={requestClose}
-                />
-              </View>
+          <View style={styles.header}>
+            <View style={styles.handle} />
+            <View style={styles.titleRow}>
+              <Text
+                role="heading"
+                variant="title"
+                numberOfLines={2}
+                style={styles.title}
+              >
+                {title}
+              </Text>
+              <IconButton
+                icon="x"
+                label={t("common.close")}
+                onPress={requestClose}
+              />
             </View>
-            <IsInSheetContext value>{children}</IsInSheetContext>
-          </BottomSheetScrollView>
-        </BottomSheet>
-      </RequestCloseContext>
+          </View>
+          <IsInSheetContext value>{children}</IsInSheetContext>
+        </BottomSheetScrollView>
+      </BottomSheet>
     </Portal>
   );
 }
 
-function Backdrop(props: BottomSheetBackdropProps): ReactElement {
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      accessible={false}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={0.4}
-      pressBehavior={0}
-      onPress={useContext(RequestCloseContext)}
-    />
-  );
-}
-
 const useStyles = createThemedStyles(colors => ({
+  backdrop: { backgroundColor: colors.backdrop },
   sheet: {
     overflow: "hidden",
     borderTopLeftRadius: 22,
@@ -157,7 +148,7 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: 2,
     backgroundColor: colors.divider
   },
-  header: { backgroundColor: colors.surface },
+  header: { paddingBottom: 4, backgroundColor: colors.surface },
   titleRow: {
     flexDirection: "row",
     alignItems: "center",
