@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { IconButton } from "../../components/ui/IconButton";
 import { useToast } from "../../components/ui/ToastProvider";
-import { useHasPlanFeature, useWorkspace } from "../../hooks/useWorkspace";
+import { useWorkspace } from "../../hooks/useWorkspace";
 import { getErrorCode } from "../../services/api/errors";
 import { buildRequest } from "../../services/api/requests";
 import { MIN_TARGET_SIZE } from "../../styles/theme";
@@ -26,13 +26,11 @@ export function SuggestButton({
   const { colors } = useTheme();
   const { api } = useWorkspace();
   const language = useLanguage();
-  const hasAssistant = useHasPlanFeature("ai");
+
   const showToast = useToast();
   const [isLoading, setIsLoading] = useState(false);
 
   async function requestDraft(): Promise<void> {
-    if (!hasAssistant)
-      return showToast({ text: t("errors.plan_feature_required") });
     setIsLoading(true);
     try {
       const { data } = await api.sendRequest(

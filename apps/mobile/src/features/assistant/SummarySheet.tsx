@@ -2,14 +2,13 @@ import type { Records, Schemas } from "@trato/shared/api";
 import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { UpgradeNotice } from "../../components/UpgradeNotice";
 import { Banner } from "../../components/ui/Banner";
 import { Button } from "../../components/ui/Button";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { Sheet } from "../../components/ui/Sheet";
 import { Text } from "../../components/ui/Text";
 import { useToast } from "../../components/ui/ToastProvider";
-import { useHasPlanFeature, useWorkspace } from "../../hooks/useWorkspace";
+import { useWorkspace } from "../../hooks/useWorkspace";
 import { getErrorCode } from "../../services/api/errors";
 import { buildRequest } from "../../services/api/requests";
 import { GUTTER } from "../../styles/theme";
@@ -31,10 +30,10 @@ type SummaryState =
 
 export function SummarySheet(props: Props): ReactElement {
   const { t } = useTranslation();
-  const hasAssistant = useHasPlanFeature("ai");
+
   return (
     <Sheet title={t("assistant.summary.title")} onClose={props.onClose}>
-      {hasAssistant ? <Summary {...props} /> : <UpgradeNotice />}
+      <Summary {...props} />
     </Sheet>
   );
 }

@@ -9,7 +9,7 @@ import { useLanguage } from "./useLanguage";
 
 const PAGE_SIZE = 20;
 
-export interface PendingQuestion {
+interface PendingQuestion {
   id: string;
   text: string;
   /** Null while the request is in progress. */

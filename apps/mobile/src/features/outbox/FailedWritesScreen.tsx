@@ -1,6 +1,6 @@
+import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList } from "react-native";
 import { Divider } from "react-native-paper";
 import { useStore } from "zustand";
 import { StackScreen } from "../../components/StackScreen";
@@ -15,7 +15,8 @@ export function FailedWritesScreen(): ReactElement {
   );
   return (
     <StackScreen title={t("outbox.title")}>
-      <FlatList
+      <FlashList
+        keyExtractor={entry => entry.id}
         data={failedEntries}
         ItemSeparatorComponent={() => <Divider />}
         ListEmptyComponent={
