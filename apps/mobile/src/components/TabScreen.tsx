@@ -29,6 +29,7 @@ export function TabScreen({ title, actions, children }: Props): ReactElement {
           role="heading"
           variant="display"
           numberOfLines={1}
+          adjustsFontSizeToFit
           maxFontSizeMultiplier={1.2}
           style={styles.title}
         >
@@ -55,7 +56,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: "row",
     alignItems: "center",
-    gap: 8,
+    gap: 6,
     paddingHorizontal: GUTTER,
     paddingTop: 12,
     paddingBottom: 4

@@ -28,13 +28,14 @@ export function OptionRow({
   isDisabled,
   isDestructive
 }: Props): ReactElement {
+  const labelColor = isDestructive ? "danger" : "text";
   return (
     <Touchable
       feedback="fill"
       aria-selected={isSelected}
       disabled={isDisabled}
       onPress={onPress}
-      style={styles.row}
+      style={[styles.row, !!description && styles.opaque]}
     >
       {icon ? (
         <Icon name={icon} color={isDestructive ? "danger" : "textSecondary"} />
@@ -42,7 +43,7 @@ export function OptionRow({
         leading
       )}
       <View style={styles.texts}>
-        <Text variant="title" color={isDestructive ? "danger" : "text"}>
+        <Text variant="title" color={isDisabled ? "textTertiary" : labelColor}>
           {label}
         </Text>
         {!!description && (
@@ -65,5 +66,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
     paddingVertical: 8
   },
+  // The description of a disabled row gives the reason, so it must not fade.
+  opaque: { opacity: 1 },
   texts: { flex: 1 }
 });

@@ -27,9 +27,9 @@ export function Touchable({
       {...pressableProps}
       style={({ pressed }) => [
         styles.target,
+        pressableProps.disabled && styles.disabled,
         style,
-        pressed && styles[feedback],
-        pressableProps.disabled && styles.disabled
+        pressed && styles[feedback]
       ]}
     />
   );

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { StatusAvatar } from "../../components/StatusDot";
 import { EmptyState } from "../../components/ui/EmptyState";
+import { IconTile } from "../../components/ui/Group";
 import { OptionRow } from "../../components/ui/OptionRow";
 import { Sheet } from "../../components/ui/Sheet";
 import { Text } from "../../components/ui/Text";
@@ -53,7 +54,7 @@ export function TransferSheet({
       {colleagues.map(colleague => (
         <OptionRow
           key={colleague.id}
-          leading={<StatusAvatar user={colleague} size={36} />}
+          leading={<StatusAvatar user={colleague} size={40} />}
           label={colleague.name}
           description={t(`settings.statuses.${colleague.status}`)}
           onPress={() => selectAssignee(colleague)}
@@ -61,7 +62,7 @@ export function TransferSheet({
       ))}
       {conversation.assignee_id !== null && (
         <OptionRow
-          icon="user-round-x"
+          leading={<IconTile icon="user-round-x" />}
           label={t("conversation.transfer.release")}
           onPress={() => selectAssignee(null)}
         />
