@@ -14,7 +14,7 @@ async function sendTemplateToNumber(phoneText) {
   await pressText("Conversar no WhatsApp");
   await pressText("Enviar modelo");
   await pressText("Retomar atendimento");
-  await fillField("Campo 1", "Ana");
+  await fillField("Primeiro nome do cliente", "Ana");
   await pressText("Enviar");
 }
 

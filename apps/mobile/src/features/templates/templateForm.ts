@@ -83,15 +83,16 @@ export function formatIdentifier(identifier: string): string {
 export function buildParameterLabel(
   t: TFunction,
   template: Template,
-  { component, kind, name }: Parameter
+  { component, kind, name, variable }: Parameter
 ): string {
   if (kind !== "text")
     return t(`templates.parameters.${kind}`, {
       button: template.buttons[Number(name)]
     });
-  const label = /^\d+$/.test(name)
-    ? t("templates.parameters.numbered", { name })
-    : formatIdentifier(name);
+  const positionalLabel = variable
+    ? t(`templates.variables.${variable}`)
+    : t("templates.parameters.numbered", { name });
+  const label = /^\d+$/.test(name) ? positionalLabel : formatIdentifier(name);
   return component === "header"
     ? t("templates.parameters.header", { label })
     : label;

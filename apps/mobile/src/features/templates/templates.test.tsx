@@ -92,6 +92,17 @@ it("previews a prefilled parameter and a typed one", async () => {
   expect(await screen.findByText("Oi, Ana! Até sexta.")).toBeOnTheScreen();
 });
 
+it("labels a numbered parameter with its variable", async () => {
+  await openTemplateForm({
+    body: "Aqui é {{1}}.",
+    parameters: [buildParameter("body.1", { variable: "agent.name" })]
+  });
+
+  expect(await screen.findByLabelText("Seu nome")).toHaveDisplayValue(
+    "Bruno Lima"
+  );
+});
+
 it("sends separate values for {{1}} in the header and in the body", async () => {
   await openTemplateForm({
     header: "Pedido {{1}}",

@@ -26,6 +26,15 @@ export const templates = defineStrings({
       video: "Vídeo",
       file: "Documento"
     },
+    variables: {
+      contact: {
+        first_name: "Primeiro nome do cliente",
+        name: "Nome do cliente"
+      },
+      company: { name: "Empresa do cliente" },
+      agent: { name: "Seu nome" },
+      organization: { name: "Sua empresa" }
+    },
     unsupported: {
       authentication: "Indisponível: serve só para códigos de verificação.",
       location_header:
@@ -60,6 +69,12 @@ export const templates = defineStrings({
       image: "Photo",
       video: "Video",
       file: "Document"
+    },
+    variables: {
+      contact: { first_name: "Customer's first name", name: "Customer's name" },
+      company: { name: "Customer's company" },
+      agent: { name: "Your name" },
+      organization: { name: "Your company" }
     },
     unsupported: {
       authentication: "Unavailable: it's only for verification codes.",
