@@ -1,7 +1,9 @@
+from calendar import SATURDAY
 from dataclasses import dataclass, field
-from datetime import timedelta
+from datetime import datetime, timedelta
 from typing import Any
 from uuid import uuid4
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
@@ -30,6 +32,7 @@ from trato.pipelines.service import create_default_pipeline, get_pipeline
 from trato.pipelines.stages import rename_stage
 
 CORPORATE_STAGE_NAMES = ["Prospecção", "Visita técnica", "Projeto", "Contrato"]
+BUSINESS_HOURS = range(9, 18)
 
 
 @dataclass(frozen=True)
@@ -43,7 +46,7 @@ class SeedDeal:
     details: dict[str, Any] = field(default_factory=dict)
     tags: list[str] = field(default_factory=list)
     note: str | None = None
-    # Hours until each open follow-up is due, by title.
+    # Business hours until each open follow-up is due, by title.
     follow_ups: dict[str, int] = field(default_factory=dict)
     completed_follow_up: str | None = None
     company_contact_name: str | None = None
@@ -68,7 +71,7 @@ LEAD_DEALS = [
         8_750,
         0,
         tags=["dormitório"],
-        follow_ups={"Perguntar como foi a montagem": 48},
+        follow_ups={"Perguntar como foi a montagem": 18},
     ),
     SeedDeal(
         "Marcos Vinícius de Oliveira Albuquerque",
@@ -87,7 +90,7 @@ LEAD_DEALS = [
         3_200,
         17,
         tags=["painel"],
-        follow_ups={"Ligar para saber a decisão": -48},
+        follow_ups={"Ligar para saber a decisão": -17},
     ),
     SeedDeal("Helena Castro", "agent", "Novo", 0, 1, {"phone": "11 97410-2258"}, ["indicação"]),
     SeedDeal(
@@ -110,7 +113,7 @@ LEAD_DEALS = [
         3,
         {"phone": "11 99630-8124", "email": "beatriz@example.com"},
         ["arquiteta"],
-        follow_ups={"Apresentar o programa de parceria": 24},
+        follow_ups={"Apresentar o programa de parceria": 9},
     ),
 ]
 
@@ -135,7 +138,7 @@ COMPANY_DEALS = [
         19,
         {"tax_id": "12.ABC.345/01DE-35", "phone": "51 3028-7700"},
         ["saúde"],
-        follow_ups={"Propor os móveis da nova unidade": -24, "Conferir o reparo da porta": 72},
+        follow_ups={"Propor os móveis da nova unidade": -9, "Conferir o reparo da porta": 25},
         company_contact_name="Sérgio Matos",
     ),
     SeedDeal(
@@ -146,7 +149,7 @@ COMPANY_DEALS = [
         4,
         {"phone": "12 3862-5510"},
         ["hotelaria"],
-        follow_ups={"Agendar a medição das suítes": 96},
+        follow_ups={"Agendar a medição das suítes": 33},
     ),
 ]
 
@@ -233,13 +236,14 @@ def _add_company(session: Session, actor: Actor, deal: SeedDeal, card: CardDraft
 def _add_notes_and_follow_ups(
     session: Session, actor: Actor, deal: SeedDeal, subject: dict[str, Any]
 ) -> None:
-    current_hour = get_current_time().replace(minute=0, second=0, microsecond=0)
-    entered_at = current_hour - timedelta(days=deal.days_in_stage)
+    local_time = get_current_time().astimezone(ZoneInfo(actor.timezone))
+    current_hour = local_time.replace(minute=0, second=0, microsecond=0)
+    entered_at = _add_business_hours(current_hour - timedelta(days=deal.days_in_stage), -1)
     if deal.note:
         note = NoteCreate(id=uuid4(), body=deal.note, created_at=entered_at, **subject)
         create_note(session, actor, note)
     for title, due_in_hours in deal.follow_ups.items():
-        due_at = current_hour + timedelta(hours=due_in_hours)
+        due_at = _add_business_hours(current_hour, due_in_hours)
         draft = FollowUpCreate(id=uuid4(), title=title, due_at=due_at, **subject)
         create_follow_up(session, actor, draft)
     if deal.completed_follow_up:
@@ -248,6 +252,16 @@ def _add_notes_and_follow_ups(
         )
         create_follow_up(session, actor, draft)
         update_follow_up(session, actor, draft.id, FollowUpUpdate(version=1, done_at=entered_at))
+
+
+def _add_business_hours(local_time: datetime, hour_count: int) -> datetime:
+    """Add `hour_count`, which may be negative, skipping nights and weekends."""
+    step = timedelta(hours=1 if hour_count > 0 else -1)
+    for _ in range(abs(hour_count)):
+        local_time += step
+        while local_time.hour not in BUSINESS_HOURS or local_time.weekday() >= SATURDAY:
+            local_time += step
+    return local_time
 
 
 def _load_contact(session: Session, name: str) -> Contact:
