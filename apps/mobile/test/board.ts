@@ -11,14 +11,9 @@ export function getColumn(stageName) {
   return within(screen.getByLabelText(`Etapa ${stageName}`));
 }
 
-/** Presses a button of the newest sheet. A closed sheet stays mounted until its animation ends. */
-export async function pressSheetButton(name) {
-  await pressElement((await screen.findAllByRole("button", { name })).at(-1));
-}
-
 export async function moveCardTo(cardName, stageName) {
   await pressLabel(`Mover ${cardName}`);
-  await pressSheetButton(stageName);
+  await pressElement(await screen.findByRole("button", { name: stageName }));
 }
 
 /** Searches with the board's "+", and selects the result whose description matches. */

@@ -19,9 +19,3 @@ export async function openRecord(name) {
   await searchText(name);
   await pressText(name);
 }
-
-/** Reopens the form of a failed edit, and waits for the frame in which its sheet mounts. */
-export async function reviewFailedEdit() {
-  await pressText(/Toque para rever/);
-  await act(() => new Promise(requestAnimationFrame));
-}

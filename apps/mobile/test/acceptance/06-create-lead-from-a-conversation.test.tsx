@@ -1,5 +1,4 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { pressSheetButton } from "../board";
 import {
   fillField,
   openConversation,
@@ -27,7 +26,7 @@ it("puts a card of 50000 cents in the first stage and shows the origin in Histor
   await selectConversationAction("Criar lead");
   await fillField("Valor", "R$ 500,00");
 
-  await pressSheetButton("Criar lead");
+  await pressText("Criar lead");
 
   await pressText("Abrir");
   await pressText("Histórico");

@@ -1,5 +1,5 @@
 import { waitFor } from "@testing-library/react-native";
-import { getColumn, moveCardTo, openBoard, pressSheetButton } from "../board";
+import { getColumn, moveCardTo, openBoard } from "../board";
 import { fillField, pressLabel, pressText } from "../interactions";
 import { createCrmTenant } from "./support/crm";
 import { launchApp } from "./support/realServer";
@@ -18,11 +18,11 @@ it("sends an offline lead, note, follow-up and two moves exactly once after a re
   await pressText("Notas");
   await pressText("Adicionar nota");
   await fillField("Nota", "Prefere madeira clara");
-  await pressSheetButton("Salvar");
+  await pressText("Salvar");
   await pressText("Follow-ups");
   await pressText("Adicionar follow-up");
   await fillField("O que fazer", "Enviar projeto");
-  await pressSheetButton("Salvar");
+  await pressText("Salvar");
   await pressLabel("Voltar");
   await moveCardTo("Cozinha planejada", "Proposta");
   await moveCardTo("Cozinha planejada", "Negociação");

@@ -23,14 +23,14 @@ interface Props {
   /** The company to edit. Without it, the form creates one. */
   company?: Records["company"];
   initialName?: string;
-  onSaved?: (company: Records["company"]) => void;
+  onCreated?: (company: Records["company"]) => void;
   onClose: () => void;
 }
 
 export function CompanyFormSheet({
   company,
   initialName,
-  onSaved,
+  onCreated,
   onClose
 }: Props): ReactElement {
   const { t } = useTranslation();
@@ -50,13 +50,13 @@ export function CompanyFormSheet({
   });
 
   const submitForm = handleSubmit(values => {
-    if (company)
-      commitEdit(values, changes => updateCompany(workspace, company, changes));
-    const savedCompany = company
-      ? { ...company, ...values }
-      : createCompany(workspace, values);
     onClose();
-    onSaved?.(savedCompany);
+    if (company)
+      return commitEdit(values, changes =>
+        updateCompany(workspace, company, changes)
+      );
+    const createdCompany = createCompany(workspace, values);
+    onCreated?.(createdCompany);
   });
 
   return (

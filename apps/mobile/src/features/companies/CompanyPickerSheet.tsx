@@ -43,7 +43,7 @@ export function CompanyPickerSheet({
     return (
       <CompanyFormSheet
         initialName={text.trim()}
-        onSaved={company => onSelect(company.id)}
+        onCreated={company => onSelect(company.id)}
         onClose={onClose}
       />
     );

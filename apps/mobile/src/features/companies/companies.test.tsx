@@ -11,11 +11,7 @@ import {
   pressLabel,
   pressText
 } from "../../../test/interactions";
-import {
-  openRecord,
-  openSearch,
-  reviewFailedEdit
-} from "../../../test/recordInteractions";
+import { openRecord, openSearch } from "../../../test/recordInteractions";
 
 let server;
 
@@ -126,8 +122,8 @@ describe("editing a company", () => {
     ]);
     await pressText("Salvar");
 
-    await reviewFailedEdit();
-    await pressElement(screen.getAllByText("Salvar").at(-1));
+    await pressText(/Toque para rever/);
+    await pressText("Salvar");
 
     expect(server.records.getRecord("company", company.id)).toMatchObject({
       name: "Padaria Lua",
@@ -178,8 +174,9 @@ describe("the company field", () => {
     await fillField("Buscar empresa", "Mercado Sol");
     await pressText("Nova empresa");
     await screen.findByLabelText("CNPJ");
-    await pressElement(screen.getAllByText("Salvar").at(-1));
-    await pressElement(screen.getAllByText("Salvar")[0]);
+    const [saveLeadButton, saveCompanyButton] = screen.getAllByText("Salvar");
+    await pressElement(saveCompanyButton);
+    await pressElement(saveLeadButton);
 
     expect(server.records.getRecord("company", getLeadCompanyId()).name).toBe(
       "Mercado Sol"

@@ -1,5 +1,4 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useNavigation } from "@react-navigation/native";
 import type { Records } from "@trato/shared/api";
 import { normalizePhoneNumber } from "@trato/shared/phone";
 import type { ReactElement } from "react";
@@ -13,6 +12,7 @@ import { CompanyField } from "../companies/CompanyField";
 import { getFieldProps } from "../records/fieldProps";
 import { formatFields } from "../records/formatFields";
 import { useEditSession } from "../records/useEditSession";
+import { useOpenProfile } from "../records/useOpenProfile";
 import { createContact, updateContact } from "./contactMutations";
 import { buildContactSchema } from "./contactSchema";
 import { KnownContactLink } from "./KnownContactLink";
@@ -39,7 +39,7 @@ export function ContactFormSheet({
   onClose
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openProfile = useOpenProfile();
   const workspace = useWorkspace();
   const confirmAction = useConfirm();
   const { initialRecord = initialFields, commitEdit } = useEditSession(
@@ -78,7 +78,7 @@ export function ContactFormSheet({
   function selectContact(selected: Contact): void {
     onClose();
     if (onUseExisting) onUseExisting(selected);
-    else navigation.navigate("Contact", { contactId: selected.id });
+    else openProfile({ type: "contact", id: selected.id });
   }
 
   function confirmSelection(selected: Contact): void {

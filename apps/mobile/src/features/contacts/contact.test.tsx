@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { FakeServer } from "../../../dev/fakeServer/fakeServer";
 import { buildConversation } from "../../../dev/fakeServer/routes/conversations";
@@ -100,9 +100,8 @@ it("copies a detail", async () => {
 it("creates a lead for the contact", async () => {
   await openContact();
 
+  await pressText("Novo lead");
   await pressText("Criar lead");
-  await screen.findByLabelText("Nome");
-  await pressElement(screen.getAllByText("Criar lead").at(-1));
 
   expect(server.records.listRecords("lead")).toMatchObject([
     { contact_id: contact.id }
@@ -136,12 +135,8 @@ it("creates a refused contact once its number is corrected", async () => {
   await device.setNetworkMode("online");
 
   await pressText(/^Já existe um contato/);
-  await screen.findByText("Editar contato");
-  fireEvent.changeText(
-    screen.getAllByLabelText("Telefone").at(-1),
-    "11987654322"
-  );
-  await pressElement(screen.getAllByText("Salvar").at(-1));
+  await fillField("Telefone", "11987654322");
+  await pressText("Salvar");
 
   expect(server.records.listRecords("contact")).toMatchObject([
     contact,

@@ -24,6 +24,18 @@ export function buildConversationsQuery(
   };
 }
 
+/** Selects the contact's leads, newest first. */
+export function buildContactLeadsQuery(
+  contactId: string | null
+): RecordQuery<"lead"> {
+  return {
+    recordType: "lead",
+    where: "payload ->> 'contact_id' = ?",
+    params: [contactId],
+    orderBy: "julianday(payload ->> 'created_at') DESC"
+  };
+}
+
 /** Also finds a contact that is cached only as part of a conversation. */
 export function findContactByPhone(
   { cache }: Workspace,

@@ -4,7 +4,7 @@ import type { Workspace } from "../../services/workspace";
 import { buildConversationsQuery, findContactByPhone } from "./contactQueries";
 
 /** A contact or conversation that the outbox created, and that the server already had. */
-export interface Duplicate {
+interface Duplicate {
   localId: string;
   serverId: string;
   /** True if the failed entry holds typed text that the server's record lacks. */

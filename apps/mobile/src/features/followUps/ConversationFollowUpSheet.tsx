@@ -1,7 +1,7 @@
 import type { Records } from "@trato/shared/api";
 import type { ReactElement } from "react";
 import { useWorkspace } from "../../hooks/useWorkspace";
-import { findOrCreateContactLead } from "../pipeline/leadMutations";
+import { findOrCreateContactLead } from "../records/leadMutations";
 import { FollowUpFormSheet } from "./FollowUpFormSheet";
 import { createFollowUp, type FollowUpFields } from "./followUpMutations";
 

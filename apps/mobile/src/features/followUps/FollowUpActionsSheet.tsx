@@ -9,7 +9,7 @@ import { Sheet } from "../../components/ui/Sheet";
 import { useToast } from "../../components/ui/ToastProvider";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { formatDayAndTime } from "../../i18n/dates";
-import { getSubject } from "../pipeline/getSubject";
+import { getSubject } from "../records/subject";
 import { listDuePresets } from "./duePresets";
 import { deleteFollowUp, updateFollowUp } from "./followUpMutations";
 import { FollowUpSheet } from "./FollowUpSheet";
@@ -77,12 +77,12 @@ export function FollowUpActionsSheet({
               onPress={() => rescheduleFollowUp(dueAt)}
             />
           ))}
+          <Divider />
           <OptionRow
-            icon="calendar"
-            label={t("followUps.chooseTime")}
+            icon="pencil"
+            label={t("followUps.edit")}
             onPress={() => setIsEditing(true)}
           />
-          <Divider />
         </>
       )}
       <OptionRow

@@ -12,8 +12,9 @@ import { useServices } from "../../hooks/useServices";
 import { useCurrentUser, useWorkspace } from "../../hooks/useWorkspace";
 import { formatDayAndTime } from "../../i18n/dates";
 import { OwnerAvatar } from "../pipeline/OwnerAvatar";
-import { getSubject } from "../pipeline/getSubject";
-import { useOpenSubject } from "../pipeline/useOpenSubject";
+import { joinDetails } from "../records/formatFields";
+import { getSubject } from "../records/subject";
+import { useOpenProfile } from "../records/useOpenProfile";
 import { FollowUpActionsSheet } from "./FollowUpActionsSheet";
 import { updateFollowUp } from "./followUpMutations";
 import { isOverdue } from "./isOverdue";
@@ -37,14 +38,15 @@ export const FollowUpRow = memo(function FollowUpRow({
   const user = useCurrentUser();
   const { haptics } = useServices().platform;
   const showToast = useToast();
-  const openSubject = useOpenSubject();
+  const openProfile = useOpenProfile();
   // A record rather than a flag: FlashList can recycle this row while its sheet is open.
   const [sheetFollowUp, setSheetFollowUp] = useState<
     Records["follow_up"] | null
   >(null);
   const { title } = followUp;
   const isDone = followUp.done_at !== null;
-  const dueColor = isOverdue(followUp, now) ? "danger" : "textTertiary";
+  const isPastDue = isOverdue(followUp, now);
+  const dueColor = isPastDue ? "danger" : "textTertiary";
   const openActions = (): void => setSheetFollowUp(followUp);
   const reopenFollowUp = (): void =>
     updateFollowUp(workspace, followUp, { done_at: null });
@@ -77,7 +79,7 @@ export const FollowUpRow = memo(function FollowUpRow({
       </Touchable>
       <Touchable
         onPress={
-          hasSubjectLink ? () => openSubject(getSubject(followUp)) : openActions
+          hasSubjectLink ? () => openProfile(getSubject(followUp)) : openActions
         }
         onLongPress={openActions}
         style={styles.texts}
@@ -97,7 +99,11 @@ export const FollowUpRow = memo(function FollowUpRow({
             </Text>
           )}
           <Text variant="notice" color={dueColor}>
-            {formatDayAndTime(t, followUp.due_at, now)}
+            {joinDetails([
+              // Outside a record, overdue rows have their own heading.
+              isPastDue && !hasSubjectLink && t("followUps.overdue"),
+              formatDayAndTime(t, followUp.due_at, now)
+            ])}
           </Text>
         </View>
       </Touchable>

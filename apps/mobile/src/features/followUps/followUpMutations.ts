@@ -1,5 +1,6 @@
 import type { Records } from "@trato/shared/api";
 import { v4 as createUuid } from "uuid";
+import type { LocalChange } from "../../data/localChanges";
 import { buildRequest } from "../../services/api/requests";
 import type { Workspace } from "../../services/workspace";
 import { getSubjectKeys, type Subject } from "../records/subject";
@@ -65,14 +66,31 @@ export function updateFollowUp(
 
 export function deleteFollowUp(
   workspace: Workspace,
-  { id, title }: FollowUp
+  { id, title, subject_id, due_at }: FollowUp
 ): void {
+  // A deleted record cannot be queried, so useNextFollowUpTime cannot adjust for this write.
+  const cardChanges = workspace.cache
+    .listRecords({
+      recordType: "card",
+      where:
+        "payload ->> 'subject_id' = ? AND julianday(payload ->> 'next_follow_up_at') = julianday(?)",
+      params: [subject_id, due_at]
+    })
+    .map((card): LocalChange => ({
+      action: "update",
+      recordType: "card",
+      id: card.id,
+      fields: { next_follow_up_at: null }
+    }));
   workspace.outbox.enqueueMutation({
     request: buildRequest("delete", "/follow-ups/{follow_up_id}", {
       path: { follow_up_id: id }
     }),
     recordType: "follow_up",
-    changes: [{ action: "delete", recordType: "follow_up", id }],
+    changes: [
+      { action: "delete", recordType: "follow_up", id },
+      ...cardChanges
+    ],
     summary: title,
     onRejection: "revert"
   });

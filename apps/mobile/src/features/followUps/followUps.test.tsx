@@ -3,7 +3,12 @@ import { subDays } from "date-fns/subDays";
 import { FakeServer } from "../../../dev/fakeServer/fakeServer";
 import { buildFollowUp } from "../../../dev/fakeServer/routes/myDay";
 import { renderSignedInApp } from "../../../test/fakeServerDevice";
-import { fillField, pressLabel, pressText } from "../../../test/interactions";
+import {
+  fillField,
+  pressElement,
+  pressLabel,
+  pressText
+} from "../../../test/interactions";
 
 let server, followUp;
 
@@ -24,7 +29,7 @@ const getSavedFollowUp = () =>
 
 async function openEditForm() {
   await pressLabel("Opções de Enviar proposta");
-  await pressText("Outra data ou editar");
+  await pressText("Editar título ou data");
 }
 
 it("sends an undo with the version that the completion produced", async () => {
@@ -38,6 +43,25 @@ it("sends an undo with the version that the completion produced", async () => {
     { body: { done_at: expect.any(String), version: 1 } },
     { body: { done_at: null, version: 2 } }
   ]);
+});
+
+describe("the undo toast", () => {
+  beforeEach(() =>
+    jest.useFakeTimers({
+      doNotFake: ["queueMicrotask", "setImmediate", "nextTick"]
+    })
+  );
+  afterEach(() => jest.useRealTimers());
+
+  it("expires after 5 s", async () => {
+    await pressElement(screen.getByLabelText("Concluir Enviar proposta"));
+    await act(() => jest.advanceTimersByTimeAsync(4999));
+    expect(screen.getByText("Desfazer")).toBeOnTheScreen();
+
+    await act(() => jest.advanceTimersByTimeAsync(1));
+
+    expect(screen.queryByText("Desfazer")).not.toBeOnTheScreen();
+  });
 });
 
 it("moves an overdue follow-up to Upcoming with a preset", async () => {

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Banner } from "../../components/ui/Banner";
 import { Icon, type IconName } from "../../components/ui/Icon";
 import { Text } from "../../components/ui/Text";
@@ -19,22 +19,20 @@ interface Tile {
   color: ColorName;
 }
 
-const TILE_ROWS: Tile[][] = [
-  [
-    { indicator: "open_conversations", icon: "message-circle", color: "text" },
-    { indicator: "unread_conversations", icon: "mail", color: "accent" },
-    {
-      indicator: "unanswered_conversations",
-      icon: "hourglass",
-      color: "warning"
-    }
-  ],
-  [
-    { indicator: "overdue_follow_ups", icon: "alarm-clock", color: "danger" },
-    { indicator: "won_this_month", icon: "trophy", color: "success" }
-  ]
+const TILES: Tile[] = [
+  { indicator: "open_conversations", icon: "message-circle", color: "text" },
+  { indicator: "unread_conversations", icon: "mail", color: "accent" },
+  {
+    indicator: "unanswered_conversations",
+    icon: "hourglass",
+    color: "warning"
+  },
+  { indicator: "overdue_follow_ups", icon: "alarm-clock", color: "danger" },
+  { indicator: "won_this_month", icon: "trophy", color: "success" }
 ];
 const MAX_COUNT_BESIDE_ICON = 999;
+// Fits the longest word of an indicator's name at a font scale of 1.
+const MIN_TILE_WIDTH = 88;
 
 interface Props {
   indicators: Indicators;
@@ -46,6 +44,9 @@ export function IndicatorGrid({ indicators, scope }: Props): ReactElement {
   const navigation = useNavigation();
   const styles = useStyles();
   const isOffline = useIsOffline();
+  const { width, fontScale } = useWindowDimensions();
+  // With the gutters, a quarter of the window gives three tiles a row. Large text gives fewer.
+  const flexBasis = Math.max(width / 4, MIN_TILE_WIDTH * fontScale);
 
   function renderTile({ indicator, icon, color }: Tile): ReactElement {
     const count = indicators.counts?.[indicator];
@@ -58,7 +59,7 @@ export function IndicatorGrid({ indicators, scope }: Props): ReactElement {
         feedback="fill"
         aria-label={`${count ?? t("common.loading")}, ${name}`}
         onPress={() => navigation.navigate("Indicator", { indicator, scope })}
-        style={styles.tile}
+        style={[styles.tile, { flexBasis }]}
       >
         <View style={styles.countLine}>
           <Text
@@ -70,11 +71,7 @@ export function IndicatorGrid({ indicators, scope }: Props): ReactElement {
           </Text>
           {!isLong && <Icon name={icon} size={18} color={countColor} />}
         </View>
-        <Text
-          variant="caption"
-          color="textSecondary"
-          maxFontSizeMultiplier={1.2}
-        >
+        <Text variant="caption" color="textSecondary">
           {name}
         </Text>
       </Touchable>
@@ -83,11 +80,7 @@ export function IndicatorGrid({ indicators, scope }: Props): ReactElement {
 
   return (
     <View style={styles.grid}>
-      {TILE_ROWS.map((tiles, index) => (
-        <View key={index} style={styles.row}>
-          {tiles.map(renderTile)}
-        </View>
-      ))}
+      <View style={styles.tiles}>{TILES.map(renderTile)}</View>
       {indicators.errorCode !== null && !isOffline && (
         <Banner
           tone="warning"
@@ -102,9 +95,9 @@ export function IndicatorGrid({ indicators, scope }: Props): ReactElement {
 
 const useStyles = createThemedStyles(colors => ({
   grid: { gap: 8, paddingHorizontal: GUTTER, paddingTop: 8 },
-  row: { flexDirection: "row", gap: 8 },
+  tiles: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
   tile: {
-    flex: 1,
+    flexGrow: 1,
     paddingHorizontal: 10,
     paddingTop: 8,
     paddingBottom: 12,

@@ -11,7 +11,7 @@ import { useSyncedList, type SyncedList } from "../../hooks/useSyncedList";
 import { buildRequest } from "../../services/api/requests";
 import { FollowUpDivider, FollowUpRow } from "../followUps/FollowUpRow";
 import { ConversationRow } from "../inbox/ConversationRow";
-import { CARD_ORDER } from "../pipeline/StageColumn";
+import { CARD_ORDER } from "../pipeline/boardRequests";
 import type { Indicator } from "./useIndicators";
 import { useOpenFollowUps } from "./useOpenFollowUps";
 import {

@@ -5,18 +5,17 @@ import { addDays } from "date-fns/addDays";
 import { endOfDay } from "date-fns/endOfDay";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import { LoadPlaceholder } from "../../components/LoadPlaceholder";
 import { TabScreen } from "../../components/TabScreen";
-import { Button } from "../../components/ui/Button";
 import { Chip, ChipRow } from "../../components/ui/Chip";
 import { SectionHeading } from "../../components/ui/Group";
 import { IconButton } from "../../components/ui/IconButton";
+import { ListFooterButton } from "../../components/ui/ListFooterButton";
 import { useCurrentTime } from "../../hooks/useCurrentTime";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
 import { useCurrentUser } from "../../hooks/useWorkspace";
-import { GUTTER } from "../../styles/theme";
 import { FollowUpDivider, FollowUpRow } from "../followUps/FollowUpRow";
+import { useBoardPrefetch } from "../pipeline/useBoardPrefetch";
 import { IndicatorGrid } from "./IndicatorGrid";
 import { useIndicators } from "./useIndicators";
 import { useOpenFollowUps } from "./useOpenFollowUps";
@@ -45,6 +44,8 @@ export function MyDayScreen(): ReactElement {
   });
   const indicators = useIndicators(scope, now, overdue.items.length);
   const refreshProps = usePullToRefresh(reloadScreen);
+  // This is the first screen after sign-in; the Pipeline tab mounts only when it is opened.
+  useBoardPrefetch();
 
   async function reloadScreen(): Promise<void> {
     await Promise.all([
@@ -60,19 +61,15 @@ export function MyDayScreen(): ReactElement {
     if (item !== "showAllOverdue")
       return <SectionHeading title={t(`myDay.${item}`)} />;
     return (
-      <View style={styles.button}>
-        <Button
-          isCompact
-          variant="neutral"
-          label={t("myDay.showAllOverdue")}
-          onPress={() =>
-            navigation.navigate("Indicator", {
-              indicator: "overdue_follow_ups",
-              scope
-            })
-          }
-        />
-      </View>
+      <ListFooterButton
+        label={t("myDay.showAllOverdue")}
+        onPress={() =>
+          navigation.navigate("Indicator", {
+            indicator: "overdue_follow_ups",
+            scope
+          })
+        }
+      />
     );
   }
 
@@ -149,7 +146,3 @@ function RowSeparator({
     typeof leadingItem === "object" && typeof trailingItem === "object";
   return isBetweenFollowUps ? <FollowUpDivider /> : null;
 }
-
-const styles = StyleSheet.create({
-  button: { paddingHorizontal: GUTTER, paddingTop: 4 }
-});

@@ -1,13 +1,13 @@
 import type { Records } from "@trato/shared/api";
-import { formatBrlAmount } from "@trato/shared/money";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Avatar } from "../../components/ui/Avatar";
-import { OptionRow } from "../../components/ui/OptionRow";
+import { GroupRow } from "../../components/ui/Group";
 import { useRecord } from "../../hooks/useRecords";
 import { formatDay } from "../../i18n/dates";
-import { getSubject } from "../pipeline/getSubject";
-import { useOpenSubject } from "../pipeline/useOpenSubject";
+import { formatCardValue } from "../pipeline/formatCardValue";
+import { getSubject } from "../records/subject";
+import { useOpenProfile } from "../records/useOpenProfile";
 import { joinDetails } from "../records/formatFields";
 
 interface Props {
@@ -17,18 +17,18 @@ interface Props {
 
 export function WonCardRow({ card, now }: Props): ReactElement {
   const { t } = useTranslation();
-  const openSubject = useOpenSubject();
+  const openProfile = useOpenProfile();
   const owner = useRecord("user", card.owner_id);
   return (
-    <OptionRow
+    <GroupRow
       leading={<Avatar name={card.subject_name} />}
-      label={card.subject_name}
-      description={joinDetails([
-        formatBrlAmount(card.value_cents),
+      title={card.subject_name}
+      detail={joinDetails([
+        formatCardValue(t, card),
         formatDay(t, card.stage_entered_at, now),
         owner?.name
       ])}
-      onPress={() => openSubject(getSubject(card))}
+      onPress={() => openProfile(getSubject(card))}
     />
   );
 }

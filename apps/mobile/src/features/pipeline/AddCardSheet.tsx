@@ -8,14 +8,12 @@ import { SearchField } from "../../components/ui/SearchField";
 import { Sheet } from "../../components/ui/Sheet";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { CompanyFormSheet } from "../companies/CompanyFormSheet";
+import { buildContactLeadsQuery } from "../contacts/contactQueries";
 import { formatFields, joinDetails } from "../records/formatFields";
+import { findOrCreateContactLead } from "../records/leadMutations";
 import type { Subject } from "../records/subject";
 import { useRecordSearch } from "../search/useRecordSearch";
 import { CreateLeadSheet } from "./CreateLeadSheet";
-import {
-  buildContactLeadsQuery,
-  findOrCreateContactLead
-} from "./leadMutations";
 import { useAddCard } from "./useAddCard";
 import { useExistingCardToast } from "./useExistingCardToast";
 import { getFirstStage } from "./usePipelines";
@@ -98,7 +96,7 @@ export function AddCardSheet({
     return (
       <CompanyFormSheet
         initialName={text.trim()}
-        onSaved={company => addSubject("company", company)}
+        onCreated={company => addSubject("company", company)}
         onClose={onClose}
       />
     );
@@ -109,6 +107,7 @@ export function AddCardSheet({
         label={t("pipeline.addSearch")}
         value={text}
         onChangeText={setText}
+        autoFocus
       />
       {contacts.map(contact => (
         <OptionRow
@@ -131,7 +130,7 @@ export function AddCardSheet({
       {leads.map(lead => (
         <OptionRow
           key={lead.id}
-          icon="target"
+          icon="handshake"
           label={lead.name}
           description={t("records.types.lead")}
           onPress={() => addSubject("lead", lead)}

@@ -9,6 +9,7 @@ import { Button } from "../../components/ui/Button";
 import { useConfirm } from "../../components/ui/ConfirmProvider";
 import { FormSheet } from "../../components/ui/FormSheet";
 import { useWorkspace } from "../../hooks/useWorkspace";
+import { useEditSession } from "../records/useEditSession";
 import { buildValueSchema, OwnerField, ValueField } from "./cardFields";
 import { deleteCard, updateCard } from "./cardMutations";
 
@@ -21,29 +22,20 @@ export function CardEditSheet({ card, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const confirmAction = useConfirm();
-  const {
-    control,
-    handleSubmit,
-    formState: { isDirty, dirtyFields }
-  } = useForm({
+  const { initialRecord = card, commitEdit } = useEditSession("card", card);
+  const { value_cents, owner_id } = initialRecord;
+  const { control, handleSubmit, formState } = useForm({
     defaultValues: {
-      value_cents:
-        card.value_cents > 0 ? formatBrlAmount(card.value_cents) : "",
-      owner_id: card.owner_id
+      value_cents: value_cents > 0 ? formatBrlAmount(value_cents) : "",
+      owner_id
     },
     resolver: zodResolver(
       z.object({ value_cents: buildValueSchema(t), owner_id: z.string() })
     )
   });
 
-  // Only the changed fields are sent, so a colleague's change to the other one is kept.
-  const submitForm = handleSubmit(({ value_cents, owner_id }) => {
-    if (isDirty) {
-      updateCard(workspace, card, {
-        ...(dirtyFields.value_cents && { value_cents }),
-        ...(dirtyFields.owner_id && { owner_id })
-      });
-    }
+  const submitForm = handleSubmit(values => {
+    commitEdit(values, changes => updateCard(workspace, card, changes));
     onClose();
   });
 
@@ -64,7 +56,7 @@ export function CardEditSheet({ card, onClose }: Props): ReactElement {
     <FormSheet
       title={t("pipeline.editTitle")}
       submitLabel={t("common.save")}
-      hasUnsavedInput={isDirty}
+      hasUnsavedInput={formState.isDirty}
       onSubmit={() => void submitForm()}
       onClose={onClose}
     >

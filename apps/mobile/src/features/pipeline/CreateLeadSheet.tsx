@@ -5,7 +5,6 @@ import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import * as z from "zod/mini";
-import { Banner } from "../../components/ui/Banner";
 import { FormSheet } from "../../components/ui/FormSheet";
 import {
   SelectField,
@@ -13,18 +12,14 @@ import {
 } from "../../components/ui/SelectField";
 import { TextField } from "../../components/ui/TextField";
 import { useToast } from "../../components/ui/ToastProvider";
-import { useRecords } from "../../hooks/useRecords";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { CompanyField } from "../companies/CompanyField";
 import { getFieldProps } from "../records/fieldProps";
 import { buildNameSchema } from "../records/fieldSchemas";
+import { createLead } from "../records/leadMutations";
+import { useOpenProfile } from "../records/useOpenProfile";
 import { buildValueSchema, OwnerField, ValueField } from "./cardFields";
-import {
-  buildContactLeadsQuery,
-  createLead,
-  type LeadContact
-} from "./leadMutations";
-import { useOpenSubject } from "./useOpenSubject";
+import { ExistingLeadBanner } from "./ExistingLeadBanner";
 import {
   getFirstStage,
   usePipelines,
@@ -33,7 +28,7 @@ import {
 
 interface Props {
   conversation?: Records["conversation"];
-  contact?: LeadContact;
+  contact?: Records["contact"];
   /** Default: the contact's name. */
   initialName?: string;
   onClose: () => void;
@@ -48,11 +43,9 @@ export function CreateLeadSheet({
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const showToast = useToast();
-  const openSubject = useOpenSubject();
+  const openProfile = useOpenProfile();
   const pipelines = usePipelines();
   const defaultPipeline = useSelectedPipeline();
-  const contactId = contact?.id ?? null;
-  const [existingLead] = useRecords(buildContactLeadsQuery(contactId));
   const { control, handleSubmit, formState, setValue } = useForm({
     defaultValues: {
       name: initialName,
@@ -87,14 +80,14 @@ export function CreateLeadSheet({
       {
         name,
         company_id,
-        contact_id: contactId,
+        contact_id: contact?.id ?? null,
         source_conversation_id: conversation?.id ?? null
       },
       pipeline && cardFields
     );
     showToast({
       text: t("pipeline.leadCreated"),
-      action: { label: t("common.open"), onPress: () => openSubject(lead) }
+      action: { label: t("common.open"), onPress: () => openProfile(lead) }
     });
     onClose();
   });
@@ -107,16 +100,8 @@ export function CreateLeadSheet({
       onSubmit={() => void submitForm()}
       onClose={onClose}
     >
-      {existingLead && (
-        <Banner
-          tone="warning"
-          icon="info"
-          text={t("pipeline.contactHasLead", { name: existingLead.name })}
-          onPress={() => {
-            onClose();
-            openSubject({ ...existingLead, type: "lead" });
-          }}
-        />
+      {contact && (
+        <ExistingLeadBanner contactId={contact.id} onOpen={onClose} />
       )}
       <TextField control={control} {...getFieldProps(t, "name")} />
       {pipeline && (

@@ -65,7 +65,7 @@ export function MoveCardSheet({ card, onClose }: Props): ReactElement {
   }
   return (
     <Sheet
-      title={t("pipeline.moveTitle", { name: card.subject_name })}
+      title={t("pipeline.moveLabel", { name: card.subject_name })}
       onClose={onClose}
     >
       {pipeline?.stages.map(stage => (

@@ -1,5 +1,4 @@
 import type { Records } from "@trato/shared/api";
-import { formatBrlAmount } from "@trato/shared/money";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -8,10 +7,11 @@ import { Icon } from "../../components/ui/Icon";
 import { Text } from "../../components/ui/Text";
 import { Touchable } from "../../components/ui/Touchable";
 import { createThemedStyles } from "../../styles/useTheme";
+import { getSubject } from "../records/subject";
+import { useOpenProfile } from "../records/useOpenProfile";
 import { FollowUpMark } from "./FollowUpMark";
-import { getSubject } from "./getSubject";
+import { formatCardValue } from "./formatCardValue";
 import { OwnerAvatar } from "./OwnerAvatar";
-import { useOpenSubject } from "./useOpenSubject";
 
 interface Props {
   card: Records["card"];
@@ -29,7 +29,7 @@ export const PipelineCard = memo(function PipelineCard({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const openSubject = useOpenSubject();
+  const openProfile = useOpenProfile();
   const dayCount = Math.max(
     0,
     differenceInCalendarDays(now, card.stage_entered_at)
@@ -39,7 +39,7 @@ export const PipelineCard = memo(function PipelineCard({
   return (
     <View style={styles.card}>
       <Touchable
-        onPress={() => openSubject(getSubject(card))}
+        onPress={() => openProfile(getSubject(card))}
         onLongPress={() => onMove(card)}
         style={styles.content}
       >
@@ -56,7 +56,7 @@ export const PipelineCard = memo(function PipelineCard({
             variant="detail"
             color={card.value_cents > 0 ? "text" : "textTertiary"}
           >
-            {formatBrlAmount(card.value_cents)}
+            {formatCardValue(t, card)}
           </Text>
           <View
             aria-label={t("pipeline.daysInStageLabel", { count: dayCount })}

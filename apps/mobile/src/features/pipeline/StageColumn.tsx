@@ -8,17 +8,15 @@ import { LoadPlaceholder } from "../../components/LoadPlaceholder";
 import { Text } from "../../components/ui/Text";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
 import { useSyncedList } from "../../hooks/useSyncedList";
-import { buildRequest } from "../../services/api/requests";
 import { useTheme } from "../../styles/useTheme";
 import { joinDetails } from "../records/formatFields";
+import {
+  buildStageCardsRequest,
+  CARD_ORDER,
+  STAGE_PAGE_SIZE
+} from "./boardRequests";
 import { PipelineCard } from "./PipelineCard";
 import { StageIcon } from "./StageIcon";
-
-const PAGE_SIZE = 25;
-
-/** The order of GET /cards. */
-export const CARD_ORDER =
-  "julianday(payload ->> 'stage_entered_at') DESC, id DESC";
 
 interface Props {
   stage: Schemas["StageOut"];
@@ -49,11 +47,9 @@ export function StageColumn({
       where: "payload ->> 'stage_id' = ?",
       params: [stage.id],
       orderBy: CARD_ORDER,
-      limit: PAGE_SIZE
+      limit: STAGE_PAGE_SIZE
     },
-    buildRequest("get", "/cards", {
-      query: { stage_id: stage.id, limit: PAGE_SIZE }
-    })
+    buildStageCardsRequest(stage.id)
   );
   const refreshProps = usePullToRefresh(() =>
     Promise.all([cards.reload(), onRefresh()])

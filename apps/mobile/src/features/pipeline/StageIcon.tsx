@@ -1,7 +1,12 @@
 import type { Schemas } from "@trato/shared/api";
 import type { ReactElement } from "react";
-import { Icon } from "../../components/ui/Icon";
-import { STAGE_ICONS } from "../records/stageIcons";
+import { Icon, type IconName } from "../../components/ui/Icon";
+
+export const STAGE_ICONS: Record<Schemas["StageKind"], IconName> = {
+  open: "square-kanban",
+  won: "trophy",
+  lost: "circle-x"
+};
 
 const STAGE_COLORS = {
   open: "textSecondary",
@@ -11,11 +16,8 @@ const STAGE_COLORS = {
 
 interface Props {
   kind: Schemas["StageKind"];
-  size?: number;
 }
 
-export function StageIcon({ kind, size = 18 }: Props): ReactElement {
-  return (
-    <Icon name={STAGE_ICONS[kind]} color={STAGE_COLORS[kind]} size={size} />
-  );
+export function StageIcon({ kind }: Props): ReactElement {
+  return <Icon name={STAGE_ICONS[kind]} color={STAGE_COLORS[kind]} size={18} />;
 }

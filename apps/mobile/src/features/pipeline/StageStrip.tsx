@@ -1,12 +1,12 @@
 import type { Schemas } from "@trato/shared/api";
-import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
-import { Text } from "../../components/ui/Text";
-import { Touchable } from "../../components/ui/Touchable";
+import { useEffect, useRef, useState, type ReactElement } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { Chip } from "../../components/ui/Chip";
 import { GUTTER } from "../../styles/theme";
-import { createThemedStyles } from "../../styles/useTheme";
-import { StageIcon } from "./StageIcon";
+import { joinDetails } from "../records/formatFields";
+
+// The previous stage's chip stays partly visible, so that it can be tapped.
+const PREVIOUS_CHIP_VISIBLE_WIDTH = 72;
 
 interface Props {
   stages: Schemas["StageOut"][];
@@ -15,68 +15,55 @@ interface Props {
   onSelect: (index: number) => void;
 }
 
-/** An overview of the board: one segment for each stage, with its card count. */
+/** One chip for each stage, with its card count. It scrolls to keep the selected chip in view. */
 export function StageStrip({
   stages,
   totals,
   selectedIndex,
   onSelect
 }: Props): ReactElement {
-  const { t } = useTranslation();
-  const styles = useStyles();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [offsetsByIndex, setOffsetsByIndex] = useState<Record<number, number>>(
+    {}
+  );
+  const selectedOffset = offsetsByIndex[selectedIndex] ?? 0;
+
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({
+      x: Math.max(0, selectedOffset - PREVIOUS_CHIP_VISIBLE_WIDTH)
+    });
+  }, [selectedOffset]);
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
       contentContainerStyle={styles.content}
     >
       {stages.map((stage, index) => (
-        <Touchable
+        <View
           key={stage.id}
-          aria-label={t("pipeline.showStage", { stage: stage.name })}
-          aria-selected={index === selectedIndex}
-          onPress={() => onSelect(index)}
-          style={styles.target}
+          onLayout={({ nativeEvent: { layout } }) =>
+            setOffsetsByIndex(offsets => ({ ...offsets, [index]: layout.x }))
+          }
         >
-          <View
-            style={[
-              styles.segment,
-              index === selectedIndex && styles.selectedSegment
-            ]}
-          >
-            {stage.kind !== "open" && <StageIcon kind={stage.kind} size={12} />}
-            <Text
-              variant="label"
-              color={index === selectedIndex ? "accent" : "textSecondary"}
-            >
-              {totals?.[index]?.card_count ?? "–"}
-            </Text>
-          </View>
-        </Touchable>
+          <Chip
+            label={joinDetails([
+              stage.name,
+              totals?.[index]?.card_count.toString()
+            ])}
+            isSelected={index === selectedIndex}
+            onPress={() => onSelect(index)}
+          />
+        </View>
       ))}
     </ScrollView>
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0 },
-  content: { flexGrow: 1, gap: 4, paddingHorizontal: GUTTER },
-  target: { flexGrow: 1, justifyContent: "center", paddingBottom: 8 },
-  segment: {
-    flexDirection: "row",
-    alignItems: "center",
-    justifyContent: "center",
-    gap: 3,
-    minHeight: 28,
-    paddingHorizontal: 6,
-    borderRadius: 999,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.muted
-  },
-  selectedSegment: {
-    borderColor: colors.accent,
-    backgroundColor: colors.accentTint
-  }
-}));
+  content: { gap: 8, paddingHorizontal: GUTTER, paddingBottom: 6 }
+});

@@ -1,20 +1,21 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { addDays } from "date-fns/addDays";
+import { ScrollView } from "react-native";
 import { FakeServer } from "../../../dev/fakeServer/fakeServer";
 import { buildFollowUp } from "../../../dev/fakeServer/routes/myDay";
 import {
   buildCard,
   buildPipeline
 } from "../../../dev/fakeServer/routes/pipelines";
-import {
-  getColumn,
-  moveCardTo,
-  openBoard,
-  pressSheetButton
-} from "../../../test/board";
+import { getColumn, moveCardTo, openBoard } from "../../../test/board";
 import { renderSignedInApp } from "../../../test/fakeServerDevice";
-import { pressLabel, pressText } from "../../../test/interactions";
+import {
+  pressElement,
+  pressLabel,
+  pressText
+} from "../../../test/interactions";
 import { THROTTLE_INTERVAL_MS } from "../../services/sync/aggregateLoader";
+import { STAGE_PAGE_SIZE } from "./boardRequests";
 
 const MOVE_PATH = "/cards/{card_id}/move";
 
@@ -67,6 +68,48 @@ it("counts the cards of pages that are not loaded", async () => {
   ).toBeOnTheScreen();
 });
 
+it("fetches a column's second page at the end of the first", async () => {
+  for (let index = 0; index < STAGE_PAGE_SIZE; index++)
+    server.records.saveRecord("card", buildCard(stages[0]));
+  const device = await renderBoard();
+  const listCachedCards = () =>
+    device.workspace.cache.listRecords({ recordType: "card" });
+  expect(listCachedCards()).toHaveLength(STAGE_PAGE_SIZE);
+
+  const [firstCard] = getColumn("Novo").getAllByText("Ana Souza");
+  await act(async () => fireEvent(firstCard, "endReached"));
+
+  expect(listCachedCards()).toHaveLength(STAGE_PAGE_SIZE + 1);
+});
+
+it("says that a card has no value instead of showing zero", async () => {
+  server.records.updateRecord("card", card.id, { value_cents: 0 });
+
+  await renderBoard();
+
+  expect(getColumn("Novo").getByText("Sem valor")).toBeOnTheScreen();
+});
+
+it("scrolls to the stage whose chip is tapped", async () => {
+  await renderBoard();
+
+  await pressText("Negociação · 0");
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({
+    x: 2 * screen.getByLabelText("Etapas do funil").props.snapToInterval
+  });
+});
+
+it("shows a board that is first opened offline", async () => {
+  const device = await renderSignedInApp(server);
+  await device.setNetworkMode("airplane");
+
+  await openBoard();
+
+  expect(getColumn("Novo").getByText("Ana Souza")).toBeOnTheScreen();
+  expect(getColumn("Novo").getByText(/^1 cartão/)).toBeOnTheScreen();
+});
+
 it("explains an empty pipeline", async () => {
   server.records.deleteRecord("card", card.id);
 
@@ -97,32 +140,46 @@ it.each([
   expect(getColumn("Novo").getByText(expectedText)).toBeOnTheScreen();
 });
 
-it("clears the overdue mark when the follow-up is completed offline", async () => {
-  const due_at = getTimeAfter(-1);
-  server.records.updateRecord("card", card.id, { next_follow_up_at: due_at });
-  server.records.saveRecord(
-    "follow_up",
-    buildFollowUp({
-      subject_id: card.subject_id,
-      owner_id: server.userId,
-      due_at
-    })
-  );
-  const device = await renderBoard();
-  await device.setNetworkMode("airplane");
+describe("the overdue mark, offline", () => {
+  beforeEach(async () => {
+    const due_at = getTimeAfter(-1);
+    server.records.updateRecord("card", card.id, { next_follow_up_at: due_at });
+    server.records.saveRecord(
+      "follow_up",
+      buildFollowUp({
+        subject_id: card.subject_id,
+        owner_id: server.userId,
+        due_at
+      })
+    );
+    const device = await renderSignedInApp(server);
+    await device.setNetworkMode("airplane");
+  });
 
-  await pressLabel("Meu dia");
-  await pressLabel("Concluir Enviar proposta");
-  await openBoard();
+  it("is cleared when the follow-up is completed", async () => {
+    await pressLabel("Concluir Enviar proposta");
 
-  expect(getColumn("Novo").getByText("Sem follow-up")).toBeOnTheScreen();
+    await openBoard();
+
+    expect(getColumn("Novo").getByText("Sem follow-up")).toBeOnTheScreen();
+  });
+
+  it("is cleared when the follow-up is deleted", async () => {
+    await pressLabel("Opções de Enviar proposta");
+    await pressText("Excluir follow-up");
+    await pressText("Excluir");
+
+    await openBoard();
+
+    expect(getColumn("Novo").getByText("Sem follow-up")).toBeOnTheScreen();
+  });
 });
 
 it("moves a card with a long press and one tap", async () => {
   await renderBoard();
 
   await act(async () => fireEvent(screen.getByText("Ana Souza"), "longPress"));
-  await pressSheetButton("Proposta");
+  await pressElement(await screen.findByRole("button", { name: "Proposta" }));
 
   expect(getSavedCard().stage_id).toBe(stages[1].id);
 });

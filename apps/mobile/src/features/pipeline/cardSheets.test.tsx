@@ -78,7 +78,7 @@ it("removes a card after confirmation", async () => {
 });
 
 it("adds a record to the first stage of another pipeline", async () => {
-  await pressText("Adicionar a um funil");
+  await pressText("Adicionar a outro funil");
 
   await pressText("Pós-venda");
 
@@ -88,7 +88,7 @@ it("adds a record to the first stage of another pipeline", async () => {
 });
 
 it("scrolls the board to the stage of an existing card", async () => {
-  await pressText("Adicionar a um funil");
+  await pressText("Adicionar a outro funil");
 
   await pressText("Já está neste funil");
   const board = screen.getByLabelText("Etapas do funil");

@@ -4,24 +4,24 @@ import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { useToast } from "../../components/ui/ToastProvider";
 import { useWorkspace } from "../../hooks/useWorkspace";
-import { getSubject } from "./getSubject";
-import { useOpenSubject } from "./useOpenSubject";
+import { getSubject } from "../records/subject";
+import { useOpenProfile } from "../records/useOpenProfile";
 
 /** Returns the function that shows "Already in this pipeline" with a link to the existing card. */
 export function useExistingCardToast(): (card: Records["card"]) => void {
   const { t } = useTranslation();
   const showToast = useToast();
-  const openSubject = useOpenSubject();
+  const openProfile = useOpenProfile();
   return useCallback(
     card =>
       showToast({
         text: t("errors.already_in_pipeline"),
         action: {
           label: t("common.open"),
-          onPress: () => openSubject(getSubject(card))
+          onPress: () => openProfile(getSubject(card))
         }
       }),
-    [t, showToast, openSubject]
+    [t, showToast, openProfile]
   );
 }
 

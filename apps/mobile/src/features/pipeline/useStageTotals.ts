@@ -1,9 +1,9 @@
 import type { Records, RecordType, Schemas } from "@trato/shared/api";
 import { sumEdits } from "../../data/aggregateCache";
 import { useAggregate } from "../../hooks/useAggregate";
-import { buildRequest } from "../../services/api/requests";
+import { buildTotalsRequest } from "./boardRequests";
 
-const RECORD_TYPES: RecordType[] = ["card"];
+export const TOTALS_RECORD_TYPES: RecordType[] = ["card"];
 
 /** Returns the server's count and value of each stage, adjusted for the user's newer writes. */
 export function useStageTotals(pipeline: Records["pipeline"]): {
@@ -12,10 +12,8 @@ export function useStageTotals(pipeline: Records["pipeline"]): {
   reload: () => Promise<void>;
 } {
   const { aggregate, reload } = useAggregate(
-    buildRequest("get", "/pipelines/{pipeline_id}/totals", {
-      path: { pipeline_id: pipeline.id }
-    }),
-    RECORD_TYPES
+    buildTotalsRequest(pipeline.id),
+    TOTALS_RECORD_TYPES
   );
   const totals =
     aggregate &&

@@ -32,6 +32,8 @@ export function ContactsTab({
   const [isAdding, setIsAdding] = useState(false);
   const ownContactId = lead?.contact_id ?? null;
   const companyId = lead ? lead.company_id : company?.id;
+  // A lead has one contact of its own; any others belong to its company.
+  const canAddContact = !ownContactId || !!companyId;
 
   function attachContact(contact: Records["contact"]): void {
     if (lead && !ownContactId)
@@ -42,24 +44,25 @@ export function ContactsTab({
 
   return (
     <>
+      {canAddContact && (
+        <GroupRow
+          isAction
+          icon="plus"
+          title={t("records.contact.add")}
+          onPress={() => setIsAdding(true)}
+        />
+      )}
       {ownContactId && <RecordRow type="contact" id={ownContactId} />}
       {companyId && (
         <CompanyContacts companyId={companyId} excludedId={ownContactId} />
       )}
-      {ownContactId && !companyId ? (
+      {!canAddContact && (
         <GroupRow
           isAction
           icon="building-2"
           title={t("records.lead.linkCompany")}
           detail={t("records.lead.linkCompanyReason")}
           onPress={onEditLead}
-        />
-      ) : (
-        <GroupRow
-          isAction
-          icon="plus"
-          title={t("records.contact.add")}
-          onPress={() => setIsAdding(true)}
         />
       )}
       {!ownContactId && !companyId && (

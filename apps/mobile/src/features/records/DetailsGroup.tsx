@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import type { Records } from "@trato/shared/api";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -7,6 +6,7 @@ import { Icon } from "../../components/ui/Icon";
 import { useToast } from "../../components/ui/ToastProvider";
 import { useServices } from "../../hooks/useServices";
 import { formatFields } from "./formatFields";
+import { useOpenProfile } from "./useOpenProfile";
 
 const FIELDS = [
   { name: "phone", icon: "phone" },
@@ -26,7 +26,7 @@ export function DetailsGroup({
   parentCompany
 }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openProfile = useOpenProfile();
   const { clipboard } = useServices().platform;
   const showToast = useToast();
   const texts = formatFields(record);
@@ -60,10 +60,7 @@ export function DetailsGroup({
             detail={t("records.types.company")}
             trailing={<Icon name="chevron-right" size={16} />}
             onPress={() =>
-              navigation.navigate("Record", {
-                subjectType: "company",
-                subjectId: parentCompany.id
-              })
+              openProfile({ type: "company", id: parentCompany.id })
             }
           />
         )}

@@ -44,7 +44,7 @@ export function LeadsSection({
           <GroupRow
             isAction
             icon="plus"
-            title={t("records.lead.create")}
+            title={t("pipeline.newLead")}
             onPress={onCreate}
           />
         )}

@@ -1,5 +1,4 @@
 import type { Records } from "@trato/shared/api";
-import { formatBrlAmount } from "@trato/shared/money";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -8,20 +7,24 @@ import { Icon } from "../../components/ui/Icon";
 import { Text } from "../../components/ui/Text";
 import { Touchable } from "../../components/ui/Touchable";
 import { useChildList } from "../../hooks/useChildList";
-import { useRecord, useRecords } from "../../hooks/useRecords";
+import { useRecord } from "../../hooks/useRecords";
 import { buildRequest } from "../../services/api/requests";
 import { AddToPipelineSheet } from "../pipeline/AddToPipelineSheet";
 import { CardEditSheet } from "../pipeline/CardEditSheet";
+import { formatCardValue } from "../pipeline/formatCardValue";
 import { MoveCardSheet } from "../pipeline/MoveCardSheet";
+import { STAGE_ICONS } from "../pipeline/StageIcon";
+import { useAddCard } from "../pipeline/useAddCard";
+import { usePipelines } from "../pipeline/usePipelines";
 import { joinDetails } from "./formatFields";
-import { STAGE_ICONS } from "./stageIcons";
 import { buildSubjectFilter, getSubjectKeys, type Subject } from "./subject";
 
 /** The stage, value and owner of `subject` in each of its pipelines. */
 export function PipelineCards({ subject }: { subject: Subject }): ReactElement {
   const { t } = useTranslation();
   const [isAdding, setIsAdding] = useState(false);
-  const pipelines = useRecords({ recordType: "pipeline" });
+  const pipelines = usePipelines();
+  const addCard = useAddCard();
   const cards = useChildList(
     subject.id,
     {
@@ -32,6 +35,12 @@ export function PipelineCards({ subject }: { subject: Subject }): ReactElement {
     buildRequest("get", "/cards", { query: getSubjectKeys(subject) })
   ).items;
 
+  function addToPipeline(): void {
+    const [pipeline, ...otherPipelines] = pipelines;
+    if (pipeline && otherPipelines.length === 0) addCard(subject, pipeline);
+    else setIsAdding(true);
+  }
+
   return (
     <>
       <View style={styles.cards}>
@@ -40,10 +49,12 @@ export function PipelineCards({ subject }: { subject: Subject }): ReactElement {
         ))}
       </View>
       {cards.length < pipelines.length && (
-        <Touchable style={styles.addButton} onPress={() => setIsAdding(true)}>
+        <Touchable style={styles.addButton} onPress={addToPipeline}>
           <Icon name="plus" size={16} color="accent" />
           <Text variant="notice" color="accent">
-            {t("records.card.add")}
+            {t(
+              cards.length > 0 ? "records.card.addAnother" : "records.card.add"
+            )}
           </Text>
         </Touchable>
       )}
@@ -74,15 +85,15 @@ function CardGroup({ card }: { card: Records["card"] }): ReactElement {
           detail={joinDetails([pipeline?.name, card.lost_reason])}
           trailing={
             <Text variant="notice" color="accent">
-              {t("records.card.move")}
+              {t("pipeline.move")}
             </Text>
           }
           onPress={() => setOpenSheet("move")}
         />
         <GroupRow
           icon="banknote"
-          title={formatBrlAmount(card.value_cents)}
-          detail={owner && t("records.card.owner", { name: owner.name })}
+          title={formatCardValue(t, card)}
+          detail={owner && t("pipeline.ownerLabel", { name: owner.name })}
           trailing={<Icon name="pencil" size={16} />}
           accessibilityHint={t("records.card.edit")}
           onPress={() => setOpenSheet("edit")}

@@ -1,10 +1,10 @@
-import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactElement } from "react";
 import { Avatar } from "../../components/ui/Avatar";
 import { GroupRow } from "../../components/ui/Group";
 import { useRecord } from "../../hooks/useRecords";
 import { formatFields, joinDetails } from "./formatFields";
 import type { ProfileReference } from "./subject";
+import { useOpenProfile } from "./useOpenProfile";
 
 /** A cached lead, company or contact, which opens its screen. */
 export const RecordRow = memo(function RecordRow({
@@ -12,7 +12,7 @@ export const RecordRow = memo(function RecordRow({
   id,
   typeLabel
 }: ProfileReference & { typeLabel?: string }): ReactElement | null {
-  const navigation = useNavigation();
+  const openProfile = useOpenProfile();
   const record = useRecord(type, id);
   const company = useRecord(
     "company",
@@ -25,11 +25,6 @@ export const RecordRow = memo(function RecordRow({
   if (!record) return null;
   const { phone, email, tax_id } = formatFields(leadContact ?? record);
 
-  function openRecord(): void {
-    if (type === "contact") navigation.navigate("Contact", { contactId: id });
-    else navigation.navigate("Record", { subjectType: type, subjectId: id });
-  }
-
   return (
     <GroupRow
       leading={<Avatar name={record.name} size={40} />}
@@ -40,7 +35,7 @@ export const RecordRow = memo(function RecordRow({
         company?.name,
         record.tags.join(", ")
       ])}
-      onPress={openRecord}
+      onPress={() => openProfile({ type, id })}
     />
   );
 });

@@ -4,7 +4,7 @@ import type { IconName } from "../../components/ui/Icon";
 import type { StackParams } from "../../navigation/routes";
 import { buildSnippet } from "../conversation/buildSnippet";
 import { joinDetails } from "./formatFields";
-import { STAGE_ICONS } from "./stageIcons";
+import { STAGE_ICONS } from "../pipeline/StageIcon";
 
 interface ActivityDescription {
   icon: IconName;

@@ -2,7 +2,7 @@ import type { Records } from "@trato/shared/api";
 import { v4 as createUuid } from "uuid";
 import { buildRequest } from "../../services/api/requests";
 import type { Workspace } from "../../services/workspace";
-import type { Subject } from "./subject";
+import { getSubjectKeys, type Subject } from "./subject";
 
 type Note = Records["note"];
 
@@ -15,7 +15,7 @@ export function createNote(
 ): void {
   const id = createUuid();
   const createdAt = workspace.getCurrentTime().toISOString();
-  const keys = { id, subject_type: subject.type, subject_id: subject.id };
+  const keys = { id, ...getSubjectKeys(subject) };
   const recordKeys = { ...keys, org_id: workspace.getOrganization().id };
   const payload = { author_id: workspace.getUser().id, body };
   workspace.outbox.enqueueMutation({

@@ -8,7 +8,7 @@ import {
   pressLabel,
   pressText
 } from "../../../test/interactions";
-import { openRecord, reviewFailedEdit } from "../../../test/recordInteractions";
+import { openRecord } from "../../../test/recordInteractions";
 
 let server, lead;
 
@@ -92,8 +92,8 @@ it("restores the typed text after a version conflict", async () => {
   await pressLabel("Editar nota");
   await saveNote("Prefere à tarde");
 
-  await reviewFailedEdit();
-  await pressElement(screen.getAllByText("Salvar").at(-1));
+  await pressText(/Toque para rever/);
+  await pressText("Salvar");
 
   expect(server.records.listRecords("note")).toMatchObject([
     { body: "Prefere à tarde", version: 3 }

@@ -1,6 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { FakeServer } from "../../../dev/fakeServer/fakeServer";
 import { buildUser } from "../../../dev/fakeServer/routes/accounts";
+import { buildConversation } from "../../../dev/fakeServer/routes/conversations";
 import { buildFollowUp } from "../../../dev/fakeServer/routes/myDay";
 import {
   buildCard,
@@ -12,7 +13,12 @@ import {
   buildLead
 } from "../../../dev/fakeServer/routes/records";
 import { renderSignedInApp } from "../../../test/fakeServerDevice";
-import { fillField, pressLabel, pressText } from "../../../test/interactions";
+import {
+  fillField,
+  openConversation,
+  pressLabel,
+  pressText
+} from "../../../test/interactions";
 import { openRecord } from "../../../test/recordInteractions";
 
 let server, lead;
@@ -67,6 +73,31 @@ it("shows the stage, value and owner in each pipeline", async () => {
   expect(screen.getByRole("button", { name: "R$ 1.234,56" })).toHaveTextContent(
     /Davi Reis/
   );
+});
+
+it("adds a card with one tap when there is only one pipeline", async () => {
+  const { stages } = server.records.saveRecord("pipeline", buildPipeline());
+  await openLead();
+
+  await pressText("Adicionar a um funil");
+
+  expect(server.records.listRecords("card")).toMatchObject([
+    { subject_id: lead.id, stage_id: stages[0].id }
+  ]);
+});
+
+it("links a conversation's new lead form to a lead that is not cached", async () => {
+  const contact = server.records.saveRecord("contact", buildContact());
+  server.records.saveRecord("conversation", buildConversation({ contact }));
+  server.records.updateRecord("lead", lead.id, { contact_id: contact.id });
+  await renderSignedInApp(server);
+  await openConversation(contact.name);
+  await pressLabel("Ações da conversa");
+  await pressText("Criar lead");
+
+  await pressText(/^Este contato já tem o lead/);
+
+  expect(screen.getByRole("heading", { name: lead.name })).toBeOnTheScreen();
 });
 
 it("explains a lead that cannot be loaded", async () => {

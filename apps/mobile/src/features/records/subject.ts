@@ -1,4 +1,4 @@
-import type { Schemas } from "@trato/shared/api";
+import type { Records, Schemas } from "@trato/shared/api";
 import type { LocalChange } from "../../data/localChanges";
 import type { Workspace } from "../../services/workspace";
 
@@ -13,6 +13,14 @@ export interface Subject {
 export interface ProfileReference {
   type: Subject["type"] | "contact";
   id: string;
+}
+
+export function getSubject(record: Records["card" | "follow_up"]): Subject {
+  return {
+    type: record.subject_type,
+    id: record.subject_id,
+    name: record.subject_name
+  };
 }
 
 export function getSubjectKeys(subject: Subject): {

@@ -6,7 +6,7 @@ import { applyLocalChange } from "../../data/localChanges";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import type { OutboxEntry } from "../../services/outbox/entries";
 
-type EditableType = "lead" | "company" | "contact" | "note";
+type EditableType = "lead" | "company" | "contact" | "note" | "card";
 
 interface EditSession<Item> {
   /** What the form starts with: the record, overlaid with the values of its failed edits. */
@@ -44,7 +44,8 @@ export function useEditSession<Type extends EditableType>(
   const [baseRecord] = useState(record);
   const [failedEdits] = useState(
     useFailedWrites(record?.id).filter(
-      entry => entry.request.method === "patch"
+      entry =>
+        entry.recordType === recordType && entry.request.method === "patch"
     )
   );
   const failedChanges = failedEdits

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { GroupRow } from "../../components/ui/Group";
@@ -6,10 +5,11 @@ import { CompanyFormSheet } from "../companies/CompanyFormSheet";
 import { ContactFormSheet } from "../contacts/ContactFormSheet";
 import { CreateLeadSheet } from "../pipeline/CreateLeadSheet";
 import type { ProfileReference } from "../records/subject";
+import { useOpenProfile } from "../records/useOpenProfile";
 
 export function CreateActions(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openProfile = useOpenProfile();
   const [openSheet, setOpenSheet] = useState<ProfileReference["type"] | null>(
     null
   );
@@ -31,25 +31,18 @@ export function CreateActions(): ReactElement {
       <GroupRow
         isAction
         icon="handshake"
-        title={t("search.createLead")}
+        title={t("pipeline.newLead")}
         onPress={() => setOpenSheet("lead")}
       />
       {openSheet === "contact" && (
         <ContactFormSheet
-          onCreated={({ id }) =>
-            navigation.navigate("Contact", { contactId: id })
-          }
+          onCreated={({ id }) => openProfile({ type: "contact", id })}
           onClose={closeSheet}
         />
       )}
       {openSheet === "company" && (
         <CompanyFormSheet
-          onSaved={({ id }) =>
-            navigation.navigate("Record", {
-              subjectType: "company",
-              subjectId: id
-            })
-          }
+          onCreated={({ id }) => openProfile({ type: "company", id })}
           onClose={closeSheet}
         />
       )}

@@ -1,10 +1,10 @@
-import { useNavigation } from "@react-navigation/native";
 import { formatPhoneNumber } from "@trato/shared/phone";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { GroupRow } from "../../components/ui/Group";
 import { ContactFormSheet } from "../contacts/ContactFormSheet";
 import { useWhatsAppLauncher } from "../contacts/useWhatsAppLauncher";
+import { useOpenProfile } from "../records/useOpenProfile";
 
 interface Props {
   /** The query, in E.164. */
@@ -15,7 +15,7 @@ interface Props {
 /** What the user can do with a query that is a phone number. */
 export function PhoneActions({ phone, hasContact }: Props): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openProfile = useOpenProfile();
   const [isCreating, setIsCreating] = useState(false);
   const { openWhatsApp, channelSheet } = useWhatsAppLauncher();
   const formattedPhone = formatPhoneNumber(phone);
@@ -41,9 +41,7 @@ export function PhoneActions({ phone, hasContact }: Props): ReactElement {
       {isCreating && (
         <ContactFormSheet
           initialFields={{ phone }}
-          onCreated={({ id }) =>
-            navigation.navigate("Contact", { contactId: id })
-          }
+          onCreated={({ id }) => openProfile({ type: "contact", id })}
           onClose={() => setIsCreating(false)}
         />
       )}

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { GroupRow, SectionHeading } from "../../components/ui/Group";
+import { SectionHeading } from "../../components/ui/Group";
+import { ListFooterButton } from "../../components/ui/ListFooterButton";
 
 const COLLAPSED_ROW_COUNT = 5;
 
@@ -24,10 +25,8 @@ export function ResultSection({
       <SectionHeading title={title} />
       {visibleRows}
       {hiddenCount > 0 && (
-        <GroupRow
-          isAction
-          icon="chevron-down"
-          title={t("search.showMore", { hiddenCount })}
+        <ListFooterButton
+          label={t("search.showMore", { hiddenCount })}
           onPress={() => setIsExpanded(true)}
         />
       )}

@@ -4,7 +4,7 @@ const MAX_LEADING_LENGTH = 30;
 // As in the search itself, a shorter term matches only the start of a word.
 const MIN_SUBSTRING_LENGTH = 3;
 
-export interface ExcerptSegment {
+interface ExcerptSegment {
   text: string;
   isMatch: boolean;
 }

@@ -136,7 +136,7 @@ it("shows five results of a type until the user asks for more", async () => {
   await searchText("loja");
   expect(await screen.findAllByText(/^Loja \d$/)).toHaveLength(5);
 
-  await pressText("Ver mais 2");
+  await pressText("Mostrar mais 2");
 
   expect(screen.getAllByText(/^Loja \d$/)).toHaveLength(7);
 });

@@ -9,7 +9,7 @@ import { useRecords } from "../../hooks/useRecords";
 import type { Reloadable } from "../../hooks/useSyncedList";
 import { MAX_RESULTS_PER_TYPE, useServerSearch } from "./useServerSearch";
 
-export interface RecordSearch extends Reloadable {
+interface RecordSearch extends Reloadable {
   leads: Records["lead"][];
   companies: Records["company"][];
   contacts: Records["contact"][];

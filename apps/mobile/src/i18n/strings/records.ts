@@ -70,9 +70,8 @@ export const records = defineStrings({
     },
     card: {
       add: "Adicionar a um funil",
-      move: "Mover",
-      edit: "Editar valor e responsável",
-      owner: "Responsável: {{name}}"
+      addAnother: "Adicionar a outro funil",
+      edit: "Editar valor e responsável"
     },
     tabs: {
       contacts: "Contatos",
@@ -183,9 +182,8 @@ export const records = defineStrings({
     },
     card: {
       add: "Add to a pipeline",
-      move: "Move",
-      edit: "Edit value and owner",
-      owner: "Owner: {{name}}"
+      addAnother: "Add to another pipeline",
+      edit: "Edit value and owner"
     },
     tabs: {
       contacts: "Contacts",

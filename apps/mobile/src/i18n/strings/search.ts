@@ -12,8 +12,7 @@ export const search = defineStrings({
       contacts: "Contatos",
       messages: "Mensagens"
     },
-    showMore: "Ver mais {{hiddenCount}}",
-    createLead: "Novo lead",
+    showMore: "Mostrar mais {{hiddenCount}}",
     messageNumber: "Conversar no WhatsApp",
     saveNumber: "Salvar como contato",
     empty: "Nada encontrado. Tente outra palavra ou parte do telefone.",
@@ -34,7 +33,6 @@ export const search = defineStrings({
       messages: "Messages"
     },
     showMore: "Show {{hiddenCount}} more",
-    createLead: "New lead",
     messageNumber: "Message on WhatsApp",
     saveNumber: "Save as a contact",
     empty: "Nothing found. Try another word or part of the phone number.",

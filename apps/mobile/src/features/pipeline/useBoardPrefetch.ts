@@ -1,0 +1,43 @@
+import type { Records } from "@trato/shared/api";
+import { useCallback, useState } from "react";
+import { useAutomaticLoad } from "../../hooks/useAutomaticLoad";
+import { useWorkspace } from "../../hooks/useWorkspace";
+import { AggregateLoader } from "../../services/sync/aggregateLoader";
+import type { Workspace } from "../../services/workspace";
+import { buildStageCardsRequest, buildTotalsRequest } from "./boardRequests";
+import { useSelectedPipeline } from "./usePipelines";
+import { TOTALS_RECORD_TYPES } from "./useStageTotals";
+
+/** Caches the selected pipeline's board, so that it works offline before it was ever opened. */
+export function useBoardPrefetch(): void {
+  const workspace = useWorkspace();
+  const pipeline = useSelectedPipeline();
+  const [hasFailed, setHasFailed] = useState(false);
+  const loadBoard = useCallback(async () => {
+    if (!pipeline) return;
+    setHasFailed(false);
+    await fetchBoard(workspace, pipeline).catch(() => setHasFailed(true));
+  }, [workspace, pipeline]);
+  useAutomaticLoad(loadBoard, hasFailed);
+}
+
+/** Fetches the totals, and the first page of each stage. */
+async function fetchBoard(
+  workspace: Workspace,
+  pipeline: Records["pipeline"]
+): Promise<void> {
+  const totalsLoader = new AggregateLoader(
+    workspace,
+    buildTotalsRequest(pipeline.id),
+    TOTALS_RECORD_TYPES
+  );
+  await Promise.all([
+    totalsLoader.loadAggregate(),
+    ...pipeline.stages.map(stage =>
+      workspace.sync.fetchRecords(
+        buildStageCardsRequest(stage.id),
+        ({ items }) => ({ card: items })
+      )
+    )
+  ]);
+}
