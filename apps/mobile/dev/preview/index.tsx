@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { AppRegistry, TextInput } from "react-native";
+import { AppRegistry, BackHandler, TextInput } from "react-native";
 import { App } from "../../src/app/App";
 import { createPreviewAdapters } from "./previewAdapters";
 
@@ -7,6 +7,17 @@ import { createPreviewAdapters } from "./previewAdapters";
 Object.assign(TextInput.State, {
   currentlyFocusedInput: () => document.activeElement
 });
+
+// A browser has no hardware back button, and react-native-web logs an error for each listener.
+BackHandler.addEventListener = () => ({ remove: () => undefined });
+
+// A sheet's field takes the focus before the sheet has its height. Unlike a phone, a browser then
+// scrolls the field into view, and the title out of it.
+for (const { prototype } of [HTMLInputElement, HTMLTextAreaElement]) {
+  prototype.focus = function focusWithoutScroll(): void {
+    HTMLElement.prototype.focus.call(this, { preventScroll: true });
+  };
+}
 
 void createPreviewAdapters().then(platformAdapters => {
   // For the browser's console: pushService.emitNotification({ url: "trato://settings" }).

@@ -1,0 +1,100 @@
+import { test as baseTest } from "@playwright/test";
+
+import { startTemporaryStack } from "../scripts/temporary-stack.mjs";
+import { expect, SEED_PASSWORD } from "./fixtures.mjs";
+import { findFreePort, startPreview } from "./preview.mjs";
+
+// With a cold cache, Metro transforms every module.
+const STARTUP_TIMEOUT_MS = 900_000;
+
+const test = baseTest.extend({
+  preview: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires the destructuring.
+    async ({}, provide) => {
+      const port = await findFreePort();
+      const stack = await startTemporaryStack({
+        seed: true,
+        env: { PREVIEW_PORT: String(port) }
+      });
+      const preview = await startPreview(port, stack.apiUrl);
+      await provide({ url: preview.url, fakesUrl: stack.fakesUrl });
+      await preview.stop();
+      await stack.stop();
+    },
+    { scope: "worker", timeout: STARTUP_TIMEOUT_MS }
+  ],
+
+  /** Is signed in as the seeded agent, and fails the test on a page error or a console error. */
+  page: async ({ page, preview }, provide) => {
+    const errors = [];
+    page.on("pageerror", error => errors.push(error.stack));
+    page.on("console", message => {
+      if (message.type() === "error") errors.push(message.text());
+    });
+    await page.goto(preview.url);
+    await signIn(page);
+    await provide(page);
+    expect(errors).toEqual([]);
+  }
+});
+
+test.use({ viewport: { width: 390, height: 844 } });
+test.describe.configure({ timeout: 120_000 });
+
+async function signIn(page) {
+  const [popup] = await Promise.all([
+    page.waitForEvent("popup"),
+    page.getByRole("button", { name: "Entrar" }).click()
+  ]);
+  await popup.getByLabel("E-mail").fill("agent@example.com");
+  await popup.getByLabel("Senha", { exact: true }).fill(SEED_PASSWORD);
+  // The app closes the popup, possibly before its navigation ends.
+  await popup
+    .getByRole("button", { name: "Entrar" })
+    .click({ noWaitAfter: true });
+}
+
+function openTab(page, name) {
+  return page.getByRole("tab", { name: new RegExp(`^${name}`) }).click();
+}
+
+test("opens each tab", async ({ page }) => {
+  for (const name of ["Conversas", "Funil", "Busca", "Assistente", "Meu dia"]) {
+    await openTab(page, name);
+
+    await expect(
+      page.getByRole("heading", { name, exact: true })
+    ).toBeVisible();
+  }
+});
+
+test("sends a reply", async ({ page }) => {
+  await openTab(page, "Conversas");
+  await page.getByRole("button", { name: /^Ana Souza/ }).click();
+  const response = page.waitForResponse(
+    candidate =>
+      candidate.url().endsWith("/messages") &&
+      candidate.request().method() === "POST"
+  );
+
+  await page.getByLabel("Mensagem", { exact: true }).fill("Entregamos sexta");
+  await page.getByRole("button", { name: "Enviar", exact: true }).click();
+
+  expect(await (await response).json()).toMatchObject({
+    body: "Entregamos sexta"
+  });
+  await expect(page.getByText("Entregamos sexta").last()).toBeInViewport();
+});
+
+test("keeps a sheet's title in view when its field takes the focus", async ({
+  page
+}) => {
+  await openTab(page, "Conversas");
+
+  await page.getByRole("button", { name: "Nova conversa" }).click();
+
+  await expect(page.locator("input:focus")).toBeInViewport();
+  await expect(
+    page.getByRole("heading", { name: "Nova conversa" })
+  ).toBeInViewport({ ratio: 1 });
+});
