@@ -1,9 +1,10 @@
 #!/usr/bin/env bash
-# Builds the release bundle of each platform, compiles it to Hermes bytecode, and fails if it
-# contains a module from dev/ or test/, or a library of the browser preview.
+# Builds the release bundle of each platform, compiles it to Hermes bytecode, and fails if it is
+# too large or contains a module from dev/ or test/, or a library of the browser preview.
 set -euo pipefail
 cd "$(dirname "$0")/../apps/mobile"
 
+max_bytecode_size=6000000
 development_module_pattern='/apps/mobile/(dev|test)/|/node_modules/(sql\.js|react-native-web)/'
 output_directory=$(mktemp -d)
 trap 'rm -rf "$output_directory"' EXIT
@@ -27,5 +28,11 @@ for platform in android ios; do
     exit 1
   fi
   "$hermesc" -O -w -emit-binary -output-source-map -out "$bundle.hbc" "$bundle"
-  echo "$platform: $(wc -c <"$bundle.hbc") bytes of Hermes bytecode"
+  bytecode_size=$(($(wc -c <"$bundle.hbc")))
+  echo "$platform: $bytecode_size bytes of Hermes bytecode"
+  node ../../scripts/print-largest-packages.mjs "$bundle" "$bundle.map.json"
+  if ((bytecode_size > max_bytecode_size)); then
+    echo "the $platform bytecode must be at most $max_bytecode_size bytes, got $bytecode_size" >&2
+    exit 1
+  fi
 done
