@@ -54,16 +54,19 @@ def enqueue_pending_webhooks(runtime: Runtime) -> None:
 
 
 def _process_next_webhook(runtime: Runtime, channel_id: UUID) -> bool:
-    """Process the channel's oldest pending webhook; return False when there is none."""
+    """Process the channel's oldest pending webhook; return False when none is available.
+
+    Taking only the oldest preserves the order of messages that share a timestamp. If another
+    worker holds it, that worker also takes the later ones; waiting for it instead would let one
+    busy channel occupy every worker thread.
+    """
+    is_pending = (Webhook.channel_id == channel_id) & (Webhook.next_attempt_at <= func.now())
+    select_oldest_id = select(Webhook.id).where(is_pending).order_by(Webhook.sequence).limit(1)
     with runtime.sessions.begin() as session:
-        # No SKIP LOCKED: a second worker waits here, which preserves the order of messages
-        # that share a timestamp.
         webhook = session.scalar(
             select(Webhook)
-            .where(Webhook.channel_id == channel_id, Webhook.next_attempt_at <= func.now())
-            .order_by(Webhook.sequence)
-            .limit(1)
-            .with_for_update()
+            .where(Webhook.id == select_oldest_id.scalar_subquery(), is_pending)
+            .with_for_update(skip_locked=True)
         )
         if webhook is None:
             return False
