@@ -22,6 +22,7 @@ from trato.events.service import read_event_pages
 # page, usually empty, is the sockets' heartbeat.
 POLL_INTERVAL_SECONDS = 20
 REDIS_RECONNECT_DELAY_SECONDS = 1
+READ_RETRY_DELAY_SECONDS = 1
 MAX_QUEUED_PAGES = 200
 
 CLOSE_UNAUTHORIZED = 4401
@@ -58,6 +59,9 @@ class _OrganizationFeed:
                 await self._distribute_next_page()
             except SQLAlchemyError:
                 logger.warning("feed_database_unavailable", org_id=str(self._org_id))
+                # The failed read consumed its notification.
+                await asyncio.sleep(READ_RETRY_DELAY_SECONDS)
+                self.read_requested.set()
             except Exception:
                 logger.exception("feed_read_failed", org_id=str(self._org_id))
                 for subscriber in self.subscribers:

@@ -5,6 +5,7 @@ from contextlib import suppress
 
 from fastapi import WebSocket, WebSocketDisconnect
 from pydantic import BaseModel, ValidationError
+from sqlalchemy.exc import OperationalError
 
 from trato.auth.actor import Actor
 from trato.auth.service import load_actor
@@ -12,7 +13,7 @@ from trato.auth.tokens import AccessClaims, decode_access_token
 from trato.core.clock import get_current_time
 from trato.core.errors import UnauthorizedError
 from trato.core.runtime import Runtime
-from trato.events.feed import CLOSE_UNAUTHORIZED, EventHub, Subscriber
+from trato.events.feed import CLOSE_TRY_AGAIN, CLOSE_UNAUTHORIZED, EventHub, Subscriber
 from trato.events.publishing import SEQUENCE_INFO_KEY
 
 AUTHENTICATION_TIMEOUT_SECONDS = 15
@@ -34,6 +35,9 @@ async def serve_socket(socket: WebSocket, runtime: Runtime, hub: EventHub) -> No
         actor, sequence = await asyncio.to_thread(_authenticate_member, runtime, claims)
     except (TimeoutError, ValidationError, UnauthorizedError):
         await socket.close(CLOSE_UNAUTHORIZED)
+        return
+    except OperationalError:
+        await socket.close(CLOSE_TRY_AGAIN)
         return
     with hub.subscribe_actor(actor, sequence) as subscriber:
         sender = asyncio.create_task(_send_pages(socket, subscriber, claims))
