@@ -15,6 +15,8 @@ export type ConnectionStatus = "connecting" | "online" | "offline";
 /** One connection attempt. Callbacks of an attempt that is no longer current do nothing. */
 interface Attempt {
   socket?: Socket;
+  /** Set from a token's renewal until the server accepts it. A rejection then is no expiry. */
+  hasNewToken?: boolean;
 }
 
 /** Keeps the WebSocket connected, and hands its pages to EventSync one at a time. */
@@ -42,16 +44,18 @@ export class RealtimeConnection {
 
   /** Connects now instead of after the backoff delay. Does nothing while connected. */
   ensureConnection(): void {
-    if (this.attempt) return;
-    const attempt: Attempt = {};
-    this.attempt = attempt;
-    this.setTimer(() => this.handleFailure(attempt), CONNECT_TIMEOUT_MS);
-    this.openSocket(attempt).catch(() => this.handleFailure(attempt));
+    if (!this.attempt) this.startAttempt({});
   }
 
   close(): void {
     this.unsubscribeConnectivity();
     this.abandonAttempt();
+  }
+
+  private startAttempt(attempt: Attempt): void {
+    this.attempt = attempt;
+    this.setTimer(() => this.handleFailure(attempt), CONNECT_TIMEOUT_MS);
+    this.openSocket(attempt).catch(() => this.handleFailure(attempt));
   }
 
   private async openSocket(attempt: Attempt): Promise<void> {
@@ -72,6 +76,7 @@ export class RealtimeConnection {
 
   private handleFrame(attempt: Attempt, text: string): void {
     if (attempt !== this.attempt) return;
+    attempt.hasNewToken = false;
     this.setTimer(() => this.handleFailure(attempt), HEARTBEAT_TIMEOUT_MS);
     this.pageQueue = this.pageQueue
       .then(async () => {
@@ -93,11 +98,10 @@ export class RealtimeConnection {
       () => false
     );
     if (attempt !== this.attempt) return;
-    if (!isRenewed || this.failureCount > 0) return this.handleFailure(attempt);
+    if (!isRenewed || attempt.hasNewToken) return this.handleFailure(attempt);
     // A token expires routinely, so the first reconnection is immediate and shows no banner.
-    this.failureCount += 1;
     this.abandonAttempt();
-    this.ensureConnection();
+    this.startAttempt({ hasNewToken: true });
   }
 
   private handleFailure(attempt: Attempt): void {
