@@ -81,6 +81,15 @@ it.each(["airplane", "unreachable"])(
   }
 );
 
+it("spends no attempt while a gateway routes to an API process that is down", async () => {
+  server.http.injectFaults("patch", "/me", Array(4).fill({ status: 502 }));
+
+  renameUser("Novo");
+  await waitForRetries();
+
+  expect(server.records.getRecord("user", server.userId).name).toBe("Novo");
+});
+
 it("repeats the Idempotency-Key after a lost response", async () => {
   server.http.injectFaults("patch", "/me", ["lostResponse"]);
 

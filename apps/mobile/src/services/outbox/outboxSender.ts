@@ -1,3 +1,4 @@
+import type { LocalChange } from "../../data/localChanges";
 import type { RecordCache } from "../../data/recordCache";
 import type { ApiClient } from "../api/apiClient";
 import { ApiError, getErrorCode } from "../api/errors";
@@ -10,6 +11,7 @@ const MAX_SEND_ATTEMPTS = 3;
 const MAX_CONCURRENT_REQUESTS = 4;
 // The server asks to be called later; like an unreachable server, this spends no attempt.
 const DEFERRAL_STATUSES = [429, 503];
+const BAD_GATEWAY = 502;
 // Every other 4xx is the server's final answer to the write.
 const RETRYABLE_CLIENT_STATUSES = [401, 408];
 
@@ -27,6 +29,11 @@ export class OutboxSender {
     private readonly uploader: MediaUploader
   ) {
     outbox.entries.subscribe(() => this.sendReadyEntries());
+    cache.revisions.subscribe((current, previous) => {
+      // Deferred because the outbox changes the cache just before it publishes its entries.
+      if (current.message !== previous.message)
+        void Promise.resolve().then(() => this.completeStoredMessages());
+    });
     this.sendReadyEntries();
   }
 
@@ -73,14 +80,40 @@ export class OutboxSender {
     this.outbox.completeEntry(entry, this.storeRecord(entry, data, sequence));
   }
 
+  /**
+   * Completes the sends that an event has confirmed. If their responses were lost they would end
+   * as failed, and the user would write again what the customer already has.
+   */
+  private completeStoredMessages(): void {
+    if (this.isClosed) return;
+    const entries = this.outbox.entries.getState();
+    const failedEntries = entries.filter(entry => entry.errorCode !== null);
+    for (const entry of [...listSendableEntries(entries), ...failedEntries]) {
+      if (entry.changes.some(change => this.isStoredMessage(change)))
+        this.outbox.completeEntry(entry);
+    }
+  }
+
+  private isStoredMessage({ action, recordType, id }: LocalChange): boolean {
+    if (action !== "create" || recordType !== "message") return false;
+    const where = "id = ? AND server_payload IS NOT NULL";
+    return (
+      this.cache.listRecords({ recordType, where, params: [id] }).length > 0
+    );
+  }
+
   private async handleFailure(
     entry: OutboxEntry,
     error: unknown
   ): Promise<void> {
     const status = error instanceof ApiError ? error.status : 0;
     const isClientError = status >= 400 && status < 500;
+    // While one API process is down, another can answer the reachability check. A 502 to an upload
+    // can also mean that the file made the process close the connection, so it spends an attempt.
+    const isProcessDown = status === BAD_GATEWAY && !entry.upload;
     const isDeferred =
       DEFERRAL_STATUSES.includes(status) ||
+      isProcessDown ||
       (!isClientError && !(await this.api.transport.isServerReachable()));
     if (!this.isActive(entry)) return;
     if (isDeferred) {
@@ -135,9 +168,15 @@ export class OutboxSender {
   ): { id: string } | undefined {
     if (!body) return undefined;
     const record = body as { id: string };
-    this.cache.storeSnapshots([
-      { recordType, id: record.id, sequence, record }
-    ]);
+    // Later events have cached the message or removed its thread. That removal leaves no snapshot
+    // for each message, so the cache cannot tell that this one is older.
+    const isSuperseded =
+      recordType === "message" && sequence < (this.cache.getEventCursor() ?? 0);
+    if (!isSuperseded) {
+      this.cache.storeSnapshots([
+        { recordType, id: record.id, sequence, record }
+      ]);
+    }
     return record;
   }
 
