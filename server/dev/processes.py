@@ -5,7 +5,7 @@ import subprocess
 import sys
 import tempfile
 import time
-from collections.abc import Iterator, Mapping
+from collections.abc import Callable, Iterator, Mapping
 from contextlib import ExitStack, contextmanager, suppress
 from pathlib import Path
 from typing import IO
@@ -69,11 +69,20 @@ def run_module(
 
 
 def wait_until_listening(url: str, process: Process) -> None:
-    deadline = time.monotonic() + STARTUP_TIMEOUT_SECONDS
+    def is_listening() -> bool:
+        with suppress(httpx.TransportError):
+            client.get(url)
+            return True
+        return False
+
     with httpx.Client() as client:
-        while process.poll() is None and time.monotonic() < deadline:
-            with suppress(httpx.TransportError):
-                client.get(url)
-                return
-            time.sleep(0.1)
-    raise RuntimeError(f"{url} did not start; exit code {process.returncode}")
+        wait_until_ready(url, process, is_listening)
+
+
+def wait_until_ready(name: str, process: Process, is_ready: Callable[[], bool]) -> None:
+    deadline = time.monotonic() + STARTUP_TIMEOUT_SECONDS
+    while process.poll() is None and time.monotonic() < deadline:
+        if is_ready():
+            return
+        time.sleep(0.1)
+    raise RuntimeError(f"{name} did not start; exit code {process.returncode}")

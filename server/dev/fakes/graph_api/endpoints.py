@@ -8,7 +8,7 @@ from fastapi import APIRouter, BackgroundTasks, Depends, Form, Request, UploadFi
 
 from dev.fakes.graph_api import messenger, whatsapp
 from dev.fakes.graph_api.errors import GraphApiError, check_access_token, check_parameter
-from dev.fakes.graph_api.state import GraphApiState, SendFault
+from dev.fakes.graph_api.state import GraphApiState
 from dev.sample_media import get_sample_file
 from dev.webhook_payloads import Payload
 from trato.core.dependencies import CurrentRuntime
@@ -28,8 +28,9 @@ def send_message(
         graph_api.read_receipts.append(body)
         return {"success": True}
     message = platform.validate_message(graph_api, node_id, body)
-    fault = graph_api.send_faults.popleft() if graph_api.send_faults else SendFault()
+    fault = graph_api.take_send_fault()
     if fault.error_code is not None:
+        time.sleep(fault.response_delay_seconds)
         raise GraphApiError(fault.error_code, "Injected error", fault.error_subcode)
     graph_api.sent_messages.append(message)
     if graph_api.webhook_url:

@@ -78,4 +78,4 @@ def post_statuses(graph_api: FakeGraphApi, message: Payload) -> None:
     events = [build_event(message["customer_id"], account_id, status) for status in statuses]
     for event in [build_echo(message), *events]:
         graph_api.post_webhook(build_messenger_envelope(channel, account_id, event))
-        time.sleep(STATUS_DELAY_SECONDS)
+        time.sleep(STATUS_DELAY_SECONDS * graph_api.status_delay_scale)

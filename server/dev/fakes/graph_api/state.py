@@ -44,6 +44,8 @@ class FakeGraphApi:
     # Each accepted request body, with its `id`, `account_id` and `customer_id`.
     sent_messages: list[Payload] = field(default_factory=list)
     send_faults: deque[SendFault] = field(default_factory=deque)
+    # Multiplies the delays between a message's status webhooks.
+    status_delay_scale: float = 1
     read_receipts: list[Payload] = field(default_factory=list)
     uploads: dict[str, Upload] = field(default_factory=dict)
 
@@ -58,6 +60,9 @@ class FakeGraphApi:
     last_inbound_times: dict[tuple[str, str], datetime] = field(default_factory=dict)
     instagram_account_ids: dict[str, str] = field(default_factory=dict)
     profiles: dict[str, Payload] = field(default_factory=dict)
+
+    def take_send_fault(self) -> SendFault:
+        return self.send_faults.popleft() if self.send_faults else SendFault()
 
     def post_webhook(self, envelope: Payload) -> None:
         if self.webhook_url:

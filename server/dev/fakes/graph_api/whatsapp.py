@@ -73,6 +73,6 @@ def build_send_response(message: Payload) -> Payload:
 
 def post_statuses(graph_api: FakeGraphApi, message: Payload) -> None:
     for status_name, delay_seconds in STATUS_DELAYS_SECONDS.items():
-        time.sleep(delay_seconds)
+        time.sleep(delay_seconds * graph_api.status_delay_scale)
         status = build_status(message, status_name)
         graph_api.post_webhook(build_whatsapp_envelope(message["account_id"], statuses=[status]))
