@@ -1,12 +1,12 @@
 """The fake Graph API with Meta's failure modes."""
 
+import math
 import threading
 import time
 from collections import Counter
 from collections.abc import Iterator
 from contextlib import contextmanager
-from dataclasses import dataclass, field
-from queue import Empty, PriorityQueue
+from dataclasses import dataclass
 from random import Random
 
 import httpx
@@ -15,8 +15,9 @@ from dev.fakes.graph_api.state import FakeGraphApi, SendFault
 from dev.fault_injection.stack import PROVIDER_TIMEOUT_SECONDS
 from dev.webhook_payloads import Payload, post_signed_webhook
 
-SENDER_THREAD_COUNT = 4
-POLL_INTERVAL_SECONDS = 0.05
+SENDER_THREAD_COUNT = 3
+BATCH_INTERVAL_SECONDS = 0.5
+MAX_BATCH_SIZE = 50
 RETRY_DELAY_SECONDS = 1
 MAX_WEBHOOK_DELAY_SECONDS = 5
 REPEAT_PROBABILITY = 0.1
@@ -39,27 +40,29 @@ _SEND_FAULTS = [
 ]
 
 
-@dataclass(order=True, frozen=True)
+@dataclass(eq=False)
 class _Delivery:
+    # Infinite while a sender thread posts it.
     due_time: float
-    envelope: Payload = field(compare=False)
+    envelope: Payload
 
 
 class UnreliableGraphApi(FakeGraphApi):
-    """Fails some sends, repeats and reorders webhooks, and retries each one until it gets 200."""
+    """Fails some sends. Batches, repeats and reorders webhooks, and retries each until a 200."""
 
     def __init__(self, api_urls: list[str], seed: int) -> None:
         self._webhook_urls = [f"{url}/webhooks/meta" for url in api_urls]
         super().__init__(self._webhook_urls[0], status_delay_scale=0)
         self._random = Random(seed)
-        self._deliveries: PriorityQueue[_Delivery] = PriorityQueue()
+        self._deliveries: list[_Delivery] = []
+        self._deliveries_lock = threading.Lock()
         self._fault_names: list[str] = []
 
     def count_faults(self) -> Counter[str]:
         return Counter(self._fault_names)
 
     def count_unacknowledged_webhooks(self) -> int:
-        return self._deliveries.unfinished_tasks
+        return len(self._deliveries)
 
     def take_send_fault(self) -> SendFault:
         for name, probability, fault in _SEND_FAULTS:
@@ -91,25 +94,34 @@ class UnreliableGraphApi(FakeGraphApi):
         return is_drawn
 
     def _schedule_delivery(self, envelope: Payload, delay_seconds: float) -> None:
-        self._deliveries.put(_Delivery(time.monotonic() + delay_seconds, envelope))
+        with self._deliveries_lock:
+            self._deliveries.append(_Delivery(time.monotonic() + delay_seconds, envelope))
 
     def _send_webhooks(self, stop_requested: threading.Event) -> None:
         with httpx.Client() as client:
-            while not stop_requested.is_set():
-                try:
-                    delivery = self._deliveries.get(timeout=POLL_INTERVAL_SECONDS)
-                except Empty:
-                    continue
-                if delivery.due_time <= time.monotonic():
-                    self._send_webhook(client, delivery.envelope)
-                else:
-                    self._deliveries.put(delivery)
-                    time.sleep(POLL_INTERVAL_SECONDS)
-                self._deliveries.task_done()
+            while not stop_requested.wait(BATCH_INTERVAL_SECONDS):
+                if batch := self._claim_batch():
+                    self._send_batch(client, batch)
 
-    def _send_webhook(self, client: httpx.Client, envelope: Payload) -> None:
+    def _claim_batch(self) -> list[_Delivery]:
+        """Return the oldest due deliveries of one platform."""
+        with self._deliveries_lock:
+            due = [item for item in self._deliveries if item.due_time <= time.monotonic()]
+            batch = [item for item in due if item.envelope["object"] == due[0].envelope["object"]]
+            del batch[MAX_BATCH_SIZE:]
+            for delivery in batch:
+                delivery.due_time = math.inf
+            return batch
+
+    def _send_batch(self, client: httpx.Client, batch: list[_Delivery]) -> None:
+        entries = [entry for delivery in batch for entry in delivery.envelope["entry"]]
+        envelope = {**batch[0].envelope, "entry": entries}
         try:
             post_signed_webhook(client, self._random.choice(self._webhook_urls), envelope)
         except httpx.HTTPError:
-            self._fault_names.append("webhooks retried")
-            self._schedule_delivery(envelope, RETRY_DELAY_SECONDS)
+            self._fault_names.append("webhook batches retried")
+            for delivery in batch:
+                delivery.due_time = time.monotonic() + RETRY_DELAY_SECONDS
+        else:
+            with self._deliveries_lock:
+                self._deliveries = [item for item in self._deliveries if item not in batch]

@@ -15,6 +15,7 @@ from typing import IO, Any
 
 from dev.fault_injection.service import Service
 from dev.processes import MAX_FRAME_OPTION, SERVER_DIRECTORY, wait_until_listening, wait_until_ready
+from dev.production_stack import build_production_variables
 from dev.settings import DevEnvironment
 from dev.storage import find_free_port, prepare_database
 
@@ -46,7 +47,7 @@ def run_private_stack(log_directory: Path) -> Iterator[Stack]:
             api_port=api_ports[0],
             fakes_port=fakes_port,
         )
-        variables = os.environ | environment.export_variables() | _TIMEOUT_VARIABLES
+        variables = os.environ | build_production_variables(environment) | _TIMEOUT_VARIABLES
         postgres_log = resources.enter_context((log_directory / "postgresql.log").open("a"))
         services = {
             "postgresql": resources.enter_context(_run_postgres(postgres_port, postgres_log))
@@ -75,12 +76,12 @@ def _build_redis_command(port: int, directory: str) -> list[str]:
 
 def _build_api_command(port: int) -> list[str]:
     options = ["--host=127.0.0.1", f"--port={port}", "--log-level=warning", MAX_FRAME_OPTION]
-    return [sys.executable, "-m", "uvicorn", "dev.api:app", *options]
+    return [sys.executable, "-m", "uvicorn", "trato.production.api:app", *options]
 
 
 def _build_worker_command(schedule_path: str) -> list[str]:
     options = ["--loglevel=warning", "--beat", f"--schedule={schedule_path}"]
-    return [sys.executable, "-m", "celery", "--quiet", "--app=dev.worker", "worker", *options]
+    return [sys.executable, "-m", "celery", "--app=trato.production.worker", "worker", *options]
 
 
 @contextmanager
