@@ -21,6 +21,9 @@ from trato.providers.messenger.customers import IDENTITY_KINDS
 
 Row = dict[str, Any]
 
+# One channel is rare, as is the pending status, so that a filter without an index is slow.
+CHANNEL_WEIGHTS = {ChannelType.WHATSAPP: 12, ChannelType.MESSENGER: 0.02}
+PENDING_FRACTION = 0.025
 PRODUCTS = ["cozinha", "guarda-roupa", "painel", "mesa", "armário", "estante", "closet", "balcão"]
 SENTENCES = [
     "Bom dia, gostaria de um orçamento de {product}",
@@ -44,7 +47,7 @@ def add_rows(session: Session, org_id: UUID, conversation_count: int, random: Ra
         for index in range(first_index, first_index + conversation_count)
     ]
     channels = session.scalars(select(Channel).where(Channel.org_id == org_id)).all()
-    channel_weights = [12 if item.type == ChannelType.WHATSAPP else 1 for item in channels]
+    channel_weights = [CHANNEL_WEIGHTS.get(item.type, 1) for item in channels]
     user_ids = [
         load_account_user(session, name).id for name in ["manager", "agent", "second-agent"]
     ]
@@ -92,6 +95,7 @@ def _generate_conversation(
     contact: Row, channel: Channel, assignee_id: UUID | None, snippet: str, random: Random
 ) -> Row:
     is_open = random.random() < 0.2
+    open_status = "pending" if random.random() < PENDING_FRACTION else "open"
     last_message_at = get_current_time() - timedelta(days=random.uniform(0, 30 if is_open else 360))
     return {
         "id": uuid4(),
@@ -100,7 +104,7 @@ def _generate_conversation(
         "channel_type": channel.type,
         "contact_id": contact["id"],
         "assignee_id": assignee_id,
-        "status": "open" if is_open else "closed",
+        "status": open_status if is_open else "closed",
         "last_message_at": last_message_at,
         "last_message_kind": "text",
         "last_message_direction": "in",
