@@ -17,7 +17,7 @@ from trato.conversations.models import Conversation, ConversationStatus
 from trato.conversations.service import lock_or_create_conversation
 from trato.conversations.summary import refresh_summary
 from trato.conversations.unread import reset_unread_count
-from trato.conversations.visibility import select_viewer_ids
+from trato.conversations.visibility import load_viewer_ids
 from trato.core.clock import get_current_time
 from trato.core.runtime import get_session_runtime
 from trato.media.files import store_file
@@ -148,5 +148,5 @@ def _add_reply(
         message.status = MessageStatus.READ
         message.provider_message_id = content.provider_message_id
     session.add(message)
-    for user_id in session.scalars(select_viewer_ids(conversation.id)):
+    for user_id in load_viewer_ids(session, conversation.id):
         reset_unread_count(session, user_id, conversation, None)

@@ -8,7 +8,7 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from trato.auth.actor import Actor
 from trato.auth.service import load_actor
 from trato.auth.tokens import AccessClaims, decode_access_token
-from trato.core.dependencies import CurrentRuntime, DatabaseSession
+from trato.core.dependencies import DatabaseSession
 from trato.core.errors import ForbiddenError, UnauthorizedError
 
 _bearer_scheme = HTTPBearer(auto_error=False)
@@ -16,12 +16,11 @@ _bearer_scheme = HTTPBearer(auto_error=False)
 
 async def _decode_bearer_token(
     request: Request,
-    runtime: CurrentRuntime,
     credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(_bearer_scheme)],
 ) -> AccessClaims:
     if credentials is None:
         raise UnauthorizedError("the Authorization header must hold a bearer token")
-    claims = decode_access_token(runtime.settings, credentials.credentials)
+    claims = decode_access_token(request.app.state.runtime.settings, credentials.credentials)
     request.app.state.request_rate_limiter.count_request(claims.sub)
     return claims
 
@@ -37,10 +36,11 @@ def _load_signed_in_actor(claims: BearerClaims, session: DatabaseSession) -> Act
 SignedInActor = Annotated[Actor, Depends(_load_signed_in_actor)]
 
 
-async def _require_membership(actor: SignedInActor) -> Actor:
+def _load_member(claims: BearerClaims, session: DatabaseSession) -> Actor:
+    actor = load_actor(session, claims.sid)
     if not actor.is_active:
         raise ForbiddenError("no_membership", f"user {actor.id} has no active membership")
     return actor
 
 
-CurrentActor = Annotated[Actor, Depends(_require_membership)]
+CurrentActor = Annotated[Actor, Depends(_load_member)]

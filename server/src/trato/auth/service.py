@@ -12,6 +12,7 @@ from trato.auth.models import AuthorizationCode, DeviceSession
 from trato.auth.tokens import RefreshClaims
 from trato.core.clock import get_current_time
 from trato.core.errors import UnauthorizedError
+from trato.core.rows import fetch_rows
 from trato.events.models import EventCounter
 from trato.events.publishing import SEQUENCE_INFO_KEY, notify_feed
 from trato.organizations.models import Organization
@@ -36,6 +37,7 @@ _SELECT_ACTOR = (
     .where(
         DeviceSession.id == bindparam("device_session_id"), DeviceSession.expires_at > func.now()
     )
+    .execution_options(prepare=True)
 )
 
 
@@ -52,7 +54,7 @@ def create_device_session(
 
 def load_actor(session: Session, device_session_id: UUID) -> Actor:
     """Load the user of `device_session_id`, and note the event sequence that later reads follow."""
-    row = session.execute(_SELECT_ACTOR, {"device_session_id": device_session_id}).one_or_none()
+    row = fetch_rows(session, _SELECT_ACTOR, {"device_session_id": device_session_id}).first()
     if row is None:
         raise UnauthorizedError("the session was revoked or has expired")
     columns = row._asdict()

@@ -1,8 +1,7 @@
 from contextlib import suppress
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from trato.activities.recording import record_stage_moves
@@ -11,12 +10,12 @@ from trato.cards.events import publish_card
 from trato.cards.models import Card
 from trato.cards.moves import lock_pipeline_stages
 from trato.cards.schemas import CardCreate, CardDraft, CardOut, CardQuery, CardUpdate
-from trato.core.clock import get_current_time
+from trato.cards.won import build_won_filter, get_month_start
 from trato.core.errors import ConflictError, InvalidFieldError, NotFoundError
 from trato.core.pagination import Keyset, Page
 from trato.core.records import apply_update, find_created_record, find_record, load_record
 from trato.events.publishing import publish_removal
-from trato.pipelines.models import Stage, StageKind
+from trato.pipelines.models import Stage
 from trato.subjects.models import Subject, get_subject_fields
 from trato.subjects.service import load_subject, lock_subject_record
 from trato.users.service import require_active_user
@@ -28,16 +27,8 @@ def list_cards(session: Session, actor: Actor, query: CardQuery) -> Page[CardOut
     filters = query.get_filters("pipeline_id", "stage_id", "subject_type", "subject_id", "owner_id")
     statement = select(Card).filter_by(org_id=actor.org_id, **filters)
     if query.won_this_month:
-        statement = statement.where(build_won_this_month_filter(actor))
+        statement = statement.where(build_won_filter(actor.org_id, get_month_start(actor)))
     return _LAST_MOVED_FIRST.load_page(session, statement, query, CardOut)
-
-
-def build_won_this_month_filter(actor: Actor) -> ColumnElement[bool]:
-    """Return the condition on `cards`, with the month in the organization's time zone."""
-    local_time = get_current_time().astimezone(ZoneInfo(actor.timezone))
-    month_start = local_time.replace(day=1, hour=0, minute=0, second=0, microsecond=0)
-    won_stage_ids = select(Stage.id).filter_by(org_id=actor.org_id, kind=StageKind.WON)
-    return and_(Card.stage_id.in_(won_stage_ids), Card.stage_entered_at >= month_start)
 
 
 def get_card(session: Session, actor: Actor, card_id: UUID) -> CardOut:

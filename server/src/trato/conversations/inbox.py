@@ -1,51 +1,67 @@
 """The paged conversation list."""
 
-from sqlalchemy import ColumnElement, and_, select, true
+from functools import cache
+
+from sqlalchemy import ColumnElement, bindparam, true
 from sqlalchemy.orm import Session
 
-from trato.auth.actor import Actor
+from trato.auth.actor import Actor, ActorParameters
 from trato.conversations.models import Conversation, ConversationStatus, UnreadCounter
+from trato.conversations.rows import load_conversation_rows, select_conversation_rows
 from trato.conversations.schemas import ConversationOut, InboxFilter, InboxQuery
-from trato.conversations.service import serialize_conversation
-from trato.conversations.visibility import build_visibility_filter
 from trato.core.pagination import Keyset, Page
+from trato.core.rows import ColumnSelect
+from trato.users.models import Role
 
-_NEWEST_FIRST = Keyset((Conversation.last_message_at, Conversation.id), is_descending=True)
+NEWEST_FIRST = Keyset((Conversation.last_message_at, Conversation.id), is_descending=True)
 _LONGEST_WAIT_FIRST = Keyset((Conversation.unanswered_since, Conversation.id))
 
 
 def list_conversations(session: Session, actor: Actor, query: InboxQuery) -> Page[ConversationOut]:
-    statement = (
-        select(Conversation, UnreadCounter.unread_count)
-        .outerjoin(
-            UnreadCounter,
-            and_(
-                UnreadCounter.user_id == actor.id, UnreadCounter.conversation_id == Conversation.id
-            ),
-        )
-        .where(build_visibility_filter(actor), _build_inbox_filter(actor, query.filter))
+    keyset = _get_keyset(query.filter)
+    statement = _select_page(
+        actor.role,
+        query.filter,
+        query.status,
+        has_channel=query.channel_id is not None,
+        has_cursor=query.cursor is not None,
     )
-    if query.status:
-        statement = statement.where(Conversation.status == query.status)
-    else:
-        statement = statement.where(Conversation.status != ConversationStatus.CLOSED)
-    if query.channel_id:
-        statement = statement.where(Conversation.channel_id == query.channel_id)
-    keyset = _LONGEST_WAIT_FIRST if query.filter == InboxFilter.UNANSWERED else _NEWEST_FIRST
-    rows = session.execute(keyset.restrict_to_page(statement, query))
-    items = [
-        serialize_conversation(conversation, unread_count or 0)
-        for conversation, unread_count in rows
-    ]
+    parameters = actor.get_parameters() | keyset.get_parameters(query)
+    items = load_conversation_rows(
+        session, statement, parameters | {"channel_id": query.channel_id}
+    )
     return keyset.build_page(items, query)
 
 
-def _build_inbox_filter(actor: Actor, inbox_filter: InboxFilter) -> ColumnElement[bool]:
+def _get_keyset(inbox_filter: InboxFilter) -> Keyset:
+    return _LONGEST_WAIT_FIRST if inbox_filter == InboxFilter.UNANSWERED else NEWEST_FIRST
+
+
+@cache
+def _select_page(
+    role: Role,
+    inbox_filter: InboxFilter,
+    status: ConversationStatus | None,
+    *,
+    has_channel: bool,
+    has_cursor: bool,
+) -> ColumnSelect:
+    statement = select_conversation_rows(role).where(_build_inbox_filter(inbox_filter))
+    if status:
+        statement = statement.where(Conversation.status == status)
+    else:
+        statement = statement.where(Conversation.status != ConversationStatus.CLOSED)
+    if has_channel:
+        statement = statement.where(Conversation.channel_id == bindparam("channel_id"))
+    return _get_keyset(inbox_filter).add_page_clauses(statement, has_cursor=has_cursor)
+
+
+def _build_inbox_filter(inbox_filter: InboxFilter) -> ColumnElement[bool]:
     match inbox_filter:
         case InboxFilter.ALL:
             return true()
         case InboxFilter.MINE:
-            return Conversation.assignee_id == actor.id
+            return Conversation.assignee_id == ActorParameters.id
         case InboxFilter.UNASSIGNED:
             return Conversation.assignee_id.is_(None)
         case InboxFilter.UNREAD:

@@ -25,7 +25,18 @@ def _build_inbox_index(name: str, predicate: str, *filter_columns: str) -> Index
         "last_message_at",
         "id",
         postgresql_where=text(predicate),
+        # The indicators and the badge are counted from the index alone.
+        postgresql_include=["assignee_id", "unanswered_since"],
     )
+
+
+def _build_inbox_indexes(name: str, predicate: str) -> list[Index]:
+    return [
+        _build_inbox_index(name, predicate),
+        _build_inbox_index(f"{name}_by_assignee", predicate, "assignee_id"),
+        _build_inbox_index(f"{name}_unassigned", f"{predicate} AND assignee_id IS NULL"),
+        _build_inbox_index(f"{name}_by_channel", predicate, "channel_id"),
+    ]
 
 
 class Conversation(TenantModel):
@@ -36,11 +47,9 @@ class Conversation(TenantModel):
         build_tenant_foreign_key("contact_id", "contacts", "CASCADE"),
         build_tenant_foreign_key("assignee_id", "users"),
         UniqueConstraint("contact_id", "channel_id"),
-        _build_inbox_index("active", "status <> 'closed'"),
-        _build_inbox_index("active_by_assignee", "status <> 'closed'", "assignee_id"),
-        _build_inbox_index("active_unassigned", "status <> 'closed' AND assignee_id IS NULL"),
-        _build_inbox_index("active_by_channel", "status <> 'closed'", "channel_id"),
-        _build_inbox_index("closed", "status = 'closed'"),
+        *_build_inbox_indexes("active", "status <> 'closed'"),
+        *_build_inbox_indexes("closed", "status = 'closed'"),
+        _build_inbox_index("pending", "status = 'pending'"),
         Index(
             "ix_conversations_unanswered",
             "org_id",

@@ -8,25 +8,28 @@ from sqlalchemy.orm import Session
 
 from trato.conversations.events import publish_conversation
 from trato.conversations.models import Conversation, UnreadCounter
-from trato.conversations.visibility import select_viewer_ids
+from trato.conversations.visibility import SELECT_VIEWER_IDS
 from trato.core.task_queue import enqueue_task
 from trato.messages.models import IS_FROM_CUSTOMER, Message
 
 READ_RECEIPT_TASK = "conversations.send_read_receipt"
 
+_INCREMENT_COUNTERS = (
+    insert(UnreadCounter)
+    .from_select(
+        ["user_id", "conversation_id", "org_id", "unread_count"],
+        SELECT_VIEWER_IDS.add_columns(Conversation.id, Conversation.org_id, literal(1)),
+    )
+    .on_conflict_do_update(
+        index_elements=["user_id", "conversation_id"],
+        set_={"unread_count": UnreadCounter.unread_count + 1},
+    )
+    .execution_options(prepare=True)
+)
+
 
 def increment_unread_counts(session: Session, conversation_id: UUID) -> None:
-    viewers = select_viewer_ids(conversation_id).add_columns(
-        Conversation.id, Conversation.org_id, literal(1)
-    )
-    session.execute(
-        insert(UnreadCounter)
-        .from_select(["user_id", "conversation_id", "org_id", "unread_count"], viewers)
-        .on_conflict_do_update(
-            index_elements=["user_id", "conversation_id"],
-            set_={"unread_count": UnreadCounter.unread_count + 1},
-        )
-    )
+    session.connection().execute(_INCREMENT_COUNTERS, {"viewed_id": conversation_id})
 
 
 def mark_unanswered_as_unread(session: Session, user_id: UUID, conversation: Conversation) -> None:

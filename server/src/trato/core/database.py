@@ -1,10 +1,15 @@
 """PostgreSQL connections."""
 
-from sqlalchemy import Engine, create_engine, make_url
+import sys
+from typing import Any
+
+import psycopg
+from sqlalchemy import Engine, create_engine, event, make_url
+from sqlalchemy.engine.default import DefaultExecutionContext
 
 
 def create_database_engine(database_url: str, pool_size: int = 1) -> Engine:
-    return create_engine(
+    engine = create_engine(
         make_url(database_url).set(drivername="postgresql+psycopg"),
         pool_size=pool_size,
         max_overflow=pool_size,
@@ -12,9 +17,25 @@ def create_database_engine(database_url: str, pool_size: int = 1) -> Engine:
         # Parameters hold message text and credentials, and exceptions are logged.
         hide_parameters=True,
         connect_args={
-            # With prepared statements PostgreSQL picks generic plans that skip partial indexes.
-            "prepare_threshold": None,
+            # Nothing is prepared automatically: generic plans skip partial indexes.
+            "prepare_threshold": sys.maxsize,
             "connect_timeout": 5,
             "options": "-c timezone=UTC -c jit=off",
         },
     )
+    event.listen(engine, "do_execute", _execute_statement)
+    return engine
+
+
+def _execute_statement(
+    cursor: psycopg.Cursor,
+    statement: str,
+    parameters: dict[str, Any],
+    context: DefaultExecutionContext,
+) -> bool:
+    """Prepare a statement that has the execution option `prepare`, so that it is planned once.
+
+    Set the option only where one plan suits all parameter values, as in a lookup by id.
+    """
+    cursor.execute(statement, parameters, prepare=context.execution_options.get("prepare", False))
+    return True

@@ -13,6 +13,7 @@ def import_domain_modules(module_name: str) -> list[ModuleType]:
     qualified_names = [
         f"trato.{package.name}.{module_name}"
         for package in pkgutil.iter_modules(trato.__path__)
-        if package.ispkg
+        # Not a domain, and importing it would load Alembic into every process.
+        if package.ispkg and package.name != "migrations"
     ]
     return [import_module(name) for name in qualified_names if find_spec(name)]

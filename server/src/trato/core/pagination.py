@@ -9,7 +9,7 @@ from uuid import UUID
 
 from pydantic import BaseModel, Field, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import Label, Select, tuple_
+from sqlalchemy import Integer, Label, Select, bindparam, tuple_
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from trato.core.errors import InvalidFieldError
@@ -17,6 +17,7 @@ from trato.core.schemas import BigInt, InputTime, OutputSchema
 
 MAX_PAGE_SIZE = 200
 
+_CURSOR_ADAPTER = TypeAdapter(list[Any])
 # By the Python type of a column. Each accepts only values that PostgreSQL can compare.
 _CURSOR_VALUE_ADAPTERS: dict[type, TypeAdapter[Any]] = {
     str: TypeAdapter(Annotated[str, Field(pattern=r"^[^\x00]*$")]),
@@ -59,15 +60,27 @@ class Keyset:
         return self.build_page([schema.model_validate(entity) for entity in entities], query)
 
     def restrict_to_page(self, statement: SelectT, query: PageQuery) -> SelectT:
-        """Order and limit `statement`. One extra row reveals whether a next page exists."""
-        if query.cursor is not None:
-            key, boundary = tuple_(*self.columns), self._decode_cursor(query.cursor)
+        page_statement = self.add_page_clauses(statement, has_cursor=query.cursor is not None)
+        return page_statement.params(self.get_parameters(query))
+
+    def add_page_clauses(self, statement: SelectT, *, has_cursor: bool) -> SelectT:
+        """Order and limit `statement`, which then needs the values of `get_parameters`."""
+        if has_cursor:
+            key = tuple_(*self.columns)
+            boundary = tuple_(
+                *(bindparam(f"cursor_{item.name}", type_=item.type) for item in self.columns)
+            )
             statement = statement.where(key < boundary if self.is_descending else key > boundary)
         ordering = [column.desc() if self.is_descending else column for column in self.columns]
-        return statement.order_by(*ordering).limit(query.limit + 1)
+        return statement.order_by(*ordering).limit(bindparam("row_limit", type_=Integer))
+
+    def get_parameters(self, query: PageQuery) -> dict[str, Any]:
+        boundary = {} if query.cursor is None else self._decode_cursor(query.cursor)
+        # One extra row reveals whether a next page exists.
+        return {"row_limit": query.limit + 1, **boundary}
 
     def build_page(self, items: Sequence[ItemT], query: PageQuery) -> Page[ItemT]:
-        """Build the page from the result of a statement that `restrict_to_page` returned."""
+        """Build the page from the result of a statement that has the page clauses."""
         page_items = list(items[: query.limit])
         has_next_page = len(items) > query.limit
         return Page(
@@ -79,12 +92,13 @@ class Keyset:
         values = [getattr(item, column.name) for column in self.columns]
         return base64.urlsafe_b64encode(to_json(values)).decode()
 
-    def _decode_cursor(self, cursor: str) -> tuple[Any, ...]:
+    def _decode_cursor(self, cursor: str) -> dict[str, Any]:
         try:
-            values = TypeAdapter(list[Any]).validate_json(base64.urlsafe_b64decode(cursor))
-            return tuple(
-                _CURSOR_VALUE_ADAPTERS[column.type.python_type].validate_python(value)
-                for column, value in zip(self.columns, values, strict=True)
-            )
+            values = _CURSOR_ADAPTER.validate_json(base64.urlsafe_b64decode(cursor))
+            adapters = [_CURSOR_VALUE_ADAPTERS[column.type.python_type] for column in self.columns]
+            return {
+                f"cursor_{column.name}": adapter.validate_python(value)
+                for column, adapter, value in zip(self.columns, adapters, values, strict=True)
+            }
         except ValueError as error:
             raise InvalidFieldError("cursor", "must be the next_cursor of a page") from error

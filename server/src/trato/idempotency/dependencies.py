@@ -9,6 +9,8 @@ from trato.auth.dependencies import CurrentActor
 from trato.core.dependencies import DatabaseSession
 from trato.idempotency.models import IdempotencyKey
 
+_INSERT_KEY = insert(IdempotencyKey).on_conflict_do_nothing().returning(IdempotencyKey.key)
+
 
 def _detect_replay(
     session: DatabaseSession,
@@ -18,13 +20,8 @@ def _detect_replay(
     if idempotency_key is None:
         return False
     # The key commits or rolls back with the write. A concurrent duplicate blocks here until then.
-    inserted_key = session.scalar(
-        insert(IdempotencyKey)
-        .values(user_id=actor.id, key=idempotency_key)
-        .on_conflict_do_nothing()
-        .returning(IdempotencyKey.key)
-    )
-    return inserted_key is None
+    parameters = {"user_id": actor.id, "key": idempotency_key}
+    return session.connection().scalar(_INSERT_KEY, parameters) is None
 
 
 # When true, the route skips the write and returns the current record.

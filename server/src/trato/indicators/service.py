@@ -1,18 +1,34 @@
 from datetime import timedelta
+from functools import cache
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, func, select, true
+from sqlalchemy import (
+    ColumnElement,
+    SQLColumnExpression,
+    and_,
+    bindparam,
+    func,
+    select,
+    true,
+)
 from sqlalchemy.orm import Session
 
-from trato.auth.actor import Actor
+from trato.auth.actor import Actor, ActorParameters
 from trato.cards.models import Card
-from trato.cards.service import build_won_this_month_filter
+from trato.cards.won import build_won_filter, get_month_start
+from trato.conversations.inbox import NEWEST_FIRST
 from trato.conversations.models import Conversation, ConversationStatus, UnreadCounter
+from trato.conversations.rows import (
+    IS_ACTOR_COUNTER,
+    load_conversation_rows,
+    select_conversation_rows,
+)
 from trato.conversations.schemas import ConversationOut
-from trato.conversations.service import serialize_conversation
 from trato.conversations.visibility import build_visibility_filter
 from trato.core.clock import get_current_time
-from trato.core.pagination import Keyset, Page
+from trato.core.pagination import Page
+from trato.core.rows import ColumnSelect, fetch_rows
 from trato.follow_ups.models import FollowUp
 from trato.indicators.schemas import (
     ConversationIndicator,
@@ -20,74 +36,84 @@ from trato.indicators.schemas import (
     IndicatorScope,
     IndicatorsOut,
 )
+from trato.users.models import Role
 
 UNANSWERED_THRESHOLD = timedelta(hours=1)
 
-_NEWEST_FIRST = Keyset((Conversation.last_message_at, Conversation.id), is_descending=True)
+# Each is a condition on an open conversation, outer-joined to the actor's unread counter.
+_CONVERSATION_FILTERS = {
+    ConversationIndicator.OPEN: true(),
+    ConversationIndicator.UNREAD: UnreadCounter.conversation_id.is_not(None),
+    ConversationIndicator.UNANSWERED: Conversation.unanswered_since < bindparam("threshold_time"),
+}
 
 
 def get_indicators(session: Session, actor: Actor, scope: IndicatorScope) -> IndicatorsOut:
-    filters = {
-        **{
-            item.value: _build_conversation_filter(actor, scope, item)
-            for item in ConversationIndicator
-        },
-        "overdue_follow_ups": and_(
-            FollowUp.org_id == actor.org_id,
-            _build_scope_filter(actor, scope, FollowUp.owner_id),
-            FollowUp.done_at.is_(None),
-            FollowUp.due_at < get_current_time(),
-        ),
-        "won_this_month": and_(
-            build_won_this_month_filter(actor), _build_scope_filter(actor, scope, Card.owner_id)
-        ),
-    }
-    counts = [select(func.count()).where(item).label(name) for name, item in filters.items()]
-    return IndicatorsOut.model_validate(session.execute(select(*counts)).one())
+    _require_scope_access(actor, scope)
+    result = fetch_rows(session, _select_counts(actor.role, scope), _get_parameters(actor))
+    return IndicatorsOut.model_validate(result.one())
 
 
 def list_indicator_conversations(
     session: Session, actor: Actor, query: IndicatorConversationQuery
 ) -> Page[ConversationOut]:
-    unread_count = (
-        select(UnreadCounter.unread_count)
-        .where(_build_unread_filter(actor))
-        .correlate(Conversation)
-        .scalar_subquery()
+    _require_scope_access(actor, query.scope)
+    statement = select_conversation_rows(actor.role).where(
+        _build_open_filter(query.scope), _CONVERSATION_FILTERS[query.indicator]
     )
-    statement = select(Conversation, func.coalesce(unread_count, 0)).where(
-        _build_conversation_filter(actor, query.scope, query.indicator)
-    )
-    rows = session.execute(_NEWEST_FIRST.restrict_to_page(statement, query))
-    return _NEWEST_FIRST.build_page([serialize_conversation(*row) for row in rows], query)
+    page_statement = NEWEST_FIRST.restrict_to_page(statement, query)
+    items = load_conversation_rows(session, page_statement, _get_parameters(actor))
+    return NEWEST_FIRST.build_page(items, query)
 
 
-def _build_conversation_filter(
-    actor: Actor, scope: IndicatorScope, indicator: ConversationIndicator
-) -> ColumnElement[bool]:
-    is_open = and_(
-        build_visibility_filter(actor),
-        _build_scope_filter(actor, scope, Conversation.assignee_id),
+def _require_scope_access(actor: Actor, scope: IndicatorScope) -> None:
+    if scope == IndicatorScope.TEAM:
+        actor.require_manager()
+
+
+def _get_parameters(actor: Actor) -> dict[str, Any]:
+    now = get_current_time()
+    return actor.get_parameters() | {
+        "now": now,
+        "threshold_time": now - UNANSWERED_THRESHOLD,
+        "month_start": get_month_start(actor),
+    }
+
+
+@cache
+def _select_counts(role: Role, scope: IndicatorScope) -> ColumnSelect:
+    overdue_count = select(func.count()).where(
+        FollowUp.org_id == ActorParameters.org_id,
+        _build_scope_filter(scope, FollowUp.owner_id),
+        FollowUp.done_at.is_(None),
+        FollowUp.due_at < bindparam("now"),
+    )
+    won_count = select(func.count()).where(
+        build_won_filter(ActorParameters.org_id, bindparam("month_start")),
+        _build_scope_filter(scope, Card.owner_id),
+    )
+    return (
+        select(
+            *(
+                func.count().filter(condition).label(indicator.value)
+                for indicator, condition in _CONVERSATION_FILTERS.items()
+            ),
+            overdue_count.label("overdue_follow_ups"),
+            won_count.label("won_this_month"),
+        )
+        .outerjoin_from(Conversation, UnreadCounter, IS_ACTOR_COUNTER)
+        .where(build_visibility_filter(ActorParameters(role)), _build_open_filter(scope))
+    )
+
+
+def _build_open_filter(scope: IndicatorScope) -> ColumnElement[bool]:
+    return and_(
+        _build_scope_filter(scope, Conversation.assignee_id),
         Conversation.status != ConversationStatus.CLOSED,
     )
-    match indicator:
-        case ConversationIndicator.OPEN:
-            return is_open
-        case ConversationIndicator.UNREAD:
-            return is_open & _build_unread_filter(actor)
-        case ConversationIndicator.UNANSWERED:
-            threshold_time = get_current_time() - UNANSWERED_THRESHOLD
-            return is_open & (Conversation.unanswered_since < threshold_time)
-
-
-def _build_unread_filter(actor: Actor) -> ColumnElement[bool]:
-    return and_(UnreadCounter.user_id == actor.id, UnreadCounter.conversation_id == Conversation.id)
 
 
 def _build_scope_filter(
-    actor: Actor, scope: IndicatorScope, user_id: SQLColumnExpression[UUID | None]
+    scope: IndicatorScope, user_id: SQLColumnExpression[UUID | None]
 ) -> ColumnElement[bool]:
-    if scope == IndicatorScope.MINE:
-        return user_id == actor.id
-    actor.require_manager()
-    return true()
+    return user_id == ActorParameters.id if scope == IndicatorScope.MINE else true()

@@ -1,5 +1,7 @@
+from collections.abc import Callable
 from datetime import datetime
 from enum import StrEnum
+from operator import attrgetter
 from typing import Any
 from uuid import UUID
 
@@ -73,12 +75,25 @@ class MessageError(StrEnum):
     REJECTED = "rejected"
 
 
-def _build_media_property(column_name: str) -> property:
+def _build_media_property(get_value: Callable[[Media], object]) -> property:
     # association_proxy does the same, but slows the serialization of a page.
-    return property(lambda message: message.media_id and getattr(message.media, column_name))
+    return property(lambda message: message.media and get_value(message.media))
 
 
-class Message(TenantModel):
+class MediaProperties:
+    """The fields of a message that derive from its `media` attribute."""
+
+    media_url = _build_media_property(lambda media: build_media_url(media.id))
+    media_thumbnail_url = _build_media_property(build_thumbnail_url)
+    media_file_name = _build_media_property(attrgetter("file_name"))
+    media_mime = _build_media_property(attrgetter("mime"))
+    media_size = _build_media_property(attrgetter("size"))
+    media_width = _build_media_property(attrgetter("width"))
+    media_height = _build_media_property(attrgetter("height"))
+    duration_s = _build_media_property(attrgetter("duration_s"))
+
+
+class Message(MediaProperties, TenantModel):
     __tablename__ = "messages"
     __table_args__ = (
         build_tenant_key(),
@@ -145,20 +160,6 @@ class Message(TenantModel):
         join_depth=1,
         viewonly=True,
     )
-    media_file_name = _build_media_property("file_name")
-    media_mime = _build_media_property("mime")
-    media_size = _build_media_property("size")
-    media_width = _build_media_property("width")
-    media_height = _build_media_property("height")
-    duration_s = _build_media_property("duration_s")
-
-    @property
-    def media_url(self) -> str | None:
-        return build_media_url(self.media_id) if self.media_id else None
-
-    @property
-    def media_thumbnail_url(self) -> str | None:
-        return build_thumbnail_url(self.media) if self.media else None
 
 
 IS_FROM_CUSTOMER = (Message.direction == Direction.IN) & (Message.kind != MessageKind.SYSTEM)

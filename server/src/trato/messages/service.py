@@ -1,28 +1,33 @@
 """What a user does with messages: list, send, retry and discard."""
 
+from functools import cache
 from uuid import UUID, uuid4
 
-from sqlalchemy import literal_column, select
+from sqlalchemy import bindparam, exists, literal_column, select
 from sqlalchemy.orm import Session
 
-from trato.auth.actor import Actor
+from trato.auth.actor import Actor, ActorParameters
 from trato.channels.limits import ChannelLimits, get_channel_limits
 from trato.channels.models import Channel
 from trato.conversations.models import Conversation, ConversationStatus
 from trato.conversations.service import load_visible_conversation
 from trato.conversations.summary import refresh_summary
+from trato.conversations.visibility import build_visibility_filter
 from trato.conversations.window import is_sendable
 from trato.core.clock import get_current_time
 from trato.core.errors import ConflictError, NotFoundError
 from trato.core.pagination import Keyset, Page, PageQuery
 from trato.core.records import require_no_tombstone
+from trato.core.rows import ColumnSelect, fetch_dicts
 from trato.events.publishing import publish_removal
 from trato.messages.downloads import restart_download
 from trato.messages.drafts import build_message
 from trato.messages.events import publish_message
 from trato.messages.models import MediaStatus, Message, MessageError, MessageStatus
+from trato.messages.rows import MESSAGE_COLUMNS, serialize_message_rows
 from trato.messages.schemas import MessageCreate, MessageOut
 from trato.messages.statuses import enqueue_delivery
+from trato.users.models import Role
 
 _NEWEST_FIRST = Keyset((Message.created_at, Message.sequence), is_descending=True)
 
@@ -30,10 +35,26 @@ _NEWEST_FIRST = Keyset((Message.created_at, Message.sequence), is_descending=Tru
 def list_messages(
     session: Session, actor: Actor, conversation_id: UUID, query: PageQuery
 ) -> Page[MessageOut]:
-    load_visible_conversation(session, actor, conversation_id)
-    statement = select(Message).where(Message.conversation_id == conversation_id)
-    messages = session.scalars(_NEWEST_FIRST.restrict_to_page(statement, query))
-    return _NEWEST_FIRST.build_page([MessageOut.model_validate(item) for item in messages], query)
+    statement = _select_page(actor.role, has_cursor=query.cursor is not None)
+    parameters = actor.get_parameters() | _NEWEST_FIRST.get_parameters(query)
+    rows = fetch_dicts(session, statement, parameters | {"conversation_id": conversation_id})
+    messages = serialize_message_rows(session, rows, MessageOut)
+    if not messages:
+        # Raises NotFoundError if the page is empty because `actor` does not see the conversation.
+        load_visible_conversation(session, actor, conversation_id)
+    return _NEWEST_FIRST.build_page(messages, query)
+
+
+@cache
+def _select_page(role: Role, *, has_cursor: bool) -> ColumnSelect:
+    is_visible = exists().where(
+        Conversation.id == bindparam("conversation_id"),
+        build_visibility_filter(ActorParameters(role)),
+    )
+    statement = select(*MESSAGE_COLUMNS).where(
+        Message.conversation_id == bindparam("conversation_id"), is_visible
+    )
+    return _NEWEST_FIRST.add_page_clauses(statement, has_cursor=has_cursor)
 
 
 def get_message(

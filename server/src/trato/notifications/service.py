@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, and_, func, or_, select
+from sqlalchemy import ColumnElement, and_, bindparam, func, or_, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -40,6 +40,25 @@ IS_MESSAGE_RECIPIENT: ColumnElement[bool] = and_(
     ),
 )
 
+_SELECT_RECIPIENT_IDS = (
+    select(User.id)
+    .join(Conversation, IS_MESSAGE_RECIPIENT)
+    .where(Conversation.id == bindparam("conversation_id"))
+    .execution_options(prepare=True)
+)
+_INSERT_NOTIFICATIONS = insert(Notification).on_conflict_do_nothing().returning(Notification)
+_SELECT_IPHONE_REGISTRATIONS = (
+    select(PushRegistration.id, DeviceSession.user_id)
+    .join(DeviceSession, DeviceSession.id == PushRegistration.id)
+    .where(
+        DeviceSession.user_id.in_(bindparam("user_ids")),
+        DeviceSession.expires_at > func.now(),
+        PushRegistration.platform == PushPlatform.IOS,
+    )
+    # A concurrent sign-out would otherwise fail the caller's write on the foreign key.
+    .with_for_update(of=PushRegistration, read=True, key_share=True, skip_locked=True)
+)
+
 
 def notify_inbound_message(session: Session, message: Message) -> None:
     # The attachments of one provider message are one notification.
@@ -73,11 +92,7 @@ def send_test_notification(session: Session, actor: Actor) -> None:
 
 
 def list_message_recipient_ids(session: Session, conversation_id: UUID) -> Sequence[UUID]:
-    return session.scalars(
-        select(User.id)
-        .join(Conversation, IS_MESSAGE_RECIPIENT)
-        .where(Conversation.id == conversation_id)
-    ).all()
+    return session.scalars(_SELECT_RECIPIENT_IDS, {"conversation_id": conversation_id}).all()
 
 
 def create_notifications(
@@ -91,7 +106,7 @@ def create_notifications(
     if not user_ids:
         return
     notifications = session.scalars(
-        insert(Notification).on_conflict_do_nothing().returning(Notification),
+        _INSERT_NOTIFICATIONS,
         [{"org_id": org_id, "user_id": user_id, "kind": kind, **columns} for user_id in user_ids],
     ).all()
     for notification in notifications:
@@ -109,15 +124,7 @@ def create_notifications(
 def _schedule_deliveries(session: Session, notifications: Sequence[Notification]) -> None:
     notifications_by_user_id = {item.user_id: item for item in notifications}
     rows = session.execute(
-        select(PushRegistration.id, DeviceSession.user_id)
-        .join(DeviceSession, DeviceSession.id == PushRegistration.id)
-        .where(
-            DeviceSession.user_id.in_(notifications_by_user_id),
-            DeviceSession.expires_at > func.now(),
-            PushRegistration.platform == PushPlatform.IOS,
-        )
-        # A concurrent sign-out would otherwise fail the caller's write on the foreign key.
-        .with_for_update(of=PushRegistration, read=True, key_share=True, skip_locked=True)
+        _SELECT_IPHONE_REGISTRATIONS, {"user_ids": list(notifications_by_user_id)}
     )
     for registration_id, user_id in rows:
         notification = notifications_by_user_id[user_id]

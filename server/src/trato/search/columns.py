@@ -39,9 +39,9 @@ def build_sort_key(search_text: SQLColumnExpression[str]) -> ColumnElement[str]:
 
 
 def build_search_index(table_name: str) -> Index:
+    # Without org_id: every scan would decode that key's list of all the organization's rows.
     return Index(
         f"ix_{table_name}_search",
-        "org_id",
         "search_text",
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},

@@ -8,7 +8,7 @@ from trato.contacts.schemas import ContactOut
 from trato.leads.models import Lead
 from trato.leads.schemas import LeadOut
 from trato.search.messages import search_messages
-from trato.search.records import search_records
+from trato.search.records import search_serialized_records
 from trato.search.schemas import SearchQuery, SearchResults, SearchScope
 from trato.search.terms import parse_search_query
 
@@ -18,11 +18,9 @@ def search_organization(session: Session, actor: Actor, query: SearchQuery) -> S
     alternatives = parse_search_query(query.q)
     arguments = (session, actor, alternatives, query.limit)
     if alternatives and query.scope != SearchScope.MESSAGES:
-        results.leads = list(map(LeadOut.model_validate, search_records(*arguments, Lead)))
-        results.companies = list(
-            map(CompanyOut.model_validate, search_records(*arguments, Company))
-        )
-        results.contacts = list(map(ContactOut.model_validate, search_records(*arguments, Contact)))
+        results.leads = search_serialized_records(*arguments, model=Lead, schema=LeadOut)
+        results.companies = search_serialized_records(*arguments, model=Company, schema=CompanyOut)
+        results.contacts = search_serialized_records(*arguments, model=Contact, schema=ContactOut)
     if alternatives and query.scope != SearchScope.RECORDS:
         results.messages = search_messages(*arguments)
     return results

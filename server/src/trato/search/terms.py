@@ -2,8 +2,9 @@
 
 import re
 import unicodedata
+from itertools import count, islice
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, or_
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, bindparam, or_
 
 from trato.contacts.phone_numbers import normalize_phone_number
 from trato.core.separators import SEPARATOR_PATTERN, remove_separators
@@ -15,10 +16,13 @@ MIN_SUBSTRING_LENGTH = 3
 _COMBINING_MARKS = re.compile("[\u0300-\u036f]")
 _SEPARATORS_BETWEEN_DIGITS = re.compile(rf"(?<=\d){SEPARATOR_PATTERN}+(?=\d)")
 _WORD_WITH_DIGIT = re.compile(r"\S*\d\S*")
+_LIKE_METACHARACTER = re.compile(r"[%_\\]")
 _DIALING_PREFIX = re.compile(r"^[+0](?=\d{5})")
 
 # Text matches when it contains every term of one alternative.
 Alternatives = list[tuple[str, ...]]
+# The length of each alternative. Queries with equal counts share a statement.
+TermCounts = tuple[int, ...]
 
 
 def normalize_search_text(text: str) -> str:
@@ -39,14 +43,32 @@ def parse_search_query(query: str) -> Alternatives:
     return [tuple(spelling.split()) for spelling in dict.fromkeys(spellings)]
 
 
-def build_match_filter(
-    search_text: SQLColumnExpression[str], alternatives: Alternatives
-) -> ColumnElement[bool]:
-    def build_term_filter(term: str) -> ColumnElement[bool]:
-        substring = term if len(term) >= MIN_SUBSTRING_LENGTH else f" {term}"
-        return search_text.contains(substring, autoescape=True)
+def count_terms(alternatives: Alternatives) -> TermCounts:
+    return tuple(map(len, alternatives))
 
-    return or_(*(and_(*map(build_term_filter, terms)) for terms in alternatives))
+
+def build_match_filter(
+    search_text: SQLColumnExpression[str], term_counts: TermCounts
+) -> ColumnElement[bool]:
+    """Return the condition that takes the values of `get_match_parameters`."""
+    term_filters = (search_text.like(bindparam(f"pattern_{index}")) for index in count())
+    return or_(*(and_(*islice(term_filters, term_count)) for term_count in term_counts))
+
+
+def get_match_parameters(alternatives: Alternatives) -> dict[str, str]:
+    substrings = (
+        term if len(term) >= MIN_SUBSTRING_LENGTH else f" {term}"
+        for terms in alternatives
+        for term in terms
+    )
+    return {
+        f"pattern_{index}": f"%{escape_like_pattern(substring)}%"
+        for index, substring in enumerate(substrings)
+    }
+
+
+def escape_like_pattern(text: str) -> str:
+    return _LIKE_METACHARACTER.sub(r"\\\g<0>", text)
 
 
 def _compact_numbers(text: str) -> str:

@@ -86,7 +86,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_companies_search",
         "companies",
-        ["org_id", "search_text"],
+        ["search_text"],
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
@@ -452,7 +452,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_contacts_search",
         "contacts",
-        ["org_id", "search_text"],
+        ["search_text"],
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
@@ -848,6 +848,7 @@ def upgrade() -> None:
         ["org_id", "last_message_at", "id"],
         unique=False,
         postgresql_where=sa.text("status <> 'closed'"),
+        postgresql_include=["assignee_id", "unanswered_since"],
     )
     op.create_index(
         "ix_conversations_active_by_assignee",
@@ -855,6 +856,7 @@ def upgrade() -> None:
         ["org_id", "assignee_id", "last_message_at", "id"],
         unique=False,
         postgresql_where=sa.text("status <> 'closed'"),
+        postgresql_include=["assignee_id", "unanswered_since"],
     )
     op.create_index(
         "ix_conversations_active_by_channel",
@@ -862,6 +864,7 @@ def upgrade() -> None:
         ["org_id", "channel_id", "last_message_at", "id"],
         unique=False,
         postgresql_where=sa.text("status <> 'closed'"),
+        postgresql_include=["assignee_id", "unanswered_since"],
     )
     op.create_index(
         "ix_conversations_active_unassigned",
@@ -869,6 +872,7 @@ def upgrade() -> None:
         ["org_id", "last_message_at", "id"],
         unique=False,
         postgresql_where=sa.text("status <> 'closed' AND assignee_id IS NULL"),
+        postgresql_include=["assignee_id", "unanswered_since"],
     )
     op.create_index(
         "ix_conversations_closed",
@@ -876,6 +880,39 @@ def upgrade() -> None:
         ["org_id", "last_message_at", "id"],
         unique=False,
         postgresql_where=sa.text("status = 'closed'"),
+        postgresql_include=["assignee_id", "unanswered_since"],
+    )
+    op.create_index(
+        "ix_conversations_closed_by_assignee",
+        "conversations",
+        ["org_id", "assignee_id", "last_message_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'closed'"),
+        postgresql_include=["assignee_id", "unanswered_since"],
+    )
+    op.create_index(
+        "ix_conversations_closed_by_channel",
+        "conversations",
+        ["org_id", "channel_id", "last_message_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'closed'"),
+        postgresql_include=["assignee_id", "unanswered_since"],
+    )
+    op.create_index(
+        "ix_conversations_closed_unassigned",
+        "conversations",
+        ["org_id", "last_message_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'closed' AND assignee_id IS NULL"),
+        postgresql_include=["assignee_id", "unanswered_since"],
+    )
+    op.create_index(
+        "ix_conversations_pending",
+        "conversations",
+        ["org_id", "last_message_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+        postgresql_include=["assignee_id", "unanswered_since"],
     )
     op.create_index(
         "ix_conversations_unanswered",
@@ -989,7 +1026,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_leads_search",
         "leads",
-        ["org_id", "search_text"],
+        ["search_text"],
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
@@ -1187,7 +1224,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_messages_search",
         "messages",
-        ["org_id", "search_text"],
+        ["search_text"],
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},

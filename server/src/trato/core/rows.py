@@ -1,0 +1,36 @@
+"""Reads response fields as columns, which takes a fraction of the time of loading entities."""
+
+from collections.abc import Mapping
+from typing import Any
+
+from pydantic import BaseModel
+from sqlalchemy import Result, Select
+from sqlalchemy.orm import InstrumentedAttribute, Session
+
+from trato.core.orm import Base
+
+ColumnSelect = Select[*tuple[Any, ...]]
+
+
+def list_schema_columns(
+    model: type[Base], schema: type[BaseModel]
+) -> list[InstrumentedAttribute[Any]]:
+    """Return the columns of `model` that are fields of `schema`."""
+    return [getattr(model, name) for name in schema.model_fields if name in model.__table__.columns]
+
+
+def fetch_rows(
+    session: Session, statement: ColumnSelect, parameters: Mapping[str, Any] | None = None
+) -> Result[*tuple[Any, ...]]:
+    """Execute `statement` after the pending changes, without the ORM's result processing."""
+    session.flush()
+    return session.connection().execute(statement, parameters)
+
+
+def fetch_dicts(
+    session: Session, statement: ColumnSelect, parameters: Mapping[str, Any] | None = None
+) -> list[dict[str, Any]]:
+    # Pydantic reads a dict faster than a Row or a RowMapping.
+    result = fetch_rows(session, statement, parameters)
+    keys = list(result.keys())
+    return [dict(zip(keys, row, strict=True)) for row in result.all()]
