@@ -1,4 +1,3 @@
-import { act } from "@testing-library/react-native";
 import { fillField, pressLabel, pressText } from "./interactions";
 
 export async function openSearch() {

@@ -16,6 +16,8 @@ def test_commit_succeeds_while_redis_accepts_connections_and_never_answers(envir
     with ThreadPoolExecutor() as executor, socket.create_server(("127.0.0.1", 0)) as listener:
         redis_url = f"redis://127.0.0.1:{listener.getsockname()[1]}"
 
-        commit = executor.submit(commit_task, environment.model_copy(update={"redis_url": redis_url}))
+        commit = executor.submit(
+            commit_task, environment.model_copy(update={"redis_url": redis_url})
+        )
 
         assert commit.exception(TIMEOUT_SECONDS) is None

@@ -63,7 +63,7 @@ def test_team_scope_needs_manager(agent):
     ("current_time", "expected"), [("2027-02-01T02:59Z", 1), ("2027-02-01T03:00Z", 0)]
 )
 def test_month_ends_in_time_zone_of_organization(monkeypatch, agent, board, current_time, expected):
-    for module_name in ["trato.core.schemas", "trato.cards.service"]:
+    for module_name in ["trato.core.schemas", "trato.cards.won"]:
         monkeypatch.setattr(
             f"{module_name}.get_current_time", lambda: datetime.fromisoformat(current_time)
         )

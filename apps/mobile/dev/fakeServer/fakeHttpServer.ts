@@ -76,7 +76,9 @@ export class FakeHttpServer {
     );
   }
 
-  readonly httpAdapter: AxiosAdapter = async config => {
+  readonly httpAdapter: AxiosAdapter = async (
+    config: InternalAxiosRequestConfig<string>
+  ) => {
     const request = this.parseRequest(config);
     this.requests.push(request);
     const response = {

@@ -23,11 +23,11 @@ def create_database_engine(database_url: str, pool_size: int = 1) -> Engine:
             "options": "-c timezone=UTC -c jit=off",
         },
     )
-    event.listen(engine, "do_execute", _execute_statement)
+    event.listen(engine, "do_execute", _execute_prepared_statement)
     return engine
 
 
-def _execute_statement(
+def _execute_prepared_statement(
     cursor: psycopg.Cursor,
     statement: str,
     parameters: dict[str, Any],
@@ -36,6 +36,9 @@ def _execute_statement(
     """Prepare a statement that has the execution option `prepare`, so that it is planned once.
 
     Set the option only where one plan suits all parameter values, as in a lookup by id.
+    Return False to leave the statement to SQLAlchemy.
     """
-    cursor.execute(statement, parameters, prepare=context.execution_options.get("prepare", False))
+    if not context.execution_options.get("prepare"):
+        return False
+    cursor.execute(statement, parameters, prepare=True)
     return True

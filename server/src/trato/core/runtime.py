@@ -65,6 +65,7 @@ def _create_celery(settings: Settings) -> Celery:
         task_publish_retry=False,
         broker_transport_options={
             "max_retries": 0,
+            "socket_timeout": REDIS_TIMEOUT_SECONDS,
             "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
         },
         broker_connection_max_retries=None,
