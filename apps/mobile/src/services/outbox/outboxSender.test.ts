@@ -71,6 +71,6 @@ it("keeps the text of a message whose conversation went to a colleague", async (
   await sendText([{ status: 404, code: "not_found" }]);
 
   expect(listEntries()).toMatchObject([
-    { summary: "Olá", errorCode: "not_found" }
+    { request: { body: { body: "Olá" } }, errorCode: "not_found" }
   ]);
 });
