@@ -9,6 +9,7 @@ from trato.contact_imports import processing
 
 THREE_ROWS = "nome\nAna\nBia\nCris"
 WITH_REJECTED_ROW = "Clientes\n\nnome;telefone\nAna;21988887777\n\nBia;5,51199E+12"
+WITH_TWO_PHONES = "nome;telefone;celular\nAna;2133334444;21988887777"
 
 
 def test_preview_shows_contacts_without_creating_them(importer, manager):
@@ -45,6 +46,21 @@ def test_rejected_row_is_listed_by_its_spreadsheet_number(importer, console):
 
     assert "Novos 1 Completados 0 Já existiam 0 Recusados 1" in text
     assert "Linha 6 O Excel cortou o telefone para “5,51199E+12”" in text
+
+
+def test_row_with_a_second_phone_is_listed_as_imported(importer, console):
+    text = console.get_text(importer.import_file(WITH_TWO_PHONES))
+
+    assert "Novos 1 Completados 0 Já existiam 0 Recusados 0" in text
+    assert "Linha 2 Tem mais de um telefone" in text
+
+
+def test_report_has_the_phone_that_was_not_stored(importer, console):
+    path = importer.import_file(WITH_TWO_PHONES)
+
+    _, row = load_sheet(console.get(f"{path}/report")).values
+
+    assert "2133334444" in row
 
 
 def test_corrected_report_can_be_imported(importer, console, manager):

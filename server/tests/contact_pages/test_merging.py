@@ -120,7 +120,8 @@ def test_contact_created_during_a_batch_is_matched(importer, manager, monkeypatc
     assert list_contact_fields(manager, "name", "email") == [("Ana Souza", "ana@example.com")]
 
 
-def test_update_reaches_the_conversation_on_phones(importer, whatsapp, agent):
+def test_conversation_is_published_past_the_event_limit(importer, whatsapp, agent, monkeypatch):
+    monkeypatch.setattr(merging, "MAX_PUBLISHED_COUNT", 0)
     whatsapp.receive_text(wa_id=PHONE[1:])
 
     importer.import_file(f"{HEADER}Ana;{PHONE};;;vip")

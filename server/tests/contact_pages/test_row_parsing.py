@@ -2,6 +2,7 @@ import pytest
 
 from trato.contact_imports.drafts import parse_row
 from trato.contact_imports.errors import RejectedRowError
+from trato.contact_imports.outcomes import evaluate_row
 
 
 def parse_cells(**cells):
@@ -88,3 +89,31 @@ def test_first_email_address_is_kept_in_lower_case():
 def test_invalid_row_is_rejected_with_its_cause(cells, expected_message):
     with pytest.raises(RejectedRowError, match=expected_message):
         parse_cells(**cells)
+
+
+@pytest.mark.parametrize(
+    ("field", "cells", "expected_message"),
+    [
+        ("phone", ["21 3333-4444 / 98888-7777"], "telefone: fica só (21) 98888-7777"),
+        ("phone", ["98888-7777 / 21 3333-4444"], "telefone: fica só (21) 3333-4444"),
+        ("phone", ["21988887777", "2133334444"], "telefone: fica só (21) 98888-7777"),
+        ("phone", ["21988887777", "3333-444"], "telefone: fica só (21) 98888-7777"),
+        ("email", ["a@example.com; b@example.com"], "e-mail: fica só a@example.com"),
+        ("email", ["a@example.com", "b.example.com"], "e-mail: fica só a@example.com"),
+        ("email", ["ana@example.com", "joana@example.com"], "e-mail: fica só ana@example.com"),
+    ],
+)
+def test_omitted_value_gives_a_warning(field, cells, expected_message):
+    assert expected_message in evaluate_row([field, field], 1, cells).message
+
+
+@pytest.mark.parametrize(
+    ("field", "cells"),
+    [
+        ("phone", ["+55 21 98888-7777", "(21) 8888-7777"]),
+        ("phone", ["5,521988887777E+12", "não tem"]),
+        ("email", ["Ana <ANA@example.com>", "ana@example.com"]),
+    ],
+)
+def test_repeated_or_null_value_gives_no_warning(field, cells):
+    assert evaluate_row([field, field], 1, cells).message is None

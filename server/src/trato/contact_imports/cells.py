@@ -28,6 +28,9 @@ _PHONE_SEPARATOR = re.compile(
     r"(?:[^\W\d]|[:;,/|\n])+|(?<=\d{4})\s[\s-]*(?=[(+]|\d{2}\s|\d{8}|\d{4,5}-)"
 )
 _MAX_PHONE_CELL_LENGTH = 200
+_MAX_PHONE_DIGIT_COUNT = 15
+# Every spelling of a number ends in these digits, with or without the DDD and the ninth digit.
+_PHONE_SUFFIX_LENGTH = 8
 
 _EMAIL_SEPARATOR = re.compile(r"\s+(?:e|ou)\s+|mailto:|[\s:;,/|]+")
 _BRACKETED_EMAIL = re.compile(r"<([^<>]+)>")
@@ -58,6 +61,12 @@ def parse_phone_numbers(cell: str, area_code: str = "") -> list[str]:
     return phones
 
 
+def has_other_phone(cell: str, phone: str) -> bool:
+    """Return whether `cell` has a number, valid or not, other than the E.164 `phone`."""
+    digits = re.sub(r"\D", "", _remove_number_format(cell))
+    return len(digits) > _MAX_PHONE_DIGIT_COUNT or phone[-_PHONE_SUFFIX_LENGTH:] not in digits
+
+
 def parse_area_code(cell: str) -> str:
     """Return the DDD that `cell` holds, or ""."""
     match = _AREA_CODE.fullmatch(_remove_number_format(cell))
@@ -86,6 +95,11 @@ def parse_email_addresses(cell: str) -> list[str]:
         return [_EMAIL_ADAPTER.validate_python(part.strip("'\".")) for part in parts]
     except ValidationError:
         return []
+
+
+def has_other_email(cell: str, email: str) -> bool:
+    """Return whether `cell` has an address, valid or not, other than `email`."""
+    return cell != email and set(parse_email_addresses(cell)) != {email}
 
 
 def parse_tags(cell: str) -> list[str]:

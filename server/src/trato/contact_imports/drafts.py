@@ -9,6 +9,8 @@ from uuid import UUID
 from pydantic import BaseModel, ValidationError
 
 from trato.contact_imports.cells import (
+    has_other_email,
+    has_other_phone,
     is_local_number,
     is_null_value,
     is_truncated_number,
@@ -21,6 +23,7 @@ from trato.contact_imports.columns import ContactField
 from trato.contact_imports.errors import RejectedRowError
 from trato.contacts.fields import Tags
 from trato.core.schemas import Name
+from trato.web.formatting import format_phone
 
 _BRAZILIAN_MOBILE = re.compile(r"\+55\d{2}9\d{8}")
 _TOTAL_LABEL = re.compile(r"(sub)?total( geral| de \w+)?\s*(:|[\d.,]*$)", re.IGNORECASE)
@@ -53,10 +56,7 @@ class ContactDraft(BaseModel):
 
 def parse_row(fields: Sequence[str], cells: Sequence[str]) -> ContactDraft:
     """`fields` has the ContactField of each column. Raise RejectedRowError."""
-    values: dict[str, list[str]] = defaultdict(list)
-    for field, cell in zip(fields, cells, strict=False):
-        if not is_null_value(cell):
-            values[field].append(cell)
+    values = _group_cells(fields, cells)
     phones = _read_phones(fields, cells)
     if values[ContactField.PHONE] and not phones:
         raise RejectedRowError(_describe_invalid_phone(values[ContactField.PHONE][0]))
@@ -77,6 +77,20 @@ def parse_row(fields: Sequence[str], cells: Sequence[str]) -> ContactDraft:
         raise RejectedRowError(_LIMIT_MESSAGES[str(error.errors()[0]["loc"][0])]) from error
 
 
+def describe_omitted_values(
+    fields: Sequence[str], cells: Sequence[str], draft: ContactDraft
+) -> str | None:
+    """Return a warning for the user if the row has a phone or e-mail that `draft` cannot store."""
+    values = _group_cells(fields, cells)
+    phone, email = draft.phone, draft.email
+    warnings = []
+    if phone and any(has_other_phone(cell, phone) for cell in values[ContactField.PHONE]):
+        warnings.append(f"Tem mais de um telefone: fica só {format_phone(phone)}.")
+    if email and any(has_other_email(cell, email) for cell in values[ContactField.EMAIL]):
+        warnings.append(f"Tem mais de um e-mail: fica só {email}.")
+    return " ".join(warnings) or None
+
+
 def read_name(fields: Sequence[str], cells: Sequence[str]) -> str:
     values: dict[str, str] = defaultdict(str)
     for field, cell in zip(fields, cells, strict=False):
@@ -87,6 +101,15 @@ def read_name(fields: Sequence[str], cells: Sequence[str]) -> str:
         return _join_words([name])
     first_name = name or values[ContactField.FIRST_NAME]
     return _join_words([first_name, values[ContactField.MIDDLE_NAME], last_name])
+
+
+def _group_cells(fields: Sequence[str], cells: Sequence[str]) -> dict[str, list[str]]:
+    """Return the cells that have a value, by field."""
+    values: dict[str, list[str]] = defaultdict(list)
+    for field, cell in zip(fields, cells, strict=False):
+        if field != ContactField.IGNORED and not is_null_value(cell):
+            values[field].append(cell)
+    return values
 
 
 def _read_phones(fields: Sequence[str], cells: Sequence[str]) -> list[str]:

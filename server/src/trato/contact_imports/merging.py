@@ -21,11 +21,12 @@ from trato.contact_imports.matching import (
 from trato.contact_imports.models import ContactImport, ImportFingerprint
 from trato.contacts.events import publish_contact
 from trato.contacts.models import Contact
+from trato.conversations.models import Conversation
 from trato.core.bulk_insert import copy_batch
 from trato.core.clock import get_current_time
 
-# An import publishes this many created contacts, and as many updated ones. Phones fetch the
-# others when a screen or a search needs them.
+# An import publishes this many created contacts, as many updated ones, and every updated one
+# that has a conversation. Phones fetch the others when a screen or a search needs them.
 MAX_PUBLISHED_COUNT = 200
 
 _MAX_TAG_COUNT = 20
@@ -62,8 +63,13 @@ def merge_drafts(
         fingerprints.append({"digest": digest, "org_id": org_id, "contact_id": contact.id})
     _store_contacts(session, org_id, created.values(), updated.values(), companies.values())
     copy_batch(session, ImportFingerprint, fingerprints)
-    _publish_contacts(session, list(created), contact_import.created_count)
-    _publish_contacts(session, list(updated), contact_import.updated_count)
+    published_ids = [
+        *_limit_published_ids(list(created), contact_import.created_count),
+        *_limit_published_ids(list(updated), contact_import.updated_count),
+        *_list_ids_with_conversation(session, list(updated)),
+    ]
+    if published_ids:
+        _publish_contacts(session, published_ids)
     contact_import.created_count += len(created)
     contact_import.updated_count += len(updated)
     contact_import.unchanged_count += len(drafts) - len(created) - len(updated)
@@ -134,12 +140,18 @@ def _store_contacts(
         )
 
 
-def _publish_contacts(session: Session, contact_ids: list[UUID], previous_count: int) -> None:
-    """Publish those of `contact_ids` that are within MAX_PUBLISHED_COUNT, and their companies."""
-    published_ids = contact_ids[: max(0, MAX_PUBLISHED_COUNT - previous_count)]
-    if not published_ids:
-        return
-    contacts = session.scalars(select(Contact).where(Contact.id.in_(published_ids))).all()
+def _limit_published_ids(contact_ids: list[UUID], previous_count: int) -> list[UUID]:
+    return contact_ids[: max(0, MAX_PUBLISHED_COUNT - previous_count)]
+
+
+def _list_ids_with_conversation(session: Session, contact_ids: list[UUID]) -> Sequence[UUID]:
+    statement = select(Conversation.contact_id).where(Conversation.contact_id.in_(contact_ids))
+    return session.scalars(statement).all()
+
+
+def _publish_contacts(session: Session, contact_ids: list[UUID]) -> None:
+    """Publish the contacts and their companies."""
+    contacts = session.scalars(select(Contact).where(Contact.id.in_(contact_ids))).all()
     for company in session.scalars(
         select(Company)
         .where(Company.id.in_({contact.company_id for contact in contacts}))

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Index, Integer, func
+from sqlalchemy import Index, Integer, false, func
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -44,6 +44,8 @@ class ContactImport(TenantModel):
     updated_count: Mapped[int] = mapped_column(default=0)
     unchanged_count: Mapped[int] = mapped_column(default=0)
     rejected_count: Mapped[int] = mapped_column(default=0)
+    # Accepted rows that have a warning.
+    warning_count: Mapped[int] = mapped_column(default=0)
     # Consecutive failures of staging, or of the current batch.
     failure_count: Mapped[int] = mapped_column(default=0)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
@@ -69,7 +71,7 @@ class FileChunk(Base):
 
 
 class ImportRow(Base):
-    """A row that is pending or rejected. An accepted row is deleted."""
+    """A row that is pending or in the report. A row accepted without a warning is deleted."""
 
     __tablename__ = "contact_import_rows"
     __table_args__ = (build_tenant_foreign_key("import_id", "contact_imports", "CASCADE"),)
@@ -79,7 +81,9 @@ class ImportRow(Base):
     number: Mapped[int] = mapped_column(primary_key=True)
     org_id: Mapped[UUID]
     cells: Mapped[list[str]]
-    rejection_message: Mapped[str | None]
+    is_rejected: Mapped[bool] = mapped_column(server_default=false())
+    # The cause of the rejection, or else a warning, as text for the user.
+    message: Mapped[str | None]
 
 
 class ImportFingerprint(Base):

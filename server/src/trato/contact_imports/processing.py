@@ -7,10 +7,9 @@ import structlog
 from sqlalchemy import delete, select, text, update
 from sqlalchemy.orm import Session
 
-from trato.contact_imports.drafts import parse_row
-from trato.contact_imports.errors import RejectedRowError
 from trato.contact_imports.merging import merge_drafts
 from trato.contact_imports.models import ContactImport, ImportRow, ImportStatus
+from trato.contact_imports.outcomes import RowOutcome, evaluate_row
 from trato.contact_imports.staging import STAGING_TASK
 from trato.core.clock import get_current_time
 from trato.core.records import acquire_advisory_lock
@@ -85,22 +84,32 @@ def _process_next_rows(session: Session, contact_import: ContactImport) -> None:
     if not rows:
         contact_import.status = ImportStatus.FINISHED
         return
-    drafts, rejections = [], []
-    for number, cells in rows:
-        try:
-            drafts.append(parse_row(contact_import.column_fields, cells))
-        except RejectedRowError as error:
-            rejections.append(
-                {"import_id": contact_import.id, "number": number, "rejection_message": str(error)}
-            )
-    merge_drafts(session, contact_import, drafts)
-    session.execute(update(ImportRow), rejections)
-    is_accepted = (ImportRow.number <= rows[-1].number) & ImportRow.rejection_message.is_(None)
-    session.execute(delete(ImportRow).where(is_pending, is_accepted))
-    contact_import.rejected_count += len(rejections)
+    outcomes = [evaluate_row(contact_import.column_fields, number, cells) for number, cells in rows]
+    merge_drafts(session, contact_import, [item.draft for item in outcomes if item.draft])
+    _add_to_report(session, contact_import, [item for item in outcomes if item.message])
+    is_unreported = (ImportRow.number <= rows[-1].number) & ImportRow.message.is_(None)
+    session.execute(delete(ImportRow).where(is_pending, is_unreported))
     contact_import.last_row_number = rows[-1].number
     contact_import.failure_count = 0
     enqueue_task(session, BATCH_TASK, contact_import.id)
+
+
+def _add_to_report(
+    session: Session, contact_import: ContactImport, outcomes: list[RowOutcome]
+) -> None:
+    rows = [
+        {
+            "import_id": contact_import.id,
+            "number": outcome.number,
+            "is_rejected": outcome.draft is None,
+            "message": outcome.message,
+        }
+        for outcome in outcomes
+    ]
+    session.execute(update(ImportRow), rows)
+    rejected_count = sum(outcome.draft is None for outcome in outcomes)
+    contact_import.rejected_count += rejected_count
+    contact_import.warning_count += len(outcomes) - rejected_count
 
 
 def _refresh_statistics(session: Session, contact_import: ContactImport) -> None:

@@ -64,7 +64,8 @@ def show_import(
     return renderer.render_page(
         "console/contacts/import_result.html",
         contact_import=contact_import,
-        rejections=service.list_first_rejections(session, import_id),
+        rejected_rows=service.list_first_reported_rows(session, import_id, is_rejected=True),
+        warning_rows=service.list_first_reported_rows(session, import_id, is_rejected=False),
         retention_days=IMPORT_RETENTION.days,
     )
 
@@ -98,7 +99,7 @@ def submit_mapping(
 def download_report(session: DatabaseSession, actor: CurrentManager, import_id: UUID) -> Response:
     contact_import = load_record(session, actor.org_id, ContactImport, import_id)
     write_file = partial(service.write_report, session, contact_import)
-    return build_download_response("linhas-recusadas.xlsx", write_file)
+    return build_download_response("relatorio-da-importacao.xlsx", write_file)
 
 
 @router.post("/{import_id:uuid}/delete")

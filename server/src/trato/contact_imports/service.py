@@ -10,9 +10,8 @@ from sqlalchemy.orm import Session
 
 from trato.auth.actor import Actor
 from trato.contact_imports.columns import ContactField
-from trato.contact_imports.drafts import ContactDraft, parse_row
-from trato.contact_imports.errors import RejectedRowError
 from trato.contact_imports.models import ContactImport, ImportRow, ImportStatus
+from trato.contact_imports.outcomes import RowOutcome, evaluate_row
 from trato.contact_imports.processing import BATCH_SIZE, BATCH_TASK
 from trato.contact_imports.spreadsheets import validate_file
 from trato.contact_imports.staging import STAGING_TASK
@@ -25,7 +24,7 @@ from trato.media.naming import DEFAULT_MIME, normalize_file_name
 _SAMPLED_ROW_COUNT = 200
 _SAMPLE_VALUE_COUNT = 2
 _PREVIEW_ROW_COUNT = 5
-_LISTED_REJECTION_COUNT = 50
+_LISTED_ROW_COUNT = 20
 _IDENTIFYING_FIELDS = {
     ContactField.NAME,
     ContactField.FIRST_NAME,
@@ -35,17 +34,10 @@ _IDENTIFYING_FIELDS = {
 
 
 @dataclass(frozen=True)
-class RowPreview:
-    number: int
-    draft: ContactDraft | None = None
-    rejection_message: str | None = None
-
-
-@dataclass(frozen=True)
 class ImportPreview:
     # The first values of each column that is not empty, by column index.
     column_samples: dict[int, list[str]]
-    rows: list[RowPreview]
+    rows: list[RowOutcome]
 
 
 def create_import(
@@ -74,8 +66,9 @@ def build_preview(session: Session, contact_import: ContactImport) -> ImportPrev
     for index in contact_import.nonempty_column_indexes:
         cells = (row.cells[index] for row in rows if index < len(row.cells))
         column_samples[index] = list(dict.fromkeys(filter(None, cells)))[:_SAMPLE_VALUE_COUNT]
-    previews = [_preview_row(contact_import, row) for row in rows[:_PREVIEW_ROW_COUNT]]
-    return ImportPreview(column_samples, previews)
+    fields = contact_import.column_fields
+    outcomes = [evaluate_row(fields, row.number, row.cells) for row in rows[:_PREVIEW_ROW_COUNT]]
+    return ImportPreview(column_samples, outcomes)
 
 
 def start_import(session: Session, contact_import: ContactImport) -> None:
@@ -87,30 +80,28 @@ def start_import(session: Session, contact_import: ContactImport) -> None:
     enqueue_task(session, BATCH_TASK, contact_import.id)
 
 
-def list_first_rejections(session: Session, import_id: UUID) -> Sequence[ImportRow]:
-    return session.scalars(_select_rejections(import_id).limit(_LISTED_REJECTION_COUNT)).all()
+def list_first_reported_rows(
+    session: Session, import_id: UUID, *, is_rejected: bool
+) -> Sequence[ImportRow]:
+    statement = _select_reported_rows(import_id).filter_by(is_rejected=is_rejected)
+    return session.scalars(statement.limit(_LISTED_ROW_COUNT)).all()
 
 
 def write_report(session: Session, contact_import: ContactImport, file: IO[bytes]) -> None:
-    """Write the rejected rows with their cells, so that the corrected report can be imported."""
-    statement = _select_rejections(contact_import.id).execution_options(yield_per=BATCH_SIZE)
-    rows = ([row.number, row.rejection_message, *row.cells] for row in session.scalars(statement))
-    original_columns = [(title, 24) for title in contact_import.column_titles]
-    write_workbook(
-        file, "Linhas recusadas", [("Linha", 8), ("Motivo", 70), *original_columns], rows
+    """Write the reported rows with their cells, so that the corrected report can be imported."""
+    statement = _select_reported_rows(contact_import.id).execution_options(yield_per=BATCH_SIZE)
+    rows = (
+        [row.number, "Recusada" if row.is_rejected else "Importada", row.message, *row.cells]
+        for row in session.scalars(statement)
     )
-
-
-def _preview_row(contact_import: ContactImport, row: ImportRow) -> RowPreview:
-    try:
-        return RowPreview(row.number, draft=parse_row(contact_import.column_fields, row.cells))
-    except RejectedRowError as error:
-        return RowPreview(row.number, rejection_message=str(error))
+    original_columns = [(title, 24) for title in contact_import.column_titles]
+    columns = [("Linha", 8), ("Situação", 12), ("Motivo", 70), *original_columns]
+    write_workbook(file, "Relatório", columns, rows)
 
 
 def _select_rows(import_id: UUID) -> Select[ImportRow]:
     return select(ImportRow).filter_by(import_id=import_id).order_by(ImportRow.number)
 
 
-def _select_rejections(import_id: UUID) -> Select[ImportRow]:
-    return _select_rows(import_id).where(ImportRow.rejection_message.is_not(None))
+def _select_reported_rows(import_id: UUID) -> Select[ImportRow]:
+    return _select_rows(import_id).where(ImportRow.message.is_not(None))

@@ -44,7 +44,7 @@ _TEXT_FORMULA = re.compile(r'="([^"]*)"')
 _PADDING_CHARACTERS = " \x00\x1a\u200b\ufeff"
 
 _ZIP_SIGNATURE = b"PK\x03\x04"
-_SAVE_ADVICE = "Salve a planilha como .xlsx ou CSV e envie de novo."
+_SAVE_ADVICE = "Salve a planilha como .xlsx ou “CSV UTF-8” e envie de novo."
 _SPLIT_ADVICE = "Divida os contatos em arquivos menores."
 _UNSUPPORTED_FORMATS = {
     b"\xd0\xcf\x11\xe0": "Este arquivo é do Excel antigo (.xls) ou está protegido por senha.",

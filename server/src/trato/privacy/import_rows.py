@@ -1,4 +1,4 @@
-"""Erases a person from the files, pending rows and rejected rows of imports."""
+"""Erases a person from the files, pending rows and reported rows of imports."""
 
 import re
 from collections.abc import Sequence

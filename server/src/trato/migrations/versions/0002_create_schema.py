@@ -128,6 +128,7 @@ def upgrade() -> None:
         sa.Column("updated_count", sa.Integer(), nullable=False),
         sa.Column("unchanged_count", sa.Integer(), nullable=False),
         sa.Column("rejected_count", sa.Integer(), nullable=False),
+        sa.Column("warning_count", sa.Integer(), nullable=False),
         sa.Column("failure_count", sa.Integer(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
@@ -399,7 +400,8 @@ def upgrade() -> None:
         sa.Column("number", sa.Integer(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
         sa.Column("cells", postgresql.ARRAY(sa.Text()), nullable=False),
-        sa.Column("rejection_message", sa.Text(), nullable=True),
+        sa.Column("is_rejected", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("message", sa.Text(), nullable=True),
         sa.ForeignKeyConstraint(
             ["org_id", "import_id"],
             ["contact_imports.org_id", "contact_imports.id"],

@@ -36,11 +36,12 @@
   {{ ui.row(row.draft.name, [format_phone_and_email(row.draft), row.draft.company_name, row.draft.tags | join(", ")] | select | join(" · "),
     leading=ui.avatar(row.draft.name)) }}
   {% else %}
-  {{ ui.row("A linha " ~ row.number ~ " será recusada", row.rejection_message, leading=ui.tile("alert", "warning")) }}
+  {{ ui.row("A linha " ~ row.number ~ " será recusada", row.message, leading=ui.tile("alert", "warning")) }}
   {% endif %}
   {% endfor %}
 </ul>
-<p class="hint">Cada contato guarda um telefone e um e-mail. Se a linha tiver vários, ficam o primeiro celular e o primeiro e-mail.</p>
+<p class="hint">Cada contato guarda um telefone e um e-mail. Se a linha tiver vários, ficam o primeiro celular e o primeiro e-mail, e ela aparece no relatório.</p>
+<p class="hint">Os acentos estão errados? Descarte, salve a planilha como .xlsx ou “CSV UTF-8” e envie de novo.</p>
 <div class="actions">
   <button>Importar {{ contact_import.row_count | format_count("linha", "linhas") }}</button>
   <button class="outline" formaction="{{ request.url.path }}/delete">Descartar</button>

@@ -33,13 +33,19 @@
   <div><dt>{{ label }}</dt><dd>{{ count | format_number }}</dd></div>
   {% endfor %}
 </dl>
-{% if rejections %}
-{% call ui.action_card("Corrija as linhas recusadas", "O relatório traz cada linha com o motivo. Corrija nele mesmo e importe-o. Ele fica aqui por " ~ retention_days ~ " dias.") %}
+{% if rejected_rows or warning_rows %}
+{% call ui.action_card("Corrija as linhas recusadas" if rejected_rows else "Alguns telefones ou e-mails ficaram de fora",
+  "O relatório traz cada linha inteira, com o motivo. " ~ ("Corrija nele mesmo e importe-o. " if rejected_rows) ~ "Ele fica aqui por " ~ retention_days ~ " dias.") %}
 <a class="button outline" href="{{ request.url.path }}/report">{{ ui.icon("download") }}Baixar relatório</a>
 {% endcall %}
-{% call(row) ui.titled_list("Primeiras linhas recusadas" if contact_import.rejected_count > rejections | length else "Linhas recusadas", rejections) %}
-{{ ui.row("Linha " ~ row.number, row.rejection_message) }}
+{% for heading, rows, row_count in [
+  ("Linhas recusadas", rejected_rows, contact_import.rejected_count),
+  ("Importadas com um só telefone e e-mail", warning_rows, contact_import.warning_count),
+] %}
+{% call(row) ui.titled_list(heading ~ (" · " ~ rows | length ~ " de " ~ row_count | format_number if row_count > rows | length), rows) %}
+{{ ui.row("Linha " ~ row.number, row.message) }}
 {% endcall %}
+{% endfor %}
 {% endif %}
 {% endif %}
 {% endblock %}
