@@ -79,7 +79,7 @@ def test_number_of_another_organization_cannot_be_connected(console, other_tenan
         business_account_id=channel.business_account_id,
     )
 
-    assert "já está conectada" in extract_text(page)
+    assert "já tem um canal" in extract_text(page)
 
 
 def test_channel_type_outside_the_plan_is_refused(client, other_tenant):

@@ -3,6 +3,7 @@ from uuid import uuid4
 
 import pytest
 
+from tests.support.console import ConsoleClient
 from tests.support.media_files import upload_file
 from tests.support.services import call_service
 from tests.support.sockets import receive_close_code
@@ -193,3 +194,33 @@ def test_conversation_limit_spares_an_existing_conversation(client, channel, vis
 
     assert VisitorClient(client, channel).send_text().status_code == 429
     assert visitor.send_text().status_code == 204
+
+
+@pytest.fixture
+def console(client, tenant):
+    return ConsoleClient(client, tenant.manager)
+
+
+def test_disconnected_chat_refuses_a_message(console, channel, visitor):
+    console.submit_form(f"/console/channels/{channel.id}/disconnect")
+
+    assert visitor.send_text().status_code == 404
+
+
+def test_reply_on_a_disconnected_chat_fails(console, channel, agent, conversation_id, send_reply):
+    console.submit_form(f"/console/channels/{channel.id}/disconnect")
+
+    send_reply(body="Oi")
+
+    assert "channel_disconnected" in [
+        item["error"] for item in agent.list_messages(conversation_id)
+    ]
+
+
+@pytest.mark.usefixtures("conversation_id")
+def test_reconnected_chat_keeps_the_visitors_thread(console, channel, visitor):
+    console.submit_form(f"/console/channels/{channel.id}/disconnect")
+
+    console.submit_form(f"/console/channels/webchat/{channel.id}/reconnect")
+
+    assert visitor.list_bodies() == ["Olá"]

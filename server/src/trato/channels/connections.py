@@ -1,5 +1,6 @@
-"""A manager connects and edits channels. Credentials are stored only after Meta accepts them."""
+"""A manager connects, edits and disconnects channels. Meta verifies credentials first."""
 
+from collections.abc import Sequence
 from contextlib import suppress
 from uuid import UUID
 
@@ -28,6 +29,14 @@ from trato.organizations.models import PlanFeature
 
 def get_required_feature(channel_type: ChannelType) -> PlanFeature | None:
     return get_channel_limits(Channel(type=channel_type)).required_plan_feature
+
+
+def list_managed_channels(
+    session: Session, actor: Actor, *, is_connected: bool
+) -> Sequence[Channel]:
+    actor.require_manager()
+    statement = select(Channel).filter_by(org_id=actor.org_id, is_connected=is_connected)
+    return session.scalars(statement.order_by(Channel.display_name)).all()
 
 
 def load_managed_channel(session: Session, actor: Actor, channel_id: UUID) -> Channel:
@@ -78,6 +87,7 @@ def update_meta_channel(session: Session, channel: Channel, update: MetaChannelU
         client = MetaAppClient(runtime, channel.type, credentials)
         client.verify_access(channel.external_id, channel.business_account_id)
         channel.encrypted_credentials = encrypt_credentials(settings, credentials)
+        channel.is_connected = True
         request_template_sync(session, channel.id)
     channel.has_human_agent_approval = update.has_human_agent_approval
     rename_channel(session, channel, update)
@@ -86,6 +96,12 @@ def update_meta_channel(session: Session, channel: Channel, update: MetaChannelU
 def rename_channel(session: Session, channel: Channel, update: ChannelRename) -> None:
     channel.display_name = update.display_name
     publish_channel(session, channel)
+
+
+def disconnect_channel(channel: Channel) -> None:
+    """The app stays subscribed at Meta, because other channels can share its Page or account."""
+    channel.is_connected = False
+    channel.encrypted_credentials = None
 
 
 def subscribe_channel(runtime: Runtime, channel: Channel) -> None:

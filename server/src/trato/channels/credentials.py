@@ -5,6 +5,7 @@ import base64
 from cryptography.fernet import Fernet
 from pydantic import BaseModel, Field
 
+from trato.channels.errors import ChannelDisconnectedError
 from trato.channels.models import Channel
 from trato.core.settings import Settings
 
@@ -20,7 +21,7 @@ def encrypt_credentials(settings: Settings, credentials: ChannelCredentials) -> 
 
 def decrypt_credentials(settings: Settings, channel: Channel) -> ChannelCredentials:
     if channel.encrypted_credentials is None:
-        raise ValueError(f"channel {channel.id} has no credentials")
+        raise ChannelDisconnectedError
     plaintext = _create_cipher(settings).decrypt(channel.encrypted_credentials)
     return ChannelCredentials.model_validate_json(plaintext)
 

@@ -6,6 +6,7 @@ from enum import StrEnum
 from cryptography.fernet import InvalidToken
 
 from trato.channels.credentials import ChannelCredentials, decrypt_credentials, encrypt_credentials
+from trato.channels.errors import ChannelDisconnectedError
 from trato.channels.models import Channel, ChannelType
 from trato.core.errors import ApiError
 from trato.core.runtime import Runtime
@@ -74,8 +75,8 @@ def build_webhook_url(settings: Settings) -> str:
 def load_credentials(settings: Settings, channel: Channel) -> ChannelCredentials:
     try:
         return decrypt_credentials(settings, channel)
-    except InvalidToken as error:
-        # They were encrypted with another secret_key.
+    except (ChannelDisconnectedError, InvalidToken) as error:
+        # They were erased, or encrypted with another secret_key.
         raise ChannelFaultError(ChannelFault.CREDENTIALS_UNREADABLE) from error
 
 

@@ -25,6 +25,8 @@ class Channel(TenantModel):
     # The WhatsApp Business Account that owns the phone number.
     business_account_id: Mapped[str | None] = mapped_column(index=True)
     encrypted_credentials: Mapped[bytes | None]
+    # A disconnected channel keeps its conversations, and has no credentials.
+    is_connected: Mapped[bool] = mapped_column(default=True)
     # Meta's App Review granted the HUMAN_AGENT tag, which extends the reply window to 7 days.
     has_human_agent_approval: Mapped[bool] = mapped_column(default=False)
     # When a WhatsApp channel's templates are listed next. Null means as soon as possible.

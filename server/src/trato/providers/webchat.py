@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator
 
+from trato.channels.errors import ChannelDisconnectedError
 from trato.channels.models import Channel
 from trato.core.runtime import Runtime
 from trato.providers.interface import (
@@ -19,6 +20,8 @@ def parse_webhook(channel: Channel, envelope: PayloadNode) -> Iterator[WebhookIt
 
 
 def send_message(runtime: Runtime, outbound: OutboundMessage) -> str:
+    if not outbound.channel.is_connected:
+        raise ChannelDisconnectedError
     return f"webchat.{outbound.message.id}"
 
 

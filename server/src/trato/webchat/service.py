@@ -44,6 +44,10 @@ def set_allowed_origins(
     web_chat.allowed_origins = parse_origins(allowed_origins)
 
 
+def reconnect_web_chat(session: Session, actor: Actor, channel_id: UUID) -> None:
+    _load_managed_web_chat(session, actor, channel_id).channel.is_connected = True
+
+
 def build_script_tag(settings: Settings, channel: Channel) -> str:
     script_url = escape(f"{settings.public_url}/static/webchat/loader.js")
     return f'<script src="{script_url}" data-key="{channel.external_id}" async></script>'
@@ -51,7 +55,9 @@ def build_script_tag(settings: Settings, channel: Channel) -> str:
 
 def load_web_chat(session: Session, widget_key: str) -> WebChat:
     web_chat = session.scalar(
-        select(WebChat).join(WebChat.channel).where(Channel.external_id == widget_key)
+        select(WebChat)
+        .join(WebChat.channel)
+        .where(Channel.external_id == widget_key, Channel.is_connected)
     )
     if web_chat is None:
         raise NotFoundError("web chat", widget_key)

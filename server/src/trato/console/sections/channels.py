@@ -1,8 +1,9 @@
+from uuid import UUID
+
 from fastapi import Response
 
-from trato.channels.connections import get_required_feature
+from trato.channels import connections
 from trato.channels.models import ChannelType
-from trato.channels.service import list_channels
 from trato.console.dependencies import CurrentManager, create_console_router
 from trato.console.rendering import Renderer
 from trato.core.dependencies import DatabaseSession
@@ -14,10 +15,19 @@ router = create_console_router("/channels")
 def show_channels(renderer: Renderer, session: DatabaseSession, actor: CurrentManager) -> Response:
     return renderer.render_page(
         "console/channels/list.html",
-        channels=list_channels(session, actor),
+        connected_channels=connections.list_managed_channels(session, actor, is_connected=True),
+        disconnected_channels=connections.list_managed_channels(session, actor, is_connected=False),
         available_types=[
             channel_type
             for channel_type in ChannelType
-            if get_required_feature(channel_type) in (None, *actor.plan_features)
+            if connections.get_required_feature(channel_type) in (None, *actor.plan_features)
         ],
     )
+
+
+@router.post("/{channel_id:uuid}/disconnect")
+def submit_disconnection(
+    renderer: Renderer, session: DatabaseSession, actor: CurrentManager, channel_id: UUID
+) -> Response:
+    connections.disconnect_channel(connections.load_managed_channel(session, actor, channel_id))
+    return renderer.redirect_to(router.prefix, "Canal desconectado.")

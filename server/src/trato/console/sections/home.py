@@ -1,6 +1,6 @@
 from fastapi import Response
 
-from trato.channels.service import list_channels
+from trato.channels.connections import list_managed_channels
 from trato.console.dependencies import CurrentManager, create_console_router
 from trato.console.rendering import Renderer
 from trato.core.dependencies import DatabaseSession
@@ -14,7 +14,7 @@ router = create_console_router()
 def show_home(renderer: Renderer, session: DatabaseSession, actor: CurrentManager) -> Response:
     return renderer.render_page(
         "console/home.html",
-        channel_count=len(list_channels(session, actor)),
+        channel_count=len(list_managed_channels(session, actor, is_connected=True)),
         member_count=sum(user.is_active for user in list_users(session, actor)),
         pipeline_count=len(list_pipelines(session, actor)),
     )

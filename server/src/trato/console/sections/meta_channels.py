@@ -55,7 +55,10 @@ _ERROR_MESSAGES: ErrorMessages = {
         WHOLE_FORM,
         "O app não envia as mensagens para o Trato. Configure o webhook com os dados abaixo.",
     ),
-    "already_connected": (WHOLE_FORM, "Esta conta já está conectada ao Trato."),
+    "already_connected": (
+        WHOLE_FORM,
+        "Esta conta já tem um canal no Trato. Se ele foi desconectado, reconecte-o em Canais.",
+    ),
 }
 
 _MetaChannelType = Literal[ChannelType.WHATSAPP, ChannelType.INSTAGRAM, ChannelType.MESSENGER]
@@ -99,6 +102,8 @@ def submit_new_meta_channel(
 def show_meta_channel(
     renderer: Renderer, session: DatabaseSession, runtime: CurrentRuntime, channel: _MetaChannel
 ) -> Response:
+    if not channel.is_connected:
+        return renderer.redirect_to(f"{router.prefix}/{channel.id}/edit")
     failure = find_health_failure(runtime, channel)
     return renderer.render_page(
         "console/channels/meta.html",

@@ -75,6 +75,14 @@ def submit_web_chat(
     return _render_web_chat(renderer, channel, form)
 
 
+@router.post("/{channel_id:uuid}/reconnect")
+def submit_web_chat_reconnection(
+    renderer: Renderer, session: DatabaseSession, actor: CurrentManager, channel_id: UUID
+) -> Response:
+    service.reconnect_web_chat(session, actor, channel_id)
+    return renderer.redirect_to(f"{router.prefix}/{channel_id}", "Chat reconectado.")
+
+
 def _render_web_chat(renderer: Renderer, channel: Channel, form: FormState) -> Response:
     script_tag = service.build_script_tag(renderer.runtime.settings, channel)
     return renderer.render_page(

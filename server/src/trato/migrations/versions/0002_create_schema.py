@@ -38,6 +38,7 @@ def upgrade() -> None:
         sa.Column("external_id", sa.Text(), nullable=False),
         sa.Column("business_account_id", sa.Text(), nullable=True),
         sa.Column("encrypted_credentials", sa.LargeBinary(), nullable=True),
+        sa.Column("is_connected", sa.Boolean(), nullable=False),
         sa.Column("has_human_agent_approval", sa.Boolean(), nullable=False),
         sa.Column("next_template_sync_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(

@@ -2,11 +2,13 @@
 {% block title %}Canais{% endblock %}
 {% block subtitle %}Por onde os clientes falam com a sua empresa. Tudo chega na mesma caixa de entrada.{% endblock %}
 {% block content %}
-{% call(channel) ui.titled_list("Conectados", channels) %}
+{% for heading, channels, tone in [("Conectados", connected_channels, ""), ("Desconectados", disconnected_channels, "warning")] %}
+{% call(channel) ui.titled_list(heading, channels) %}
 {% set type_label = labels.channel_types[channel.type] %}
 {{ ui.row(channel.display_name, type_label if type_label not in channel.display_name,
-  "/console/channels/%s/%s" | format("webchat" if channel.type == "webchat" else "meta", channel.id), ui.tile(channel.type)) }}
+  "/console/channels/%s/%s" | format("webchat" if channel.type == "webchat" else "meta", channel.id), ui.tile(channel.type, tone)) }}
 {% endcall %}
+{% endfor %}
 <h2 class="section-title">Conectar um canal</h2>
 <ul class="list">
   {% for channel_type, description, path in [

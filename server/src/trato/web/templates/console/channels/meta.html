@@ -45,4 +45,5 @@
   <p class="label">Campos para assinar</p>
   <div class="chips">{% for name in webhook_fields %}{{ ui.badge(name) }}{% endfor %}</div>
 </section>
+{% include "console/channels/disconnection.html" %}
 {% endblock %}

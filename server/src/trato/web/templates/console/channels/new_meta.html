@@ -3,19 +3,13 @@
 {% block back %}{{ ui.back_link("/console/channels", "Canais") }}{% endblock %}
 {% block subtitle %}Copie os dados do seu app em developers.facebook.com. O Trato confere tudo com a Meta antes de salvar.{% endblock %}
 {% block content %}
-{% set token_hints = {
-  "whatsapp": "Um token permanente de usuário do sistema, com as permissões whatsapp_business_messaging e whatsapp_business_management.",
-  "messenger": "O token da Página, com as permissões pages_messaging e pages_manage_metadata.",
-  "instagram": "O token da Página vinculada à conta do Instagram, com as permissões instagram_basic, instagram_manage_messages e pages_manage_metadata.",
-} %}
 {% call forms.post_form(class="card") %}
 {{ forms.input("display_name", "Nome do canal", hint="Como a equipe vê este canal no aplicativo.", maxlength=120) }}
 {% if channel_type == "whatsapp" %}
 {{ forms.input("phone_number_id", "ID do número de telefone", hint="Em WhatsApp › Configuração da API. Não é o número em si.", inputmode="numeric", autocomplete="off") }}
 {{ forms.input("business_account_id", "ID da conta do WhatsApp Business", inputmode="numeric", autocomplete="off") }}
 {% endif %}
-{{ forms.secret_input("access_token", "Token de acesso", token_hints[channel_type]) }}
-{{ forms.secret_input("app_secret", "Chave secreta do app", "Em Configurações do app › Básico.") }}
+{% include "console/channels/credentials.html" %}
 {{ forms.submit("Conectar", "/console/channels") }}
 {% endcall %}
 {% endblock %}

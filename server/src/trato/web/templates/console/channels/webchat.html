@@ -3,7 +3,11 @@
 {% block back %}{{ ui.back_link("/console/channels", "Canais") }}{% endblock %}
 {% block subtitle %}O visitante escreve no seu site e a equipe responde pelo aplicativo.{% endblock %}
 {% block content %}
-{% if channel %}
+{% if channel and not channel.is_connected %}
+{% call ui.action_card("Este chat está desconectado", "Ao reconectar, ele volta ao site com o mesmo código.") %}
+{{ forms.post_button(request.url.path ~ "/reconnect", "Reconectar", "") }}
+{% endcall %}
+{% elif channel %}
 <section class="card">
   <h2>Instale no site</h2>
   <p class="secondary">Cole este código em todas as páginas, ou envie para quem cuida do seu site.</p>
@@ -16,4 +20,5 @@
   required=not channel, rows=3, placeholder="www.minhaloja.com.br", autocapitalize="none", spellcheck="false") }}
 {{ forms.submit("Salvar") if channel else forms.submit("Criar chat", "/console/channels") }}
 {% endcall %}
+{% if channel and channel.is_connected %}{% include "console/channels/disconnection.html" %}{% endif %}
 {% endblock %}
