@@ -1,6 +1,6 @@
 import type { Migration } from "./database";
 
-/** The schema of the cache file. The server can supply all of its content again. */
+/** The schema of the cache file. Deleting the file loses nothing that the user wrote. */
 export const CACHE_MIGRATIONS: Migration[] = [
   [
     // server_payload is null for a removed record. local_payload is set while the outbox changes
@@ -71,6 +71,12 @@ export const CACHE_MIGRATIONS: Migration[] = [
       path TEXT NOT NULL,
       size INTEGER NOT NULL,
       PRIMARY KEY (media_id, variant)
+    )`,
+    `CREATE TABLE recent_records (
+      position INTEGER PRIMARY KEY,
+      record_type TEXT NOT NULL,
+      id TEXT NOT NULL,
+      UNIQUE (record_type, id)
     )`,
     // record_types is a JSON array of the types that the response was computed from.
     `CREATE TABLE aggregates (

@@ -47,6 +47,47 @@ describe("storeSnapshots", () => {
   });
 });
 
+describe("the activities of a removed conversation", () => {
+  const removal = buildSnapshot("conversation", "1", 2, null);
+
+  function buildActivitySnapshot(kind, sequence) {
+    const payload = { conversation_id: "1" };
+    return buildSnapshot("activity", "1", sequence, { kind, payload });
+  }
+
+  it("deletes a cached message", () => {
+    cache.storeSnapshots([buildActivitySnapshot("message", 1)]);
+
+    cache.storeSnapshots([removal]);
+
+    expect(cache.getRecord("activity", "1")).toBeUndefined();
+  });
+
+  it("ignores a message from a response that predates the removal", () => {
+    cache.storeSnapshots([removal]);
+
+    cache.storeSnapshots([buildActivitySnapshot("message", 1)]);
+
+    expect(cache.getRecord("activity", "1")).toBeUndefined();
+  });
+
+  it("stores a message that the server returns after the removal", () => {
+    cache.storeSnapshots([removal]);
+
+    cache.storeSnapshots([buildActivitySnapshot("message", 3)]);
+
+    expect(cache.getRecord("activity", "1")).toBeDefined();
+  });
+
+  it("keeps the origin of a lead", () => {
+    cache.storeSnapshots([buildActivitySnapshot("origin", 1)]);
+
+    cache.storeSnapshots([removal]);
+
+    expect(cache.getRecord("activity", "1")).toBeDefined();
+  });
+});
+
 describe("parsed records", () => {
   const OTHER_IDS = Array.from(
     { length: 2 * EVICTION_INTERVAL },

@@ -74,6 +74,9 @@ export class RecordCache {
       ({ recordType, record }) =>
         recordType === "conversation" && record === null
     );
+    const changedTypes = snapshots.map(snapshot => snapshot.recordType);
+    if (removedConversations.length > 0)
+      changedTypes.push("message", "activity");
     runTransaction(this.database, () => {
       this.writeSnapshots(snapshots);
       const locallyChangedIds = new Set(
@@ -83,10 +86,10 @@ export class RecordCache {
         snapshots.filter(snapshot => locallyChangedIds.has(snapshot.id))
       );
       removedConversations.forEach(removal => this.deleteThread(removal));
+      // A History response that predates a removal can arrive after it.
+      if (changedTypes.includes("activity")) this.deleteOrphanedActivities();
       if (eventCursor !== undefined) this.writeEventCursor(eventCursor);
     });
-    const changedTypes = snapshots.map(snapshot => snapshot.recordType);
-    if (removedConversations.length > 0) changedTypes.push("message");
     this.announceChanges(changedTypes);
   }
 
@@ -169,6 +172,18 @@ export class RecordCache {
        WHERE record_type = 'message' AND payload ->> 'conversation_id' = ? AND local_payload IS NULL
          AND sequence <= ?`,
       [id, sequence]
+    );
+  }
+
+  /** Deletes the History entries that quote a message of a removed conversation. */
+  private deleteOrphanedActivities(): void {
+    this.database.execute(
+      `DELETE FROM records
+       WHERE record_type = 'activity' AND payload ->> 'kind' = 'message' AND sequence <= (
+         SELECT conversation.sequence FROM records AS conversation
+         WHERE conversation.record_type = 'conversation' AND conversation.server_payload IS NULL
+           AND conversation.id = records.payload ->> '$.payload.conversation_id'
+       )`
     );
   }
 

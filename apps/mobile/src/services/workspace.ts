@@ -2,6 +2,7 @@ import type { Records } from "@trato/shared/api";
 import { migrateDatabase } from "../data/database";
 import { DraftRepository } from "../data/draftRepository";
 import { MediaFileRepository } from "../data/mediaFileRepository";
+import { RecentRecordRepository } from "../data/recentRecordRepository";
 import { RecordCache } from "../data/recordCache";
 import { UNSENT_MIGRATIONS } from "../data/unsentMigrations";
 import type { PlatformAdapters } from "../platform/adapters";
@@ -21,6 +22,7 @@ import { RealtimeConnection } from "./sync/realtimeConnection";
 /** One signed-in user's databases, files and connections. */
 export class Workspace {
   readonly cache: RecordCache;
+  readonly recentRecords: RecentRecordRepository;
   readonly drafts: DraftRepository;
   readonly outbox: Outbox;
   readonly media: MediaStore;
@@ -52,6 +54,7 @@ export class Workspace {
     if (eventSequence !== undefined && this.cache.getEventCursor() === null) {
       this.cache.resetRecords(eventSequence);
     }
+    this.recentRecords = new RecentRecordRepository(this.cacheDatabase);
 
     this.unsentDatabase = platform.sqlite.openDatabase(
       `unsent-${membership.user.id}.sqlite`

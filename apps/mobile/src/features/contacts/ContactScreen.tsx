@@ -15,7 +15,7 @@ import { DetailsGroup } from "../records/DetailsGroup";
 import { FailedEditBanner } from "../records/FailedEditBanner";
 import { LeadsSection } from "../records/LeadsSection";
 import { ProfileHeader } from "../records/ProfileHeader";
-import { useRememberRecord } from "../search/recentRecords";
+import { useTrackRecentRecord } from "../search/recentRecords";
 import { ContactActions } from "./ContactActions";
 import { ContactFormSheet } from "./ContactFormSheet";
 import { buildConversationsQuery } from "./contactQueries";
@@ -35,7 +35,7 @@ export function ContactScreen({
   const company = useCompany(contact?.company_id).record;
   // ContactActions fetches them.
   const conversations = useRecords(buildConversationsQuery(contactId));
-  useRememberRecord("contact", contact?.id);
+  useTrackRecentRecord("contact", contact?.id);
   const openForm = (): void => setOpenSheet("edit");
   const closeSheet = (): void => setOpenSheet(null);
 

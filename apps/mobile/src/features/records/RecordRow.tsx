@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from "react";
 import { Avatar } from "../../components/ui/Avatar";
 import { GroupRow } from "../../components/ui/Group";
+import type { ProfileReference } from "../../data/recentRecordRepository";
 import { useRecord } from "../../hooks/useRecords";
 import { formatFields, joinDetails } from "./formatFields";
-import type { ProfileReference } from "./subject";
 import { useOpenProfile } from "./useOpenProfile";
 
 /** A cached lead, company or contact, which opens its screen. */

@@ -8,7 +8,7 @@ import { TabStrip } from "../../components/ui/TabStrip";
 import type { StackRouteProps } from "../../navigation/routes";
 import { CompanyFormSheet } from "../companies/CompanyFormSheet";
 import { CompanyActions, ContactActions } from "../contacts/ContactActions";
-import { useRememberRecord } from "../search/recentRecords";
+import { useTrackRecentRecord } from "../search/recentRecords";
 import { ContactsTab } from "./ContactsTab";
 import { FailedEditBanner } from "./FailedEditBanner";
 import { FollowUpsTab } from "./FollowUpsTab";
@@ -36,7 +36,7 @@ export function RecordScreen({
     subjectType,
     subjectId
   );
-  useRememberRecord(subjectType, source.record?.id);
+  useTrackRecentRecord(subjectType, source.record?.id);
   const title = t(`records.types.${subjectType}`);
   const openForm = (): void => setIsEditing(true);
   const closeForm = (): void => setIsEditing(false);

@@ -9,12 +9,6 @@ export interface Subject {
   name: string;
 }
 
-/** Identifies a record that has a profile screen. */
-export interface ProfileReference {
-  type: Subject["type"] | "contact";
-  id: string;
-}
-
 export function getSubject(record: Records["card" | "follow_up"]): Subject {
   return {
     type: record.subject_type,

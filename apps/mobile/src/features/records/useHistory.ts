@@ -1,21 +1,11 @@
 import type { Records } from "@trato/shared/api";
 import { useEffect, useRef } from "react";
-import { useStore } from "zustand";
 import { useChildList } from "../../hooks/useChildList";
 import { useRecords } from "../../hooks/useRecords";
 import type { PagedList } from "../../hooks/useSyncedList";
-import { useWorkspace } from "../../hooks/useWorkspace";
 import { buildRequest } from "../../services/api/requests";
 import { PAGE_SIZE } from "./ShowMoreButton";
-import { getSubjectKeys, type Subject } from "./subject";
-
-// A conversation that the user may no longer see stays in the cache with a null payload.
-const IS_HIDDEN_MESSAGE = `payload ->> 'kind' = 'message' AND EXISTS (
-  SELECT 1 FROM records AS conversation
-  WHERE conversation.record_type = 'conversation'
-    AND conversation.id = records.payload ->> '$.payload.conversation_id'
-    AND conversation.payload IS NULL
-)`;
+import { buildSubjectFilter, getSubjectKeys, type Subject } from "./subject";
 
 // The conversations of a lead's contact, or of the contacts of a company and of its leads.
 // Each branch of a UNION has an index; with OR, SQLite reads every conversation.
@@ -32,18 +22,11 @@ const IS_SUBJECT_CONVERSATION = `id IN (
 
 /** Returns the subject's timeline, newest first. */
 export function useHistory(subject: Subject): PagedList<Records["activity"]> {
-  // The cache reruns a query only when its own record type changes. This one also reads
-  // conversations, so their revision is made part of its text.
-  const revision = useStore(
-    useWorkspace().cache.revisions,
-    ({ conversation }) => conversation
-  );
   const history = useChildList(
     subject.id,
     {
       recordType: "activity",
-      where: `payload ->> 'subject_id' = ? AND NOT (${IS_HIDDEN_MESSAGE}) /* ${revision} */`,
-      params: [subject.id],
+      ...buildSubjectFilter(subject.id),
       orderBy:
         "julianday(payload ->> 'at') DESC, payload ->> 'sequence' DESC, id DESC",
       limit: PAGE_SIZE

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useCallback } from "react";
-import type { ProfileReference } from "./subject";
+import type { ProfileReference } from "../../data/recentRecordRepository";
 
 /** Returns the function that opens the screen of a lead, company or contact. */
 export function useOpenProfile(): (reference: ProfileReference) => void {

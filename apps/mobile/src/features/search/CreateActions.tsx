@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { GroupRow } from "../../components/ui/Group";
+import type { ProfileReference } from "../../data/recentRecordRepository";
 import { CompanyFormSheet } from "../companies/CompanyFormSheet";
 import { ContactFormSheet } from "../contacts/ContactFormSheet";
 import { CreateLeadSheet } from "../pipeline/CreateLeadSheet";
-import type { ProfileReference } from "../records/subject";
 import { useOpenProfile } from "../records/useOpenProfile";
 
 export function CreateActions(): ReactElement {

@@ -1,56 +1,30 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useEffect, useState } from "react";
-import { useServices } from "../../hooks/useServices";
-import { useCurrentUser } from "../../hooks/useWorkspace";
-import type { KeyValueStore } from "../../platform/keyValueStore";
-import type { ProfileReference } from "../records/subject";
-
-const MAX_RECENT_RECORDS = 10;
+import type { ProfileReference } from "../../data/recentRecordRepository";
+import { useWorkspace } from "../../hooks/useWorkspace";
 
 /** Returns the records that the user opened, most recent first. */
 export function useRecentRecords(): ProfileReference[] {
-  const { keyValueStore } = useServices().platform;
-  const storageKey = useStorageKey();
+  const { recentRecords } = useWorkspace();
   const [references, setReferences] = useState(() =>
-    loadReferences(keyValueStore, storageKey)
+    recentRecords.listReferences()
   );
   useFocusEffect(
     useCallback(
-      () => setReferences(loadReferences(keyValueStore, storageKey)),
-      [keyValueStore, storageKey]
+      () => setReferences(recentRecords.listReferences()),
+      [recentRecords]
     )
   );
   return references;
 }
 
-/** Puts the record first among the recent ones. Only ids are stored, as they outlive sign-out. */
-export function useRememberRecord(
+/** Puts the record first among the recent ones. */
+export function useTrackRecentRecord(
   type: ProfileReference["type"],
   id: string | undefined
 ): void {
-  const { keyValueStore } = useServices().platform;
-  const storageKey = useStorageKey();
+  const { recentRecords } = useWorkspace();
   useEffect(() => {
-    if (!id) return;
-    const others = loadReferences(keyValueStore, storageKey).filter(
-      reference => reference.id !== id
-    );
-    keyValueStore.setItem(
-      storageKey,
-      JSON.stringify([{ type, id }, ...others].slice(0, MAX_RECENT_RECORDS))
-    );
-  }, [keyValueStore, storageKey, type, id]);
-}
-
-function useStorageKey(): string {
-  return `recent-records-${useCurrentUser().id}`;
-}
-
-function loadReferences(
-  keyValueStore: KeyValueStore,
-  storageKey: string
-): ProfileReference[] {
-  return JSON.parse(
-    keyValueStore.getItem(storageKey) ?? "[]"
-  ) as ProfileReference[];
+    if (id) recentRecords.saveReference({ type, id });
+  }, [recentRecords, type, id]);
 }

@@ -167,6 +167,20 @@ it("lists recently opened records before the user types", async () => {
   expect(screen.getByText("Padaria Estrela")).toBeOnTheScreen();
 });
 
+it("erases the recently opened records at sign-out", async () => {
+  server.records.saveRecord("company", buildCompany());
+  const device = await renderSignedInApp(server);
+  await openRecord("Padaria Estrela");
+
+  await act(() => device.session.signOut());
+  await act(() => device.session.signIn());
+  await searchText("Padaria");
+  await screen.findByText("Padaria Estrela");
+  await pressLabel("Limpar busca");
+
+  expect(screen.queryByText("Abertos recentemente")).toBeNull();
+});
+
 describe("offline", () => {
   it.each(["NFC", "NFD"])("ignores the accents of a name in %s", async form => {
     const name = "João".normalize(form);
