@@ -3,7 +3,7 @@ import {
   useSyncedRecord,
   type SyncedRecord
 } from "../../hooks/useSyncedRecord";
-import { buildRequest } from "../../services/api/requests";
+import { buildCompanyRequest } from "../records/profileRequests";
 
 export function useCompany(
   companyId: string | null | undefined
@@ -11,8 +11,6 @@ export function useCompany(
   return useSyncedRecord(
     "company",
     companyId,
-    buildRequest("get", "/companies/{company_id}", {
-      path: { company_id: companyId ?? "" }
-    })
+    buildCompanyRequest(companyId ?? "")
   );
 }

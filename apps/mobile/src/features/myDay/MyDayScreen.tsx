@@ -20,6 +20,7 @@ import { IndicatorGrid } from "./IndicatorGrid";
 import { useIndicators } from "./useIndicators";
 import { useOpenFollowUps } from "./useOpenFollowUps";
 import type { Scope } from "./useScopeOwnerId";
+import { useSubjectPrefetch } from "./useSubjectPrefetch";
 
 const SCOPES: Scope[] = ["mine", "team"];
 const UPCOMING_DAY_COUNT = 7;
@@ -44,6 +45,8 @@ export function MyDayScreen(): ReactElement {
   });
   const indicators = useIndicators(scope, now, overdue.items.length);
   const refreshProps = usePullToRefresh(reloadScreen);
+  useSubjectPrefetch(overdue.items);
+  useSubjectPrefetch(upcoming.items);
   // This is the first screen after sign-in; the Pipeline tab mounts only when it is opened.
   useBoardPrefetch();
 

@@ -73,6 +73,21 @@ it("opens the record of a follow-up", async () => {
   expect(await screen.findByText("Cozinha planejada")).toBeOnTheScreen();
 });
 
+it("has the phone number of a follow-up's lead that is first opened offline", async () => {
+  const contact = server.records.saveRecord("contact", buildContact());
+  const lead = server.records.saveRecord(
+    "lead",
+    buildLead({ contact_id: contact.id })
+  );
+  addFollowUp("Enviar proposta", 2, { subject_id: lead.id });
+  const device = await renderSignedInApp(server);
+  await device.setNetworkMode("airplane");
+
+  await pressText("Enviar proposta");
+
+  expect(screen.getByText("(11) 98765-4321")).toBeOnTheScreen();
+});
+
 it("offers no team scope to an agent", async () => {
   await renderSignedInApp(server);
 

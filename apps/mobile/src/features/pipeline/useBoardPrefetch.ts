@@ -1,6 +1,6 @@
 import type { Records } from "@trato/shared/api";
-import { useCallback, useState } from "react";
-import { useAutomaticLoad } from "../../hooks/useAutomaticLoad";
+import { useCallback } from "react";
+import { usePrefetch } from "../../hooks/usePrefetch";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { AggregateLoader } from "../../services/sync/aggregateLoader";
 import type { Workspace } from "../../services/workspace";
@@ -12,13 +12,11 @@ import { TOTALS_RECORD_TYPES } from "./useStageTotals";
 export function useBoardPrefetch(): void {
   const workspace = useWorkspace();
   const pipeline = useSelectedPipeline();
-  const [hasFailed, setHasFailed] = useState(false);
-  const loadBoard = useCallback(async () => {
-    if (!pipeline) return;
-    setHasFailed(false);
-    await fetchBoard(workspace, pipeline).catch(() => setHasFailed(true));
-  }, [workspace, pipeline]);
-  useAutomaticLoad(loadBoard, hasFailed);
+  usePrefetch(
+    useCallback(async () => {
+      if (pipeline) await fetchBoard(workspace, pipeline);
+    }, [workspace, pipeline])
+  );
 }
 
 /** Fetches the totals, and the first page of each stage. */

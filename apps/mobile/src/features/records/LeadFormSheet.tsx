@@ -5,12 +5,12 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { FormSheet } from "../../components/ui/FormSheet";
 import { TextField } from "../../components/ui/TextField";
-import { useRecord } from "../../hooks/useRecords";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { CompanyField } from "../companies/CompanyField";
 import { updateContact, upsertContact } from "../contacts/contactMutations";
 import { findContactByPhone } from "../contacts/contactQueries";
 import { buildContactSchema } from "../contacts/contactSchema";
+import { useCachedContact } from "../contacts/useContact";
 import { getFieldProps } from "./fieldProps";
 import { formatFields } from "./formatFields";
 import { updateLead } from "./leadMutations";
@@ -25,7 +25,7 @@ interface Props {
 export function LeadFormSheet({ lead, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const workspace = useWorkspace();
-  const contact = useRecord("contact", lead.contact_id);
+  const contact = useCachedContact(lead.contact_id);
   const leadEdit = useEditSession("lead", lead);
   const contactEdit = useEditSession("contact", contact);
   const { phone, email } = formatFields(contactEdit.initialRecord);

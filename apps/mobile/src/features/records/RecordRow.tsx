@@ -3,6 +3,7 @@ import { Avatar } from "../../components/ui/Avatar";
 import { GroupRow } from "../../components/ui/Group";
 import type { ProfileReference } from "../../data/recentRecordRepository";
 import { useRecord } from "../../hooks/useRecords";
+import { useCachedContact } from "../contacts/useContact";
 import { formatFields, joinDetails } from "./formatFields";
 import { useOpenProfile } from "./useOpenProfile";
 
@@ -13,17 +14,15 @@ export const RecordRow = memo(function RecordRow({
   typeLabel
 }: ProfileReference & { typeLabel?: string }): ReactElement | null {
   const openProfile = useOpenProfile();
-  const record = useRecord(type, id);
+  const lead = useRecord("lead", type === "lead" ? id : null);
+  const contact = useCachedContact(type === "contact" ? id : lead?.contact_id);
   const company = useRecord(
     "company",
-    record && "company_id" in record ? record.company_id : null
+    type === "company" ? id : (lead ?? contact)?.company_id
   );
-  const leadContact = useRecord(
-    "contact",
-    record && "contact_id" in record ? record.contact_id : null
-  );
+  const record = { lead, contact, company }[type];
   if (!record) return null;
-  const { phone, email, tax_id } = formatFields(leadContact ?? record);
+  const { phone, email, tax_id } = formatFields(contact ?? record);
 
   return (
     <GroupRow
@@ -32,7 +31,7 @@ export const RecordRow = memo(function RecordRow({
       detail={joinDetails([
         typeLabel,
         phone || email || tax_id,
-        company?.name,
+        type !== "company" && company?.name,
         record.tags.join(", ")
       ])}
       onPress={() => openProfile({ type, id })}

@@ -136,6 +136,7 @@ it("takes a note offline when only a follow-up of the lead is cached", async () 
       owner_id: server.userId
     })
   );
+  server.http.injectFaults("get", "/leads/{lead_id}", [{ status: 500 }]);
   const device = await renderSignedInApp(server);
   await device.setNetworkMode("airplane");
   await pressText("Enviar proposta");

@@ -209,6 +209,15 @@ describe("offline", () => {
     }
   );
 
+  it("finds a contact that is cached only in a conversation", async () => {
+    const contact = buildContact({ name: "Rita Estrela" });
+    await renderOfflineApp({ conversation: buildConversation({ contact }) });
+
+    await searchText("rita");
+
+    expect(screen.getByText("Rita Estrela")).toBeOnTheScreen();
+  });
+
   it("finds a lead by its contact's phone", async () => {
     const contact = buildContact();
     await renderOfflineApp({

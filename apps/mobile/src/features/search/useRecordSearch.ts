@@ -9,6 +9,8 @@ import { useRecords } from "../../hooks/useRecords";
 import type { Reloadable } from "../../hooks/useSyncedList";
 import { MAX_RESULTS_PER_TYPE, useServerSearch } from "./useServerSearch";
 
+const MAX_SCANNED_CONVERSATIONS = 500;
+
 interface RecordSearch extends Reloadable {
   leads: Records["lead"][];
   companies: Records["company"][];
@@ -25,7 +27,7 @@ export function useRecordSearch(text: string): RecordSearch {
   const limit = isSearchableQuery(query) ? undefined : 0;
   const cachedLeads = useRecords({ recordType: "lead", limit });
   const cachedCompanies = useRecords({ recordType: "company", limit });
-  const cachedContacts = useRecords({ recordType: "contact", limit });
+  const cachedContacts = useCachedContacts(limit);
 
   const matches = useMemo(() => {
     const isMatch = createSearchMatcher(query);
@@ -55,6 +57,23 @@ export function useRecordSearch(text: string): RecordSearch {
   }, [query, results, cachedLeads, cachedCompanies, cachedContacts]);
 
   return { ...matches, ...loadState };
+}
+
+/** Includes the contacts that are cached only as part of a recent conversation. */
+function useCachedContacts(limit: number | undefined): Records["contact"][] {
+  const contacts = useRecords({ recordType: "contact", limit });
+  const conversations = useRecords({
+    recordType: "conversation",
+    orderBy: "julianday(payload ->> 'last_message_at') DESC, id DESC",
+    limit: limit ?? MAX_SCANNED_CONVERSATIONS
+  });
+  return useMemo(() => {
+    const copies = [
+      ...conversations.map(({ contact }) => contact),
+      ...contacts
+    ];
+    return [...new Map(copies.map(copy => [copy.id, copy])).values()];
+  }, [contacts, conversations]);
 }
 
 /** Sorts by name, first the names that start with `query`, as the server does. */
