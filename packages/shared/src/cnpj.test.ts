@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { formatCnpj, isValidCnpj, normalizeCnpj } from "./cnpj";
+import { formatCnpj, normalizeCnpj } from "./cnpj";
 import cases from "./validationCases.json";
 
 it.each(cases.cnpjs)("normalizes %j to %j", (text, expected) => {
@@ -17,7 +17,7 @@ it("accepts exactly one pair of check digits for each base", () => {
   fc.assert(
     fc.property(fc.stringMatching(/^[\dA-Z]{11}[1-9]$/), base => {
       expect(
-        pairs.filter(pair => isValidCnpj(formatCnpj(base + pair)))
+        pairs.filter(pair => normalizeCnpj(formatCnpj(base + pair)))
       ).toHaveLength(1);
     }),
     { seed: 1 }

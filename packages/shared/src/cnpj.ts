@@ -12,10 +12,6 @@ export function normalizeCnpj(text: string): string | null {
     : null;
 }
 
-export function isValidCnpj(text: string): boolean {
-  return normalizeCnpj(text) !== null;
-}
-
 /** Formats a normalized `cnpj` as "12.345.678/0001-95". */
 export function formatCnpj(cnpj: string): string {
   return cnpj.replace(/^(.{2})(.{3})(.{3})(.{4})(.{2})$/, "$1.$2.$3/$4-$5");

@@ -2,8 +2,8 @@ import { normalizePhoneNumber } from "./phone";
 import { removeSeparators, SEPARATOR_PATTERN } from "./separators";
 
 const TWO_ALPHANUMERICS = /[\p{L}\p{N}].*[\p{L}\p{N}]/u;
-// Like the server's trigram index, a shorter term matches only the start of a word.
-const MIN_SUBSTRING_LENGTH = 3;
+/** Like the server's trigram index, a shorter term matches only the start of a word. */
+export const MIN_SUBSTRING_LENGTH = 3;
 const DIGIT_GROUP_END = new RegExp(`(\\d)${SEPARATOR_PATTERN}+(?=\\d)`, "g");
 const WORD_WITH_DIGIT = /\S*\d\S*/g;
 const DIALING_PREFIX = /^[+0](?=\d{5})/;

@@ -37,7 +37,7 @@ export class RecordCache {
     );
     this.reader = new RecordReader(database);
     this.aggregates = new AggregateCache(database, () =>
-      this.announceChanges([])
+      this.publishRevisions([])
     );
   }
 
@@ -90,7 +90,7 @@ export class RecordCache {
       if (changedTypes.includes("activity")) this.deleteOrphanedActivities();
       if (eventCursor !== undefined) this.writeEventCursor(eventCursor);
     });
-    this.announceChanges(changedTypes);
+    this.publishRevisions(changedTypes);
   }
 
   /** Replaces the changes that are shown on top of the server's records. */
@@ -107,7 +107,7 @@ export class RecordCache {
       for (const { recordType, id } of differences)
         this.aggregates.saveBaseline(recordType, id);
     });
-    this.announceChanges(differences.map(change => change.recordType));
+    this.publishRevisions(differences.map(change => change.recordType));
   }
 
   /** Replaces the server's records with `snapshots`, and continues from event `sequence`. */
@@ -122,7 +122,7 @@ export class RecordCache {
       this.writeLocalPayloads(this.localChanges);
       this.writeEventCursor(sequence);
     });
-    this.announceChanges(
+    this.publishRevisions(
       [...rows, ...snapshots].map(({ recordType }) => recordType)
     );
   }
@@ -193,7 +193,7 @@ export class RecordCache {
     ]);
   }
 
-  private announceChanges(recordTypes: RecordType[]): void {
+  private publishRevisions(recordTypes: RecordType[]): void {
     const revisions = { ...this.revisions.getState() };
     for (const recordType of new Set(recordTypes)) {
       this.aggregates.invalidateResults(recordType);

@@ -3,7 +3,7 @@ import type { RecordQuery } from "../../data/recordReader";
 import type { Workspace } from "../../services/workspace";
 
 /** Selects the contacts with the E.164 `phone`: the server's, then an unsent duplicate. */
-export function buildPhoneQuery(phone: string | null): RecordQuery<"contact"> {
+function buildPhoneQuery(phone: string | null): RecordQuery<"contact"> {
   return {
     recordType: "contact",
     where: "payload ->> 'phone' = ?",

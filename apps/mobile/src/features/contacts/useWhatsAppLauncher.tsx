@@ -54,7 +54,7 @@ export function useWhatsAppLauncher(): WhatsAppLauncher {
       .filter(({ channel_type }) => channel_type === "whatsapp");
   }
 
-  function openOnChannel(recipient: Recipient, channelId: string): void {
+  function openConversation(recipient: Recipient, channelId: string): void {
     const contact =
       findContact(recipient) ?? createContact(workspace, recipient);
     const conversation =
@@ -73,7 +73,7 @@ export function useWhatsAppLauncher(): WhatsAppLauncher {
       usedChannelIds.length > 0 ? usedChannelIds : channels.map(({ id }) => id);
     if (!channelId) showToast({ text: t("records.whatsApp.noChannel") });
     else if (otherChannelIds.length > 0) setPendingRecipient(recipient);
-    else openOnChannel(recipient, channelId);
+    else openConversation(recipient, channelId);
   }
 
   return {
@@ -88,7 +88,7 @@ export function useWhatsAppLauncher(): WhatsAppLauncher {
             key={channel.id}
             leading={<ChannelIcon channelType="whatsapp" size={28} />}
             label={channel.display_name}
-            onPress={() => openOnChannel(pendingRecipient, channel.id)}
+            onPress={() => openConversation(pendingRecipient, channel.id)}
           />
         ))}
       </Sheet>

@@ -1,35 +1,31 @@
 import type { Records } from "@trato/shared/api";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Divider } from "react-native-paper";
 import { useConfirm } from "../../components/ui/ConfirmProvider";
-import { SectionHeading } from "../../components/ui/Group";
-import { OptionRow } from "../../components/ui/OptionRow";
-import { Sheet } from "../../components/ui/Sheet";
+import { MenuSheet } from "../../components/ui/MenuSheet";
 import { useToast } from "../../components/ui/ToastProvider";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { formatDayAndTime } from "../../i18n/dates";
-import { getSubject } from "../records/subject";
 import { listDuePresets } from "./duePresets";
 import { deleteFollowUp, updateFollowUp } from "./followUpMutations";
-import { FollowUpSheet } from "./FollowUpSheet";
 
 interface Props {
   followUp: Records["follow_up"];
   now: Date;
+  onEdit: () => void;
   onClose: () => void;
 }
 
 export function FollowUpActionsSheet({
   followUp,
   now,
+  onEdit,
   onClose
 }: Props): ReactElement {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const confirmAction = useConfirm();
   const showToast = useToast();
-  const [isEditing, setIsEditing] = useState(false);
 
   function rescheduleFollowUp(dueAt: Date): void {
     updateFollowUp(workspace, followUp, { due_at: dueAt.toISOString() });
@@ -41,11 +37,9 @@ export function FollowUpActionsSheet({
           updateFollowUp(workspace, followUp, { due_at: followUp.due_at })
       }
     });
-    onClose();
   }
 
   function confirmDeletion(): void {
-    onClose();
     confirmAction({
       title: t("followUps.deleteTitle"),
       message: t("followUps.deleteMessage", { title: followUp.title }),
@@ -55,42 +49,31 @@ export function FollowUpActionsSheet({
     });
   }
 
-  if (isEditing) {
-    return (
-      <FollowUpSheet
-        subject={getSubject(followUp)}
-        followUp={followUp}
-        onClose={onClose}
-      />
-    );
-  }
+  const isOpen = followUp.done_at === null;
+  const presets = isOpen ? listDuePresets(now) : [];
   return (
-    <Sheet title={followUp.title} onClose={onClose}>
-      {followUp.done_at === null && (
-        <>
-          <SectionHeading title={t("followUps.reschedule")} />
-          {listDuePresets(now).map(({ name, dueAt }) => (
-            <OptionRow
-              key={name}
-              icon="clock"
-              label={t(`followUps.presets.${name}`)}
-              onPress={() => rescheduleFollowUp(dueAt)}
-            />
-          ))}
-          <Divider />
-          <OptionRow
-            icon="pencil"
-            label={t("followUps.edit")}
-            onPress={() => setIsEditing(true)}
-          />
-        </>
-      )}
-      <OptionRow
-        isDestructive
-        icon="trash-2"
-        label={t("followUps.delete")}
-        onPress={confirmDeletion}
-      />
-    </Sheet>
+    <MenuSheet
+      title={followUp.title}
+      items={[
+        ...presets.map(({ name, dueAt }) => ({
+          icon: "clock" as const,
+          label: t(`followUps.reschedule.${name}`),
+          onPress: () => rescheduleFollowUp(dueAt)
+        })),
+        isOpen && {
+          icon: "pencil",
+          label: t("followUps.edit"),
+          startsGroup: true,
+          onPress: onEdit
+        },
+        {
+          icon: "trash-2",
+          label: t("followUps.delete"),
+          isDestructive: true,
+          onPress: confirmDeletion
+        }
+      ]}
+      onClose={onClose}
+    />
   );
 }

@@ -16,6 +16,7 @@ import { joinDetails } from "../records/formatFields";
 import { getSubject } from "../records/subject";
 import { useOpenProfile } from "../records/useOpenProfile";
 import { FollowUpActionsSheet } from "./FollowUpActionsSheet";
+import { FollowUpEditSheet } from "./FollowUpEditSheet";
 import { updateFollowUp } from "./followUpMutations";
 import { isOverdue } from "./isOverdue";
 
@@ -39,15 +40,17 @@ export const FollowUpRow = memo(function FollowUpRow({
   const { haptics } = useServices().platform;
   const showToast = useToast();
   const openProfile = useOpenProfile();
-  // A record rather than a flag: FlashList can recycle this row while its sheet is open.
-  const [sheetFollowUp, setSheetFollowUp] = useState<
-    Records["follow_up"] | null
-  >(null);
+  // It holds the record, because FlashList can recycle this row while its sheet is open.
+  const [openSheet, setOpenSheet] = useState<{
+    name: "actions" | "edit";
+    followUp: Records["follow_up"];
+  } | null>(null);
   const { title } = followUp;
   const isDone = followUp.done_at !== null;
   const isPastDue = isOverdue(followUp, now);
   const dueColor = isPastDue ? "danger" : "textTertiary";
-  const openActions = (): void => setSheetFollowUp(followUp);
+  const openActions = (): void => setOpenSheet({ name: "actions", followUp });
+  const closeSheet = (): void => setOpenSheet(null);
   const reopenFollowUp = (): void =>
     updateFollowUp(workspace, followUp, { done_at: null });
 
@@ -115,12 +118,16 @@ export const FollowUpRow = memo(function FollowUpRow({
         label={t("followUps.actions", { title })}
         onPress={openActions}
       />
-      {sheetFollowUp && (
+      {openSheet?.name === "actions" && (
         <FollowUpActionsSheet
-          followUp={sheetFollowUp}
+          followUp={openSheet.followUp}
           now={now}
-          onClose={() => setSheetFollowUp(null)}
+          onEdit={() => setOpenSheet({ ...openSheet, name: "edit" })}
+          onClose={closeSheet}
         />
+      )}
+      {openSheet?.name === "edit" && (
+        <FollowUpEditSheet followUp={openSheet.followUp} onClose={closeSheet} />
       )}
     </View>
   );

@@ -67,7 +67,7 @@ describe("the undo toast", () => {
 it("moves an overdue follow-up to Upcoming with a preset", async () => {
   await pressLabel("Opções de Enviar proposta");
 
-  await pressText("Amanhã 9h");
+  await pressText("Lembrar amanhã às 9h");
 
   expect(screen.getByText("Amanhã, 09:00")).toBeOnTheScreen();
   expect(screen.queryByText("Atrasados")).not.toBeOnTheScreen();

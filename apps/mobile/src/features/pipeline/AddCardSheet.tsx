@@ -50,7 +50,7 @@ export function AddCardSheet({
   );
 
   /** Adds the result of `resolveSubject`, unless one of `subjects` already has a card. */
-  function addUnlessPresent(
+  function addCardIfAbsent(
     subjects: { id: string }[],
     resolveSubject: () => Subject
   ): void {
@@ -71,11 +71,11 @@ export function AddCardSheet({
     type: Subject["type"],
     { id, name }: Omit<Subject, "type">
   ): void {
-    addUnlessPresent([{ id }], () => ({ type, id, name }));
+    addCardIfAbsent([{ id }], () => ({ type, id, name }));
   }
 
   function addContact(contact: Records["contact"]): void {
-    addUnlessPresent(
+    addCardIfAbsent(
       workspace.cache.listRecords(buildContactLeadsQuery(contact.id)),
       () => findOrCreateContactLead(workspace, contact)
     );

@@ -29,7 +29,7 @@ export function MoveCardSheet({ card, onClose }: Props): ReactElement {
   const currentStageId = useRecord("card", card.id)?.stage_id;
   const [lostStage, setLostStage] = useState<Stage | null>(null);
 
-  function moveToStage(stage: Stage, lostReason?: string | null): void {
+  function commitMove(stage: Stage, lostReason?: string | null): void {
     moveCard(workspace, card, stage.id, lostReason);
     haptics.triggerImpact("light");
     showToast({ text: t("pipeline.moved", { stage: stage.name }) });
@@ -38,7 +38,7 @@ export function MoveCardSheet({ card, onClose }: Props): ReactElement {
 
   function selectStage(stage: Stage): void {
     if (stage.id === currentStageId) return onClose();
-    if (stage.kind === "open") return moveToStage(stage);
+    if (stage.kind === "open") return commitMove(stage);
     if (stage.kind === "lost") return setLostStage(stage);
     confirmAction({
       title: t("pipeline.wonTitle"),
@@ -47,7 +47,7 @@ export function MoveCardSheet({ card, onClose }: Props): ReactElement {
         stage: stage.name
       }),
       confirmLabel: t("pipeline.wonConfirm"),
-      onConfirm: () => moveToStage(stage)
+      onConfirm: () => commitMove(stage)
     });
   }
 
@@ -58,7 +58,7 @@ export function MoveCardSheet({ card, onClose }: Props): ReactElement {
           name: card.subject_name,
           stage: lostStage.name
         })}
-        onConfirm={lostReason => moveToStage(lostStage, lostReason)}
+        onConfirm={lostReason => commitMove(lostStage, lostReason)}
         onClose={onClose}
       />
     );

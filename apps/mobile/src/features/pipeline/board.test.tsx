@@ -259,7 +259,7 @@ it("requests no totals while another tab is focused", async () => {
   expect(listTotalsRequests()).toHaveLength(initialRequestCount);
 });
 
-it("remembers the selected pipeline after a restart", async () => {
+it("restores the selected pipeline after a restart", async () => {
   server.records.saveRecord(
     "pipeline",
     buildPipeline({ name: "Pós-venda", created_at: getTimeAfter(1) })

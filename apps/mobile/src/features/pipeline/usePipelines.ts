@@ -14,7 +14,7 @@ export function usePipelines(): Records["pipeline"][] {
   return useRecords(PIPELINES_QUERY);
 }
 
-/** Returns the pipeline `requestedId` and remembers it; without one, the remembered or the oldest. */
+/** Returns the pipeline `requestedId` and persists its id; without one, the persisted or the oldest. */
 export function useSelectedPipeline(
   requestedId?: string
 ): Records["pipeline"] | undefined {

@@ -6,14 +6,17 @@ import { GroupRow, SectionHeading } from "../../components/ui/Group";
 import { useChildList } from "../../hooks/useChildList";
 import { useCurrentTime } from "../../hooks/useCurrentTime";
 import type { PagedList } from "../../hooks/useSyncedList";
+import { useWorkspace } from "../../hooks/useWorkspace";
 import { buildRequest } from "../../services/api/requests";
+import { FollowUpFormSheet } from "../followUps/FollowUpFormSheet";
+import { createFollowUp } from "../followUps/followUpMutations";
 import { FollowUpRow } from "../followUps/FollowUpRow";
-import { FollowUpSheet } from "../followUps/FollowUpSheet";
 import { PAGE_SIZE, ShowMoreButton } from "./ShowMoreButton";
 import { getSubjectKeys, type Subject } from "./subject";
 
 export function FollowUpsTab({ subject }: { subject: Subject }): ReactElement {
   const { t } = useTranslation();
+  const workspace = useWorkspace();
   const now = useCurrentTime();
   const [isAdding, setIsAdding] = useState(false);
   const open = useFollowUps(subject, true);
@@ -46,7 +49,10 @@ export function FollowUpsTab({ subject }: { subject: Subject }): ReactElement {
       {completed.items.map(renderRow)}
       <ShowMoreButton list={completed} />
       {isAdding && (
-        <FollowUpSheet subject={subject} onClose={() => setIsAdding(false)} />
+        <FollowUpFormSheet
+          onSave={fields => createFollowUp(workspace, subject, fields)}
+          onClose={() => setIsAdding(false)}
+        />
       )}
     </>
   );

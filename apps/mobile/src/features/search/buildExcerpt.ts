@@ -1,8 +1,9 @@
-import { normalizeSearchText } from "@trato/shared/search";
+import {
+  MIN_SUBSTRING_LENGTH,
+  normalizeSearchText
+} from "@trato/shared/search";
 
 const MAX_LEADING_LENGTH = 30;
-// As in the search itself, a shorter term matches only the start of a word.
-const MIN_SUBSTRING_LENGTH = 3;
 
 interface ExcerptSegment {
   text: string;

@@ -25,7 +25,12 @@ export const followUps = defineStrings({
     complete: "Concluir {{title}}",
     completed: "Follow-up concluído",
     actions: "Opções de {{title}}",
-    reschedule: "Reagendar",
+    reschedule: {
+      inOneHour: "Lembrar em 1 hora",
+      tomorrow: "Lembrar amanhã às 9h",
+      monday: "Lembrar segunda às 9h",
+      inOneWeek: "Lembrar em 1 semana"
+    },
     edit: "Editar título ou data",
     delete: "Excluir follow-up",
     deleteTitle: "Excluir este follow-up?",
@@ -55,7 +60,12 @@ export const followUps = defineStrings({
     complete: "Complete {{title}}",
     completed: "Follow-up completed",
     actions: "Options for {{title}}",
-    reschedule: "Reschedule",
+    reschedule: {
+      inOneHour: "Remind in 1 hour",
+      tomorrow: "Remind tomorrow at 9:00",
+      monday: "Remind on Monday at 9:00",
+      inOneWeek: "Remind in 1 week"
+    },
     edit: "Edit title or date",
     delete: "Delete follow-up",
     deleteTitle: "Delete this follow-up?",
