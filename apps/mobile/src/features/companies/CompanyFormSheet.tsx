@@ -67,7 +67,11 @@ export function CompanyFormSheet({
       onSubmit={() => void submitForm()}
       onClose={onClose}
     >
-      <TextField control={control} {...getFieldProps(t, "name")} />
+      <TextField
+        control={control}
+        {...getFieldProps(t, "name")}
+        autoFocus={!company && !initialName}
+      />
       <TextField control={control} {...getFieldProps(t, "tax_id")} />
       <TextField control={control} {...getFieldProps(t, "phone")} />
       <TextField control={control} {...getFieldProps(t, "email")} />

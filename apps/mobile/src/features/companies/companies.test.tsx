@@ -48,6 +48,17 @@ describe("creating a company", () => {
     ]);
   });
 
+  it("accepts a CNPJ that is pasted with its label", async () => {
+    await openForm();
+    await fillField("CNPJ", "CNPJ: 11.222.333/0001-81");
+
+    await pressText("Salvar");
+
+    expect(server.records.listRecords("company")).toMatchObject([
+      { tax_id: "11222333000181" }
+    ]);
+  });
+
   it.each([
     ["CNPJ", "12.ABC.345/01DE-36", /^CNPJ inválido/],
     ["Telefone", "3333-4444", /^Telefone inválido/],

@@ -104,7 +104,11 @@ export function ContactFormSheet({
       onSubmit={() => void submitForm()}
       onClose={onClose}
     >
-      <TextField control={control} {...getFieldProps(t, "name")} />
+      <TextField
+        control={control}
+        {...getFieldProps(t, "name")}
+        autoFocus={!initialRecord?.name}
+      />
       <TextField control={control} {...getFieldProps(t, "phone")} />
       {knownContact && (
         <KnownContactLink

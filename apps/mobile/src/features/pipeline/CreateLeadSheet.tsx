@@ -103,7 +103,11 @@ export function CreateLeadSheet({
       {contact && (
         <ExistingLeadBanner contactId={contact.id} onOpen={onClose} />
       )}
-      <TextField control={control} {...getFieldProps(t, "name")} />
+      <TextField
+        control={control}
+        {...getFieldProps(t, "name")}
+        autoFocus={!initialName}
+      />
       {pipeline && (
         <>
           <View style={styles.row}>

@@ -2,7 +2,7 @@ import type { Records } from "@trato/shared/api";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Badge } from "../../components/ui/Badge";
-import { formatTimeOrDay } from "../../i18n/dates";
+import { formatDayAndTime } from "../../i18n/dates";
 import { useNextFollowUpTime } from "./useNextFollowUpTime";
 
 interface Props {
@@ -29,7 +29,7 @@ export function FollowUpMark({ card, now }: Props): ReactElement {
         text={t("pipeline.overdueFollowUp")}
       />
     );
-  const time = formatTimeOrDay(t, dueAt, now);
+  const time = formatDayAndTime(t, dueAt, now);
   return (
     <Badge
       tone="neutral"

@@ -71,7 +71,7 @@ export const PipelineCard = memo(function PipelineCard({
         {isOpen && <FollowUpMark card={card} now={now} />}
         {!!card.lost_reason && (
           <Text variant="caption" color="textSecondary" numberOfLines={2}>
-            {card.lost_reason}
+            {t("pipeline.lostReasonLabel", { reason: card.lost_reason })}
           </Text>
         )}
       </Touchable>

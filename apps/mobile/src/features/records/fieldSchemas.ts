@@ -8,6 +8,8 @@ const MAX_EMAIL_LENGTH = 254;
 const MAX_TAG_COUNT = 20;
 const MAX_TAG_LENGTH = 40;
 const EMAIL_PATTERN = /^[^@\s]+@[^@\s]+\.[^@\s]+$/;
+// A CNPJ that is copied from an invoice or a message often starts with its label.
+const CNPJ_LABEL_PATTERN = /^CNPJ(\/MF)?[:\s]+/i;
 
 /** Parses the text of a form field into the value that the API takes. */
 type FieldSchema<Output> = z.ZodMiniType<Output, string>;
@@ -42,7 +44,10 @@ export function buildEmailSchema(t: TFunction): FieldSchema<string | null> {
 }
 
 export function buildCnpjSchema(t: TFunction): FieldSchema<string | null> {
-  return buildNormalizedSchema(normalizeCnpj, t("records.validation.cnpj"));
+  return buildNormalizedSchema(
+    text => normalizeCnpj(text.replace(CNPJ_LABEL_PATTERN, "")),
+    t("records.validation.cnpj")
+  );
 }
 
 export function buildTagsSchema(t: TFunction): FieldSchema<string[]> {

@@ -23,6 +23,8 @@ const RECORD_GROUPS = [
   { group: "companies", type: "company" },
   { group: "contacts", type: "contact" }
 ] as const;
+// Excludes a phone number, a CNPJ and an e-mail address.
+const NAME_PATTERN = /^\s*\p{L}[^@]*$/u;
 
 export function SearchScreen(): ReactElement {
   const { t } = useTranslation();
@@ -34,6 +36,9 @@ export function SearchScreen(): ReactElement {
   const hasResults =
     messageSearch.messages.length > 0 ||
     RECORD_GROUPS.some(({ group }) => recordSearch[group].length > 0);
+  const isSearching = isSearchableQuery(text);
+  const isUnknownName =
+    !recordSearch.isLoading && !hasResults && NAME_PATTERN.test(text);
 
   return (
     <TabScreen title={t("search.title")}>
@@ -47,7 +52,7 @@ export function SearchScreen(): ReactElement {
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}
       >
-        {isSearchableQuery(text) ? (
+        {isSearching && (
           <>
             {phone && (
               <PhoneActions
@@ -79,12 +84,12 @@ export function SearchScreen(): ReactElement {
               hasResults={hasResults}
             />
           </>
-        ) : (
-          <>
-            <CreateActions />
-            <RecentRecords />
-          </>
         )}
+        <CreateActions
+          isVisible={!isSearching || isUnknownName}
+          initialName={text.trim()}
+        />
+        {!isSearching && <RecentRecords />}
       </ScrollView>
     </TabScreen>
   );

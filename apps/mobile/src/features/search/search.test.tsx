@@ -141,6 +141,18 @@ it("shows five results of a type until the user asks for more", async () => {
   expect(screen.getAllByText(/^Loja \d$/)).toHaveLength(7);
 });
 
+it("creates a contact with a name that was not found", async () => {
+  await renderSignedInApp(server);
+  await searchText("Zuleica Prado");
+  await pressText("Novo contato");
+
+  await pressText("Salvar");
+
+  expect(server.records.listRecords("contact")).toMatchObject([
+    { name: "Zuleica Prado" }
+  ]);
+});
+
 it("retries a failed search", async () => {
   server.records.saveRecord("contact", buildContact());
   server.http.injectFaults("get", "/search", [

@@ -22,7 +22,7 @@ export const records = defineStrings({
       phoneRequired: "Informe o telefone.",
       noteRequired: "Escreva a nota.",
       tooLong: "Use no máximo {{maxLength}} caracteres.",
-      phone: "Telefone inválido. Informe o DDD, como em (11) 98765-4321.",
+      phone: "Telefone inválido. Inclua o DDD: 11\u00a098765\u00a04321.",
       email: "E-mail inválido. Use o formato nome@empresa.com.br.",
       cnpj: "CNPJ inválido. Confira os 14 caracteres.",
       tags: "Use até {{maxCount}} etiquetas, com até {{maxLength}} caracteres cada."
@@ -134,7 +134,7 @@ export const records = defineStrings({
       phoneRequired: "Enter a phone number.",
       noteRequired: "Write the note.",
       tooLong: "Use at most {{maxLength}} characters.",
-      phone: "Invalid phone. Include the area code, as in (11) 98765-4321.",
+      phone: "Invalid phone. Include the area code: 11\u00a098765\u00a04321.",
       email: "Invalid e-mail. Use the format name@company.com.",
       cnpj: "Invalid CNPJ. Check its 14 characters.",
       tags: "Use up to {{maxCount}} tags of up to {{maxLength}} characters each."
