@@ -70,7 +70,7 @@ test("opens each tab", async ({ page }) => {
 
 test("sends a reply", async ({ page }) => {
   await openTab(page, "Conversas");
-  await page.getByRole("button", { name: /^Ana Souza/ }).click();
+  await page.getByRole("button", { name: /^WhatsApp Ana Souza/ }).click();
   const response = page.waitForResponse(
     candidate =>
       candidate.url().endsWith("/messages") &&
