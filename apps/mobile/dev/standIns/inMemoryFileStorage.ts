@@ -12,6 +12,7 @@ import type {
 /** Keeps files as blobs, and transfers them through an axios adapter. */
 export class InMemoryFileStorage implements FileStorage {
   readonly blobs = new Map<string, Blob>();
+  isFull = false;
   private readonly pickedBlobs = new Map<string, Blob>();
 
   constructor(private readonly httpAdapter: AxiosAdapter) {}
@@ -41,6 +42,10 @@ export class InMemoryFileStorage implements FileStorage {
 
   getFileSize(path: string): Promise<number> {
     return Promise.resolve(this.readBlob(path).size);
+  }
+
+  canWriteTo(): Promise<boolean> {
+    return Promise.resolve(!this.isFull);
   }
 
   importFile(sourceUri: string, path: string): Promise<void> {
@@ -93,6 +98,8 @@ export class InMemoryFileStorage implements FileStorage {
   }
 
   protected writeBlob(path: string, blob: Blob): Promise<void> {
+    if (this.isFull)
+      return Promise.reject(new Error(`no space left for ${path}`));
     this.blobs.set(path, blob);
     return Promise.resolve();
   }

@@ -17,6 +17,8 @@ export interface FileStorage {
   /** Returns the names in a directory, or none if it does not exist. */
   listDirectory(path: string): Promise<string[]>;
   getFileSize(path: string): Promise<number>;
+  /** Reports whether a write to `directory` succeeds. It leaves a file there. */
+  canWriteTo(directory: string): Promise<boolean>;
   importFile(sourceUri: string, path: string): Promise<void>;
   moveFile(sourcePath: string, path: string): Promise<void>;
   /** Deletes a file or a directory tree, if it exists. */

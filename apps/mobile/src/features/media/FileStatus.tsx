@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Text } from "../../components/ui/Text";
 import type { MediaReference } from "../../services/media/mediaReference";
 import type { ColorName } from "../../styles/theme";
-import { describeFile } from "./fileDescriptions";
+import { describeFile, describeDownloadFailure } from "./fileDescriptions";
 import { convertToPercent, TransferProgress } from "./TransferProgress";
 import { useMediaFile, useUploadProgress } from "./useMediaFile";
 
@@ -27,7 +27,7 @@ export function FileStatus({
     return (
       <Text variant="caption" color={color}>
         {state.status === "failed"
-          ? t("media.downloadFailed")
+          ? describeDownloadFailure(t, state.errorCode)
           : describeFile(t, media)}
       </Text>
     );

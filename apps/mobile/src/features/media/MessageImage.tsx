@@ -7,6 +7,7 @@ import { Text } from "../../components/ui/Text";
 import { Touchable } from "../../components/ui/Touchable";
 import { createThemedStyles } from "../../styles/useTheme";
 import { CancelTransferButton } from "./CancelTransferButton";
+import { describeDownloadFailure } from "./fileDescriptions";
 import { FileStatus } from "./FileStatus";
 import type { MessageMediaProps } from "./messageMediaProps";
 import { useMediaActions } from "./useMediaActions";
@@ -62,7 +63,7 @@ export function MessageImage({
                 color="textSecondary"
                 style={styles.failure}
               >
-                {t("media.downloadFailed")}
+                {describeDownloadFailure(t, thumbnail.state.errorCode)}
               </Text>
             )}
           </>

@@ -8,7 +8,12 @@ import { Text } from "../../components/ui/Text";
 import { Touchable } from "../../components/ui/Touchable";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { MIN_TARGET_SIZE } from "../../styles/theme";
-import { formatDecimal, formatDuration, MEGABYTE } from "./fileDescriptions";
+import {
+  formatDecimal,
+  formatDuration,
+  MEGABYTE,
+  describeDownloadFailure
+} from "./fileDescriptions";
 import type { MessageMediaProps } from "./messageMediaProps";
 import { SeekBar } from "./SeekBar";
 import { useMediaFile } from "./useMediaFile";
@@ -36,7 +41,8 @@ export function VoicePlayer({
   const positionSeconds = clip?.positionSeconds ?? 0;
 
   function describeClip(): string {
-    if (state.status === "failed") return t("media.downloadFailed");
+    if (state.status === "failed")
+      return describeDownloadFailure(t, state.errorCode);
     if (state.status === "downloading" && clip) return t("media.downloading");
     return clip || durationSeconds > 0
       ? formatDuration(clip ? positionSeconds : durationSeconds)

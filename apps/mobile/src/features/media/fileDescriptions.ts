@@ -47,6 +47,17 @@ export function describeFile(
   return `${type} · ${formatFileSize(t, size)}`;
 }
 
+export function describeDownloadFailure(
+  t: TFunction,
+  errorCode: string
+): string {
+  return t(
+    errorCode === "storage_full"
+      ? "errors.storage_full"
+      : "media.downloadFailed"
+  );
+}
+
 /** Returns minutes and seconds, such as "1:05". */
 export function formatDuration(totalSeconds: number): string {
   const seconds = String(Math.floor(totalSeconds % 60)).padStart(2, "0");

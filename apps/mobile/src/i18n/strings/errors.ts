@@ -63,6 +63,7 @@ export const errors = defineStrings({
       "A legenda é longa demais. Envie o texto separado do anexo.",
     media_type_unsupported: "Este canal não aceita este tipo de arquivo.",
     media_too_large: "O arquivo é grande demais para este canal.",
+    storage_full: "Sem espaço no aparelho. Libere espaço e tente de novo.",
     no_app_for_url: "Nenhum aplicativo deste aparelho abre este link.",
     rejected: "O canal recusou esta mensagem."
   },
@@ -123,6 +124,7 @@ export const errors = defineStrings({
       "The caption is too long. Send the text apart from the attachment.",
     media_type_unsupported: "This channel doesn't accept this type of file.",
     media_too_large: "The file is too large for this channel.",
+    storage_full: "This phone is out of space. Free some and try again.",
     no_app_for_url: "No app on this phone opens this link.",
     rejected: "The channel refused this message."
   }

@@ -100,6 +100,15 @@ describe("downloads", () => {
     expect(listStoredPaths(device)).toEqual([]);
   });
 
+  it("reports a full disk as storage_full", async () => {
+    const media = await receiveMedia();
+    device.platform.media.files.isFull = true;
+
+    await downloadFile(media);
+
+    expect(getFileState(media).errorCode).toBe("storage_full");
+  });
+
   it("does not store an error response as a thumbnail", async () => {
     const media = await receiveMedia({ media_width: 640 });
     server.http.injectFaults("get", "/media/{media_id}/thumbnail", [

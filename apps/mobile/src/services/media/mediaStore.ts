@@ -94,15 +94,14 @@ export class MediaStore {
 
     const controller = new AbortController();
     const result = this.runDownload(media, variant, controller.signal)
-      .catch((error: unknown) => {
+      .catch(async (error: unknown) => {
+        const directory = this.buildDirectory(media.id, variant);
         this.fileStates.setState({
           [key]: controller.signal.aborted
             ? REMOTE
-            : { status: "failed", errorCode: getErrorCode(error) }
+            : await this.buildFailedState(error, directory)
         });
-        this.scheduleDeletion(() =>
-          this.files.deletePath(this.buildDirectory(media.id, variant))
-        );
+        this.scheduleDeletion(() => this.files.deletePath(directory));
         return null;
       })
       .finally(() => this.downloads.delete(key));
@@ -195,6 +194,18 @@ export class MediaStore {
     this.repository.saveFile(file);
     this.publishFiles([file]);
     return path;
+  }
+
+  /** The native download reports a full disk in the same way as a lost connection. */
+  private async buildFailedState(
+    error: unknown,
+    directory: string
+  ): Promise<FileState> {
+    const canWrite = await this.files.canWriteTo(directory);
+    return {
+      status: "failed",
+      errorCode: canWrite ? getErrorCode(error) : "storage_full"
+    };
   }
 
   /** Keeps the file of a sent message as its download, and deletes that of a discarded one. */

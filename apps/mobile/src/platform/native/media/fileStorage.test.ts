@@ -138,3 +138,9 @@ it.each(["downloadFile", "uploadFile"])(
     await expect(result).rejects.toThrow("canceled");
   }
 );
+
+it("reports that it cannot write to a directory on a full disk", async () => {
+  BlobUtil.fs.writeFile = jest.fn().mockRejectedValue(new Error("ENOSPC"));
+
+  expect(await nativeFileStorage.canWriteTo("user")).toBe(false);
+});

@@ -5,6 +5,7 @@ import BlobUtil, {
 import type { FileStorage } from "../../media";
 
 const FILE_SCHEME = "file://";
+const PROBE_BYTE_COUNT = 64 * 1024;
 
 /** Not in the cache directory, which the system empties when storage is low. */
 export function getAbsolutePath(path: string): string {
@@ -25,6 +26,19 @@ export const nativeFileStorage: FileStorage = {
 
   async getFileSize(path) {
     return (await BlobUtil.fs.stat(getAbsolutePath(path))).size;
+  },
+
+  // Not fs.df: on Android it counts the blocks that are reserved for the system as free.
+  canWriteTo(directory) {
+    return BlobUtil.fs
+      .writeFile(
+        getAbsolutePath(`${directory}/.probe`),
+        "0".repeat(PROBE_BYTE_COUNT)
+      )
+      .then(
+        () => true,
+        () => false
+      );
   },
 
   async importFile(sourceUri, path) {
