@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { AppRegistry, BackHandler, TextInput } from "react-native";
+import { Appearance, AppRegistry, BackHandler, TextInput } from "react-native";
 import { App } from "../../src/app/App";
 import { createPreviewAdapters } from "./previewAdapters";
 
@@ -8,6 +8,8 @@ Object.assign(TextInput.State, {
   currentlyFocusedInput: () => document.activeElement
 });
 
+// react-native-web lacks it, and the preview has no system views to recolor.
+Appearance.setColorScheme = () => undefined;
 // A browser has no hardware back button, and react-native-web logs an error for each listener.
 BackHandler.addEventListener = () => ({ remove: () => undefined });
 

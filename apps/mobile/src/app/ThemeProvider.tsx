@@ -1,5 +1,5 @@
-import { useMemo, type ReactElement, type ReactNode } from "react";
-import { StatusBar, useColorScheme } from "react-native";
+import { useEffect, useMemo, type ReactElement, type ReactNode } from "react";
+import { Appearance, StatusBar, useColorScheme } from "react-native";
 import { PaperProvider } from "react-native-paper";
 import { useStore } from "zustand";
 import { useServices } from "../hooks/useServices";
@@ -20,6 +20,13 @@ export function ThemeProvider({
   const scheme = preference === "system" ? systemScheme : preference;
   const theme = scheme === "dark" ? DARK_THEME : LIGHT_THEME;
   const paperTheme = useMemo(() => buildPaperTheme(theme), [theme]);
+
+  // The system draws the keyboard, the pickers and the window's background in this scheme.
+  useEffect(() => {
+    Appearance.setColorScheme(
+      preference === "system" ? "unspecified" : preference
+    );
+  }, [preference]);
 
   return (
     <ThemeContext value={theme}>

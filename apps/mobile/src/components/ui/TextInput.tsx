@@ -15,11 +15,10 @@ interface Props extends TextInputProps {
 
 /** A themed input without a frame, for screens and sheets. */
 export function TextInput({ ref, style, ...inputProps }: Props): ReactElement {
-  const { colors, isDark } = useTheme();
+  const { colors } = useTheme();
   const themedProps: TextInputProps = {
     placeholderTextColor: colors.textTertiary,
     cursorColor: colors.accent,
-    keyboardAppearance: isDark ? "dark" : "light",
     ...inputProps,
     style: [useStyles().input, style]
   };

@@ -1,4 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
+import { Appearance } from "react-native";
 import { FakeServer } from "../../../dev/fakeServer/fakeServer";
 import { buildDocument } from "../../../dev/fakeServer/routes/media";
 import { createSignedInDevice } from "../../../test/fakeServerDevice";
@@ -161,6 +162,16 @@ it("switches the theme", async () => {
   expect(screen.getByText("Bruno Lima")).toHaveStyle({
     color: DARK_THEME.colors.text
   });
+});
+
+it("applies the chosen theme to the system's views", async () => {
+  const setColorScheme = jest.spyOn(Appearance, "setColorScheme");
+  await openSettings();
+
+  await pressText("Tema");
+  await pressText("Escuro");
+
+  expect(setColorScheme).toHaveBeenLastCalledWith("dark");
 });
 
 it("clears the downloaded files after a confirmation", async () => {
