@@ -7,6 +7,7 @@ export function createTestMediaAdapters(network) {
     files: new InMemoryFileStorage(network.httpAdapter),
     pickers: {
       pickPhotos: jest.fn(async () => []),
+      takePhoto: jest.fn(async () => []),
       pickFiles: jest.fn(async () => [])
     },
     exporter: {

@@ -50,6 +50,8 @@ export interface FilePickers {
     maxCount: number;
     maxDimension: number;
   }): Promise<PickedFile[]>;
+  /** Opens the camera, and scales its photo like `pickPhotos`. */
+  takePhoto(options: { maxDimension: number }): Promise<PickedFile[]>;
   pickFiles(): Promise<PickedFile[]>;
 }
 

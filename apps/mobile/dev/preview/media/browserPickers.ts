@@ -35,6 +35,10 @@ export function createBrowserPickers(files: InMemoryFileStorage): FilePickers {
           .map(file => resizePhoto(file, maxDimension))
       );
     },
+    async takePhoto({ maxDimension }) {
+      const [file] = await showFileDialog("image/*");
+      return file ? [await resizePhoto(file, maxDimension)] : [];
+    },
     async pickFiles() {
       return (await showFileDialog("")).map(file =>
         files.registerPickedFile(file)

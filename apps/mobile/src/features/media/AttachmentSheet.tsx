@@ -103,6 +103,14 @@ export function AttachmentSheet({
         />
       ) : (
         <>
+          {limits.some(limit => limit.kind === "image") && (
+            <OptionRow
+              icon="camera"
+              label={t("media.camera")}
+              isDisabled={isPicking}
+              onPress={() => void attachFiles(pickers.takePhoto(photoOptions))}
+            />
+          )}
           <OptionRow
             icon="images"
             label={t("media.photos")}

@@ -105,6 +105,17 @@ it("attaches the accepted files of a selection, and names the refused one", asyn
   expect(screen.getByText(/“fotos.zip”/)).toBeOnTheScreen();
 });
 
+it("attaches a photo from the camera", async () => {
+  await openAttachmentSheet();
+  device.platform.media.pickers.takePhoto.mockResolvedValue([
+    createPickedFile(device, PHOTO)
+  ]);
+
+  await pressText("Tirar foto");
+
+  expect(await screen.findByLabelText("Remover sala.jpg")).toBeOnTheScreen();
+});
+
 it("deletes the copy of an attachment that is removed from the composer", async () => {
   await openAttachmentSheet();
   await pickFiles(PHOTO);

@@ -38,12 +38,13 @@ export const media = defineStrings({
         "Este arquivo é grande demais. Peça ao cliente uma versão menor."
     },
     attachTitle: "Enviar anexo",
+    camera: "Tirar foto",
     photos: "Fotos e vídeos",
     files: "Arquivos do aparelho",
     library: "Documentos da empresa",
     removeAttachment: "Remover {{fileName}}",
     permissionDenied:
-      "O Trato não tem acesso às suas fotos. Libere o acesso nos ajustes do aparelho.",
+      "O Trato não tem acesso às suas fotos ou à câmera. Libere o acesso nos ajustes do aparelho.",
     tooManyFiles_one: "Escolha só um arquivo.",
     tooManyFiles_other: "Escolha até {{count}} arquivos por vez.",
     pickerFailed: "Não foi possível abrir o que você escolheu. Tente de novo.",
@@ -93,12 +94,13 @@ export const media = defineStrings({
       too_large: "This file is too large. Ask the customer for a smaller one."
     },
     attachTitle: "Send an attachment",
+    camera: "Take a photo",
     photos: "Photos and videos",
     files: "Files on this device",
     library: "Company documents",
     removeAttachment: "Remove {{fileName}}",
     permissionDenied:
-      "Trato can't access your photos. Allow it in the device's settings.",
+      "Trato can't access your photos or camera. Allow it in the device's settings.",
     tooManyFiles_one: "Choose only one file.",
     tooManyFiles_other: "Choose up to {{count}} files at a time.",
     pickerFailed: "Couldn't open what you chose. Try again.",

@@ -1,10 +1,11 @@
 import { pick } from "@react-native-documents/picker";
 import { Platform } from "react-native";
-import { launchImageLibrary } from "react-native-image-picker";
+import { launchCamera, launchImageLibrary } from "react-native-image-picker";
 import { PermissionDeniedError } from "../../media";
 import { nativeFilePickers } from "./filePickers";
 
 jest.mock("react-native-image-picker", () => ({
+  launchCamera: jest.fn(),
   launchImageLibrary: jest.fn()
 }));
 jest.mock("@react-native-documents/picker", () =>
@@ -52,6 +53,20 @@ it.each([
     ]);
   }
 );
+
+it("asks the camera for a resized photo", async () => {
+  launchCamera.mockResolvedValue({ assets: [] });
+
+  await nativeFilePickers.takePhoto({ maxDimension: 1600 });
+
+  expect(launchCamera).toHaveBeenCalledWith(
+    expect.objectContaining({
+      mediaType: "photo",
+      maxWidth: 1600,
+      maxHeight: 1600
+    })
+  );
+});
 
 it("returns no photos when the user cancels", async () => {
   expect(await pickPhotos({ didCancel: true })).toEqual([]);

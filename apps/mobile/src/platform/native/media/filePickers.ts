@@ -4,7 +4,12 @@ import {
   pick
 } from "@react-native-documents/picker";
 import { Platform } from "react-native";
-import { launchImageLibrary, type Asset } from "react-native-image-picker";
+import {
+  launchCamera,
+  launchImageLibrary,
+  type Asset,
+  type ImagePickerResponse
+} from "react-native-image-picker";
 import {
   PermissionDeniedError,
   type FilePickers,
@@ -18,11 +23,7 @@ const DEFAULT_FILE_NAME = "arquivo";
 
 export const nativeFilePickers: FilePickers = {
   async pickPhotos({ maxCount, maxDimension }) {
-    const {
-      assets = [],
-      errorCode,
-      errorMessage
-    } = await launchImageLibrary({
+    const response = await launchImageLibrary({
       mediaType: "mixed",
       selectionLimit: maxCount,
       maxWidth: maxDimension,
@@ -32,13 +33,18 @@ export const nativeFilePickers: FilePickers = {
       assetRepresentationMode: "compatible",
       formatAsMp4: true
     });
-    if (errorCode === "permission")
-      throw new PermissionDeniedError("photo library access was denied");
-    if (errorCode)
-      throw new Error(
-        `launchImageLibrary failed with ${errorCode}: ${errorMessage}`
-      );
-    return assets.map(convertAsset);
+    return convertResponse(response);
+  },
+
+  // Android's camera app needs no permission, provided that the manifest does not declare CAMERA.
+  async takePhoto({ maxDimension }) {
+    const response = await launchCamera({
+      mediaType: "photo",
+      maxWidth: maxDimension,
+      maxHeight: maxDimension,
+      quality: JPEG_QUALITY
+    });
+    return convertResponse(response);
   },
 
   async pickFiles() {
@@ -59,6 +65,20 @@ export const nativeFilePickers: FilePickers = {
 
 export function isPickerCancellation(error: unknown): boolean {
   return isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED;
+}
+
+function convertResponse({
+  assets = [],
+  errorCode,
+  errorMessage
+}: ImagePickerResponse): PickedFile[] {
+  if (errorCode === "permission")
+    throw new PermissionDeniedError(
+      "camera or photo library access was denied"
+    );
+  if (errorCode)
+    throw new Error(`image picker failed with ${errorCode}: ${errorMessage}`);
+  return assets.map(convertAsset);
 }
 
 function convertAsset(asset: Asset): PickedFile {
