@@ -11,6 +11,15 @@ def test_thread_shows_messages_oldest_first(console, whatsapp, agent):
     assert text.index("Tem em branco?") < text.index("Bruno Lima Temos, sim")
 
 
+def test_bold_text_is_rendered_with_its_content_escaped(console, whatsapp):
+    conversation_id = whatsapp.receive_text("Fica *<i>R$ 90*")
+
+    assert (
+        "Fica <b>&lt;i&gt;R$ 90</b>"
+        in console.get(f"/console/conversations/{conversation_id}").text
+    )
+
+
 def test_reading_leaves_the_conversation_unread(console, whatsapp, manager):
     conversation_id = whatsapp.receive_text()
 

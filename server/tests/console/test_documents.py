@@ -30,6 +30,12 @@ def test_empty_upload_is_explained(console):
     assert "não esteja vazio" in extract_text(upload_document(console, b""))
 
 
+def test_file_past_the_size_limit_is_explained_beside_its_field(console, monkeypatch):
+    monkeypatch.setattr("trato.media.files.MAX_FILE_BYTES", 1)
+
+    assert "O arquivo passa do limite de tamanho" in extract_text(upload_document(console))
+
+
 def test_manager_renames_a_document(console, document_path, agent):
     console.submit_form(document_path, name="Tabela", folder="Preços", version=1)
 

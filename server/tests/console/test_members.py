@@ -54,11 +54,16 @@ def test_demoted_manager_loses_the_console(console, manager, agent):
     assert console.get("/console").status_code == 403
 
 
-def test_deactivation_ends_tokens_and_sockets(client, console, manager, agent):
+def test_deactivation_closes_sockets(client, console, manager, agent):
     with open_socket(client, agent.access_token) as socket:
         console.deactivate_user(agent, manager)
 
         assert receive_close_code(socket) == CLOSE_UNAUTHORIZED
+
+
+def test_deactivation_revokes_access_tokens(console, manager, agent):
+    console.deactivate_user(agent, manager)
+
     assert agent.get("/me").status_code == 401
 
 

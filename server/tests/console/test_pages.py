@@ -91,3 +91,7 @@ def test_flash_message_is_shown_once(console):
 
     assert "Funil criado." in page.text
     assert "Funil criado." not in console.get_text(page.url)
+
+
+def test_root_redirects_to_the_console(client):
+    assert client.get("/").headers["Location"] == "/console"

@@ -100,3 +100,7 @@ def test_link_of_a_former_manager_is_refused(client, console, tenant):
     console.deactivate_user(tenant.manager, tenant.agent)
 
     assert submit_new_password(client, link).status_code == 410
+
+
+def test_expired_link_offers_a_new_one(client):
+    assert 'href="/account/forgot-password"' in client.get("/account/new-password?token=x").text

@@ -12,7 +12,7 @@ from tests.support.database import dump_rows
 
 # Each is public, or has its own credential, which the tests of its domain check.
 PUBLIC_PATH_PATTERN = re.compile(
-    r"/(openapi\.json|auth/authorize|console/sign-in|signed-media|account/.+|webchat/.+)"
+    r"/(|openapi\.json|auth/authorize|console/sign-in|signed-media|account/.+|webchat/.+)"
 )
 
 

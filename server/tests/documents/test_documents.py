@@ -27,11 +27,14 @@ def remove_plan_features(runtime, tenant):
         session.get(Organization, tenant.organization.id).plan_features = []
 
 
-def test_agent_lists_and_downloads_a_document(agent, document):
+def test_agent_lists_a_document(agent, document):
     [item] = agent.list_items("/documents")
 
     assert (item["name"], item["mime"], item["size"]) == ("Preços.pdf", "application/pdf", 4)
-    assert agent.get(item["blob_url"]).content == b"%PDF"
+
+
+def test_agent_downloads_a_document(agent, document):
+    assert agent.get(document.blob_url).content == b"%PDF"
 
 
 def test_event_carries_the_listed_record(agent, document):
@@ -47,10 +50,15 @@ def test_pages_are_ordered_by_folder(agent, runtime, tenant, document):
     assert agent.list_ids("/documents", cursor=first_page["next_cursor"]) == [str(document.id)]
 
 
-def test_plan_without_documents_hides_the_list_and_the_file(agent, runtime, tenant, document):
+def test_plan_without_documents_refuses_the_list(agent, runtime, tenant, document):
     remove_plan_features(runtime, tenant)
 
     assert agent.get("/documents").json()["code"] == "plan_feature_required"
+
+
+def test_plan_without_documents_hides_the_file(agent, runtime, tenant, document):
+    remove_plan_features(runtime, tenant)
+
     assert agent.get(document.blob_url).status_code == 404
 
 
@@ -105,12 +113,17 @@ def test_media_of_another_organization_cannot_be_added(runtime, tenant, other_ma
         call_service(runtime, tenant.manager, create_document, draft)
 
 
-def test_deletion_removes_the_record_and_its_file(agent, runtime, tenant, worker, document):
+def test_deletion_publishes_a_removal(agent, runtime, tenant, document):
     call_service(runtime, tenant.manager, delete_document, document.id)
-    worker.run_queued_tasks()
 
     removal = {"record_type": "document", "id": str(document.id)}
     assert agent.list_event_data("record.removed") == [removal]
+
+
+def test_deletion_removes_the_file(runtime, tenant, worker, document):
+    call_service(runtime, tenant.manager, delete_document, document.id)
+    worker.run_queued_tasks()
+
     assert count_objects(runtime.settings, tenant) == 0
 
 

@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 
 from tests.support.media_files import build_image, upload_file
-from trato.media.urls import build_signed_url
+from trato.media.urls import build_signed_path
 
 
 @pytest.mark.parametrize(
@@ -81,7 +81,7 @@ def test_attachment_follows_conversation_visibility(
 
 
 def test_signed_url_needs_no_bearer_token(agent, client, settings):
-    url = build_signed_url(settings, upload_file(agent)["id"])
+    url = build_signed_path(settings, upload_file(agent)["id"])
 
     assert client.get(url).content == b"0123456789"
 
@@ -89,7 +89,7 @@ def test_signed_url_needs_no_bearer_token(agent, client, settings):
 def test_expired_signed_url_returns_401(agent, client, settings, monkeypatch):
     monkeypatch.setattr("trato.media.urls.SIGNED_URL_LIFETIME", timedelta(seconds=-1))
 
-    assert client.get(build_signed_url(settings, upload_file(agent)["id"])).status_code == 401
+    assert client.get(build_signed_path(settings, upload_file(agent)["id"])).status_code == 401
 
 
 def test_access_token_is_not_a_media_token(agent, client):

@@ -1,4 +1,5 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
+from fastapi.responses import RedirectResponse
 
 from trato.console import sign_in
 from trato.console.sections import (
@@ -33,3 +34,8 @@ for module in (
     web_chats,
 ):
     router.include_router(module.router)
+
+
+@router.get("/", include_in_schema=False)
+def redirect_to_console() -> Response:
+    return RedirectResponse("/console", 303)

@@ -29,6 +29,7 @@ from trato.core.clock import get_current_time
 # that has a conversation. Phones fetch the others when a screen or a search needs them.
 MAX_PUBLISHED_COUNT = 200
 
+# The limit of contacts.fields.Tags.
 _MAX_TAG_COUNT = 20
 
 

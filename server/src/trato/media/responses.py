@@ -1,9 +1,10 @@
 """HTTP responses that stream a stored object."""
 
 import re
+from typing import Annotated
 from urllib.parse import quote
 
-from fastapi import Response
+from fastapi import Header, Response
 from fastapi.responses import StreamingResponse
 from starlette.exceptions import HTTPException
 from starlette.types import Receive, Scope, Send
@@ -15,6 +16,8 @@ from trato.media.images import THUMBNAIL_MIME
 from trato.media.models import Media
 from trato.media.naming import DEFAULT_MIME
 from trato.media.object_store import use_object_store
+
+RangeHeader = Annotated[str | None, Header(alias="Range")]
 
 # Types that a browser displays without running their content. Any other type is a download.
 _PASSIVE_MIME_PATTERN = re.compile(r"image/(jpeg|png|webp|gif)|(audio|video)/[a-z0-9.-]+")

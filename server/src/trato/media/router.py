@@ -5,7 +5,7 @@ from contextlib import asynccontextmanager
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, FastAPI, Header, Request, Response, UploadFile
+from fastapi import APIRouter, Depends, FastAPI, Request, Response, UploadFile
 from fastapi.exceptions import RequestValidationError
 from pydantic import Field, ValidationError
 from starlette.requests import ClientDisconnect
@@ -19,7 +19,7 @@ from trato.core.schemas import InputSchema
 from trato.media import service
 from trato.media.naming import DEFAULT_MIME
 from trato.media.object_store import open_object_store
-from trato.media.responses import build_file_response, build_thumbnail_response
+from trato.media.responses import RangeHeader, build_file_response, build_thumbnail_response
 from trato.media.schemas import MediaOut
 from trato.media.uploads import store_upload
 
@@ -32,8 +32,6 @@ async def _check_object_store(app: FastAPI) -> AsyncIterator[None]:
 
 
 router = APIRouter(tags=["media"], lifespan=_check_object_store)
-
-RangeHeader = Annotated[str | None, Header(alias="Range")]
 
 # Decoding has its own threads, which bounds its memory and leaves the request threads free.
 _upload_executor = ThreadPoolExecutor(max_workers=4, thread_name_prefix="upload")

@@ -22,12 +22,8 @@ def build_thumbnail_url(media: Media) -> str | None:
     return f"{build_media_url(media.id)}/thumbnail" if media.thumbnail_key else None
 
 
-def build_signed_url(settings: Settings, media_id: UUID) -> str:
-    """Return an absolute URL that anyone can read for SIGNED_URL_LIFETIME."""
-    return f"{settings.public_url}{build_signed_path(settings, media_id)}"
-
-
 def build_signed_path(settings: Settings, media_id: UUID) -> str:
+    """Return a path that anyone can read for SIGNED_URL_LIFETIME."""
     claims = {"sub": str(media_id), "exp": get_current_time() + SIGNED_URL_LIFETIME}
     return f"/signed-media?token={encode_token(settings, claims, _TOKEN_KIND)}"
 

@@ -1,9 +1,14 @@
 """Template filters that format values for pt-BR."""
 
+import re
 from datetime import datetime
 from zoneinfo import ZoneInfo
 
+from markupsafe import Markup, escape
+
 from trato.core.clock import get_current_time
+
+_BOLD_TEXT = re.compile(r"\B\*([^\s*](?:[^*\n]*[^\s*])?)\*\B")
 
 
 def format_datetime(value: datetime, timezone: str) -> str:
@@ -44,6 +49,11 @@ def format_phone(phone: str) -> str:
     return f"({phone[3:5]}) {phone[5:-4]}-{phone[-4:]}" if phone.startswith("+55") else phone
 
 
+def format_message(text: str) -> Markup:
+    """Escape `text`, and render WhatsApp's *bold*."""
+    return Markup(_BOLD_TEXT.sub(r"<b>\1</b>", str(escape(text))))
+
+
 FILTERS = {
     "format_datetime": format_datetime,
     "format_short_datetime": format_short_datetime,
@@ -51,4 +61,5 @@ FILTERS = {
     "format_count": format_count,
     "format_file_size": format_file_size,
     "format_phone": format_phone,
+    "format_message": format_message,
 }

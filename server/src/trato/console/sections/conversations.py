@@ -3,7 +3,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Header, Query, Response
+from fastapi import Query, Response
 from sqlalchemy.orm import Session
 
 from trato.auth.actor import Actor
@@ -14,7 +14,7 @@ from trato.conversations.schemas import InboxQuery
 from trato.conversations.service import get_conversation
 from trato.core.dependencies import CurrentRuntime, DatabaseSession
 from trato.core.pagination import PageQuery
-from trato.media.responses import build_file_response, build_thumbnail_response
+from trato.media.responses import RangeHeader, build_file_response, build_thumbnail_response
 from trato.media.service import load_readable_media
 from trato.messages.service import list_messages
 from trato.users.service import list_users
@@ -64,7 +64,7 @@ def download_console_media(
     actor: CurrentManager,
     runtime: CurrentRuntime,
     media_id: UUID,
-    range_header: Annotated[str | None, Header(alias="Range")] = None,
+    range_header: RangeHeader = None,
 ) -> Response:
     media = load_readable_media(session, actor, media_id)
     return build_file_response(runtime.settings, media, range_header)

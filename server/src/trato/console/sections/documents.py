@@ -16,7 +16,7 @@ from trato.web.forms import FormState, SubmittedForm
 
 router = create_console_router("/documents")
 
-_ERROR_MESSAGES = {"payload_too_large": ("file", "O arquivo passa do limite de tamanho.")}
+_ERROR_MESSAGES = {"content_too_large": ("file", "O arquivo passa do limite de tamanho.")}
 
 
 @router.get("")

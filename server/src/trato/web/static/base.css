@@ -107,6 +107,14 @@ textarea {
   resize: vertical;
 }
 
+::placeholder {
+  color: var(--text-secondary);
+}
+
+:is(input, select, textarea):focus-visible {
+  outline-offset: -1px;
+}
+
 input[readonly] {
   text-overflow: ellipsis;
   background: none;

@@ -1,8 +1,8 @@
 {% extends "base.html" %}
 {% set texts = {
   "csrf_failed": ("Esta página expirou", "Volte, atualize a página e envie de novo."),
-  "invitation_expired": ("Este convite não vale mais", "Ele já foi usado, foi cancelado ou expirou. Se você ainda não tem conta, peça um novo convite."),
-  "password_reset_expired": ("Este link não vale mais", "Ele já foi usado ou expirou. Peça outro em “Esqueci minha senha”, na página de entrada."),
+  "invitation_expired": ("Este convite não vale mais", "Ele já foi usado, foi cancelado ou expirou. Se você já criou a sua conta, entre pelo aplicativo Trato. Se não, peça um novo convite."),
+  "password_reset_expired": ("Este link não vale mais", "Ele já foi usado ou expirou."),
   "manager_required": ("O painel é só para gerentes", "Para atender clientes, use o aplicativo Trato no celular."),
   "plan_feature_required": ("Recurso fora do seu plano", "Fale com quem administra o seu servidor Trato para incluí-lo."),
   404: ("Página não encontrada", "O endereço está errado ou o item foi removido."),
@@ -22,5 +22,9 @@
 <a class="button" href="/console{{ '/sign-in' if problem.code == 'manager_required' }}">
   {{ "Entrar com outra conta" if problem.code == "manager_required" else "Ir para o painel" }}
 </a>
+{% elif problem.code == "password_reset_expired" %}
+<a class="button" href="/account/forgot-password">Pedir outro link</a>
+{% elif problem.code == "invitation_expired" %}
+<a class="button outline" href="/console">Entrar no painel como gerente</a>
 {% endif %}
 {% endblock %}

@@ -207,6 +207,10 @@ h2 {
   margin: 4px auto 0;
 }
 
+.empty-state .button {
+  margin-top: 16px;
+}
+
 .copy-field {
   display: flex;
   gap: 8px 12px;
@@ -237,31 +241,4 @@ h2 {
   .actions form button {
     width: 100%;
   }
-}
-
-/* Wraps a table that may be wider than the page. */
-.table-scroll {
-  overflow-x: auto;
-}
-
-table {
-  width: 100%;
-  border-collapse: collapse;
-  font-size: 14px;
-  overflow-wrap: normal;
-}
-
-th,
-td {
-  padding: 10px 16px 10px 0;
-  text-align: left;
-}
-
-th {
-  color: var(--text-secondary);
-  font-size: 13px;
-}
-
-td {
-  border-top: 1px solid var(--border);
 }

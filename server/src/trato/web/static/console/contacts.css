@@ -13,10 +13,6 @@
   text-overflow: ellipsis;
 }
 
-.search-form ::placeholder {
-  color: var(--text-secondary);
-}
-
 .properties,
 .column-mapping {
   display: grid;

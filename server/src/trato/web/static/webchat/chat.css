@@ -189,7 +189,6 @@
 
 .composer label span,
 .composer ::placeholder {
-  color: var(--text-secondary);
   font-weight: 400;
 }
 

@@ -34,11 +34,12 @@
 </li>
 {% endmacro %}
 
-{% macro empty_state(icon_name, title, advice) %}
+{% macro empty_state(icon_name, title, advice, action=none) %}
 <div class="card empty-state">
   {{ tile(icon_name) }}
   <h2>{{ title }}</h2>
   <p class="secondary">{{ advice }}</p>
+  {{ action or "" }}
 </div>
 {% endmacro %}
 

@@ -2,7 +2,7 @@
 {% set media_url = "/console" ~ message.media_url %}
 <li id="message-{{ message.id }}" class="bubble {{ 'note' if message.kind == 'note' else message.direction }}">
   {% if message.sender_user_id %}<small class="sender">{{ user_names[message.sender_user_id] }}</small>{% endif %}
-  {% if message.reply_to %}<blockquote>{{ message.reply_to.body or labels.message_kinds[message.reply_to.kind] }}</blockquote>{% endif %}
+  {% if message.reply_to %}<blockquote>{{ (message.reply_to.body or labels.message_kinds[message.reply_to.kind]) | format_message }}</blockquote>{% endif %}
   {% if not message.media_url %}
   {% if message.kind != "text" %}
   <small>
@@ -26,7 +26,7 @@
   {% endif %}
   {% for card in details.contact_cards %}<p>{{ ([card.name] + card.phones) | select | join("\n") }}</p>{% endfor %}
   {% for item in details.order_items %}<p>{{ item.quantity }} × {{ item.product_id or "produto" }}</p>{% endfor %}
-  {% if message.body %}<p>{{ message.body }}</p>{% endif %}
+  {% if message.body %}<p>{{ message.body | format_message }}</p>{% endif %}
   <footer>
     {{ message.customer_reaction or "" }}{{ message.business_reaction or "" }}
     {{ "editada ·" if message.edited_at }}

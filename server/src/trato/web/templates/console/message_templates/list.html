@@ -15,6 +15,7 @@
 {% elif channel_names %}
 {{ ui.empty_state("template", "Nenhum modelo aprovado", "Crie modelos no Gerenciador do WhatsApp, na Meta. Eles aparecem aqui depois de aprovados.") }}
 {% else %}
-{{ ui.empty_state("whatsapp", "Nenhum WhatsApp conectado", "Conecte um número em Canais para ver os modelos dele.") }}
+{{ ui.empty_state("whatsapp", "Nenhum WhatsApp conectado", "Os modelos aprovados aparecem aqui depois que você conectar um número.",
+  ui.add_button("/console/channels/meta/new/whatsapp", "Conectar WhatsApp")) }}
 {% endif %}
 {% endblock %}

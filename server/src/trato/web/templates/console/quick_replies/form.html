@@ -6,8 +6,8 @@
 {{ forms.hidden("id" if is_new else "version") }}
 {{ forms.input("title", "Título", maxlength=80) }}
 {{ forms.input("shortcut", "Atalho", hint="O que se digita depois da barra, como pix em /pix.", maxlength=40, autocapitalize="none") }}
-{{ forms.textarea("body", "Mensagem", hint="Insira uma variável para o aplicativo preencher sozinho:", rows=5) }}
-<div class="chips scrolling">
+{{ forms.textarea("body", "Mensagem", hint="Insira uma variável para o aplicativo preencher sozinho:", rows=6) }}
+<div class="chips">
   {% for variable, label in labels.variables.items() %}
   <button type="button" class="chip" data-insert="{{ '{' ~ variable ~ '}' }}" aria-controls="body">{{ label }}</button>
   {% endfor %}

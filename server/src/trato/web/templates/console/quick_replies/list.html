@@ -6,7 +6,11 @@
 {% if page.items %}
 <ul class="list">
   {% for reply in page.items %}
-  {{ ui.row(reply.title, reply.body, "/console/quick-replies/" ~ reply.id, trailing=ui.badge("/" ~ reply.shortcut, "success")) }}
+  {% set preview = namespace(text=reply.body) %}
+  {% for variable, label in labels.variables.items() %}
+  {% set preview.text = preview.text | replace("{" ~ variable ~ "}", "[" ~ label ~ "]") %}
+  {% endfor %}
+  {{ ui.row(reply.title, preview.text | format_message, "/console/quick-replies/" ~ reply.id, trailing=ui.badge("/" ~ reply.shortcut, "success")) }}
   {% endfor %}
 </ul>
 {{ ui.next_page_link(request, page, "Ver mais respostas") }}

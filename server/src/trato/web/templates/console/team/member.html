@@ -6,7 +6,7 @@
 {% if member.is_active %}
 {% call forms.post_form(class="card") %}
 {{ forms.radio_group("role", "Função", labels.role_options) }}
-{% if member.id == profile.user.id %}<p class="hint">Como atendente, você perde o acesso a este painel.</p>{% endif %}
+{% if member.id == profile.user.id %}<p class="hint">Se passar a atendente, você perde o acesso a este painel.</p>{% endif %}
 {{ forms.submit("Salvar") }}
 {% endcall %}
 {% if not sends_mail %}
