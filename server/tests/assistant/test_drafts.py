@@ -5,6 +5,7 @@ import pytest
 from dev.seeds.seed_30_quick_replies import REPLIES
 from tests.support.assistant import get_draft
 from tests.support.services import call_service
+from tests.support.times import get_past_time
 from trato.quick_replies.schemas import QuickReplyCreate
 from trato.quick_replies.service import add_starter_quick_replies, create_quick_reply
 
@@ -26,6 +27,8 @@ def _add_quick_replies(runtime, tenant):
         ("vcs abrem sábado?", "O showroom da Loja de Teste"),
         ("Quanto fica um closet?", "Ana, para montar o orçamento"),
         ("Bom dia", "Oi, Ana! Aqui é Bruno Lima"),
+        ("Oi, tudo bem??", "Oi, Ana! Aqui é Bruno Lima"),
+        ("Oi! Atendem em Osasco?", "Só um momento, Ana."),
         ("Obrigada!", "Agradecemos o contato, Ana!"),
         ("O MDF é de qual marca?", "Só um momento, Ana."),
     ],
@@ -34,6 +37,19 @@ def test_draft_is_the_quick_reply_that_fits(agent, whatsapp, text, expected_star
     draft = get_draft(agent, whatsapp.receive_text(text, name="Ana Souza"))
 
     assert draft.startswith(expected_start)
+
+
+def test_answered_question_gets_no_draft(agent, whatsapp):
+    conversation_id = whatsapp.receive_text("O montador vem?", sent_at=get_past_time(minutes=1))
+    agent.send_text(conversation_id, "Vem, sim")
+
+    assert get_draft(agent, conversation_id) is None
+
+
+def test_placeholder_name_is_not_used_in_a_greeting(agent, whatsapp):
+    draft = get_draft(agent, whatsapp.receive_text("Bom dia", name="Visitante 4F2A"))
+
+    assert draft.startswith("Oi, {contact.first_name}!")
 
 
 def test_variable_without_a_value_stays_for_the_user_to_edit(agent, whatsapp):

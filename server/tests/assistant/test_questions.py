@@ -61,6 +61,12 @@ def test_uncertain_colleague_name_is_declined(runtime, tenant, agent, colleague_
     assert ask_question(agent, question)["query_names"] == []
 
 
+def test_question_about_a_customers_reply_gives_the_record_summary(agent, add_deal):
+    add_deal(agent, "Marcos Oliveira")
+
+    assert ask_question(agent, "o marcos ja respondeu?")["query_names"] == ["get_record_summary"]
+
+
 def test_example_phrasings_use_only_supported_vocabulary():
     examples = [example for intent in load_intents() for example in intent.examples]
 

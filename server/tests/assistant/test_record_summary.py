@@ -24,6 +24,12 @@ def test_company_summary_cites_its_contacts(agent):
     assert list_cited_labels(agent, "resumo da Sorriso") == ["Clínica Sorriso", "Sérgio Matos"]
 
 
+def test_company_summary_formats_the_cnpj(agent):
+    create_company(agent, tax_id="12ABC34501DE35")
+
+    assert "• 12.ABC.345/01DE-35" in list_answer_lines(agent, "resumo da Sorriso")
+
+
 def test_ambiguous_name_lists_the_matches(agent):
     for name in ["Ana Souza", "Ana Prado", "Mariana Costa"]:
         create_lead(agent, name)

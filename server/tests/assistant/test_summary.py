@@ -42,6 +42,12 @@ def test_summary_has_requests_promises_figures_and_open_questions(agent, whatsap
     ]
 
 
+def test_unanswered_request_is_quoted_once(agent, whatsapp):
+    summary = get_summary(agent, whatsapp.receive_text("Queria para sábado"))
+
+    assert list_lines_without_dates(summary) == ["Ainda sem resposta", "• Queria para sábado"]
+
+
 def test_summary_headings_are_in_the_language_of_the_app(agent, whatsapp):
     summary = get_summary(agent, whatsapp.receive_text("Oi"), language="en")
 

@@ -24,6 +24,8 @@ DRAFT_MESSAGE_COUNT = 30
 
 _EXCLUDED_KINDS = {MessageKind.NOTE, MessageKind.SYSTEM, MessageKind.DELETED}
 _VARIABLE_TOKEN = re.compile(r"\{\{? *([\w.]+) *\}\}?")
+# The name of a customer without a profile, such as "Instagram 4821".
+_PLACEHOLDER_NAME = re.compile(r"(WhatsApp|Instagram|Messenger|Visitante) \S{4}")
 _NAME_WORD = re.compile(r"[^\W\d_]+(?:['’-][^\W\d_]+)*")
 
 
@@ -82,7 +84,8 @@ def _load_variable_values(context: Context, contact: ContactOut) -> dict[str, st
         TemplateVariable.ORGANIZATION_NAME: session.get_one(Organization, actor.org_id).name,
     }
     # A profile name can be a phone number or only emoji, neither of which suits a greeting.
-    if first_name := _NAME_WORD.search(contact.name):
+    first_name = _NAME_WORD.search(contact.name)
+    if first_name and not _PLACEHOLDER_NAME.fullmatch(contact.name):
         values[TemplateVariable.CONTACT_FIRST_NAME] = first_name[0]
         values[TemplateVariable.CONTACT_NAME] = contact.name
     if contact.company_id:

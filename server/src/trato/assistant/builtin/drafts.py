@@ -1,4 +1,4 @@
-"""Ranks quick replies by how well they fit the customer's last messages."""
+"""Ranks quick replies by how well they fit the customer's unanswered messages."""
 
 import re
 from dataclasses import dataclass
@@ -34,7 +34,7 @@ def rank_reply_options(thread: Thread, options: list[ReplyOption]) -> list[Reply
     sent_bodies = {item.body for item in thread.messages if item.direction == Direction.OUT}
     scores = {option: 0.0 for option in options if option.body not in sent_bodies}
     topics = [topic for topic in _load_topics() if not (topic.is_opening and sent_bodies)]
-    for weight, text in zip(MESSAGE_WEIGHTS, _list_customer_texts(thread), strict=False):
+    for weight, text in zip(MESSAGE_WEIGHTS, _list_unanswered_texts(thread), strict=False):
         raised_topics = [topic for topic in topics if topic.customer.search(text)]
         keywords = _list_keywords(text)
         for option in scores:
@@ -55,10 +55,9 @@ def _load_topics() -> list[_Topic]:
     ]
 
 
-def _list_customer_texts(thread: Thread) -> list[str]:
-    """Return the unanswered messages or else the customer's last one, newest first."""
-    inbound = [message for message in thread.messages if message.direction == Direction.IN]
-    messages = thread.list_unanswered_messages() or inbound[-1:]
+def _list_unanswered_texts(thread: Thread) -> list[str]:
+    """Return the normalized texts, newest first."""
+    messages = thread.list_unanswered_messages()
     return [normalize_search_text(message.body) for message in reversed(messages) if message.body]
 
 

@@ -30,19 +30,25 @@ class _Sentence:
         has_direction = direction in (None, self.message.direction)
         return has_direction and bool(_compile_cues(cue_name).search(self.search_text))
 
+    @property
+    def is_promise(self) -> bool:
+        return self.has_cue("promises", Direction.OUT) and not self.has_cue("non_promises")
+
 
 def build_summary(thread: Thread) -> str:
     locale = thread.locale
     sentences = [item for message in thread.messages for item in _split_sentences(message, locale)]
-    requests = [item for item in sentences if item.has_cue("requests", Direction.IN)]
-    promises = [item for item in sentences if item.has_cue("promises", Direction.OUT)]
-    promises = [item for item in promises if not item.has_cue("non_promises")]
-    sections = {"requests": _select_items(requests), "promises": _select_items(promises)}
-    quoted = {item.search_text for items in sections.values() for item in items}
-    sections["figures"] = _select_items(
-        [item for item in sentences if item.search_text not in quoted and item.has_cue("figures")]
-    )
-    sections["unanswered"] = _select_items(_list_unanswered(thread, sentences))
+    unanswered = _select_items(_list_unanswered(thread, sentences))
+    others = _exclude_quoted(sentences, unanswered)
+    requests = _select_items([item for item in others if item.has_cue("requests", Direction.IN)])
+    promises = _select_items([item for item in others if item.is_promise])
+    others = _exclude_quoted(others, requests + promises)
+    sections = {
+        "requests": requests,
+        "promises": promises,
+        "figures": _select_items([item for item in others if item.has_cue("figures")]),
+        "unanswered": unanswered,
+    }
     if not any(sections.values()):
         sections["latest"] = sentences[-MAX_SECTION_ITEMS:]
     return "\n\n".join(
@@ -67,6 +73,11 @@ def _list_unanswered(thread: Thread, sentences: list[_Sentence]) -> list[_Senten
     message_ids = {message.id for message in thread.list_unanswered_messages()}
     unanswered = [item for item in sentences if item.message.id in message_ids]
     return [item for item in unanswered if not item.has_cue("pleasantries")] or unanswered
+
+
+def _exclude_quoted(sentences: list[_Sentence], quoted: list[_Sentence]) -> list[_Sentence]:
+    quoted_texts = {item.search_text for item in quoted}
+    return [item for item in sentences if item.search_text not in quoted_texts]
 
 
 def _select_items(sentences: list[_Sentence]) -> list[_Sentence]:

@@ -42,22 +42,22 @@ def list_unanswered_conversations(context: Context, arguments: UnansweredArgumen
 def list_expiring_service_windows(context: Context, arguments: WindowArguments) -> QueryResult:
     locale = context.locale
     conversations = _select_open_conversations(context, arguments.owner)
-    expiry_threshold = get_current_time() - SERVICE_WINDOW
+    now = get_current_time()
+    closes_at = Conversation.last_inbound_at + SERVICE_WINDOW
     conversations.add_filter(Conversation.channel_type == ChannelType.WHATSAPP)
-    conversations.add_filter(Conversation.last_inbound_at > expiry_threshold)
+    conversations.add_filter(closes_at > now)
     if arguments.period:
-        closes_at = Conversation.last_inbound_at + SERVICE_WINDOW
         conversations.filter_by_period(closes_at, arguments.period)
     else:
-        horizon = timedelta(hours=arguments.hours)
+        max_remaining = timedelta(hours=arguments.hours)
         conversations.add_filter(
-            Conversation.last_inbound_at <= expiry_threshold + horizon,
-            locale.format_text("filters.within", duration=locale.format_duration(horizon)),
+            closes_at <= now + max_remaining,
+            locale.format_text("filters.within", duration=locale.format_duration(max_remaining)),
         )
     lines = []
     for item in conversations.load_rows(Conversation.last_inbound_at):
         assert item.last_inbound_at is not None
-        duration = locale.format_duration(item.last_inbound_at - expiry_threshold)
+        duration = locale.format_duration(item.last_inbound_at + SERVICE_WINDOW - now)
         detail = locale.format_text("details.closes_in", duration=duration)
         lines.append(_build_line(context, item, detail))
     title = locale.format_text("headings.expiring_windows")

@@ -3,7 +3,7 @@ from sqlalchemy import select
 from trato.assistant.context import Context
 from trato.assistant.localization import join_details
 from trato.assistant.queries.arguments import OWNER_TEAM, NewLeadArguments
-from trato.assistant.queries.cards import filter_by_pipeline, filter_by_tag
+from trato.assistant.queries.card_selections import filter_by_pipeline, filter_by_tag
 from trato.assistant.queries.results import QueryResult, ResultLine
 from trato.assistant.queries.selection import Selection
 from trato.assistant.schemas import Citation, CitationType

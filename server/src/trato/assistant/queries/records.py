@@ -3,6 +3,8 @@
 from collections.abc import Iterator
 from uuid import UUID
 
+from stdnum.br import cnpj
+
 from trato.assistant.context import Context
 from trato.assistant.localization import join_details, truncate_text
 from trato.assistant.queries.arguments import RecordArguments
@@ -114,7 +116,8 @@ def _describe_record(context: Context, record: Record) -> Iterator[ResultLine]:
             contact = load_record(session, actor.org_id, Contact, contact_id)
             yield from _describe_contact(context, contact)
         case Company():
-            if details := join_details(_format_phone_and_email(record), record.tax_id):
+            tax_id = record.tax_id and cnpj.format(record.tax_id)
+            if details := join_details(_format_phone_and_email(record), tax_id):
                 yield ResultLine(details)
             contact_query = ContactQuery(company_id=record.id, limit=MAX_RELATED_ROWS)
             for item in list_contacts(session, actor, contact_query).items:

@@ -9,7 +9,7 @@ from sqlalchemy import ColumnElement, SQLColumnExpression, func, select
 
 from trato.assistant.context import Context
 from trato.assistant.queries.arguments import OWNER_ME, OWNER_TEAM, OWNER_UNASSIGNED
-from trato.assistant.queries.periods import resolve_period
+from trato.assistant.queries.periods import TimeRange, resolve_period
 from trato.assistant.queries.results import QueryDeclinedError, QueryResult, ResultLine
 from trato.conversations.models import Conversation
 from trato.conversations.visibility import build_visibility_filter
@@ -30,6 +30,14 @@ def resolve_name(context: Context, name: str, names: Mapping[KeyT, str]) -> list
     if not keys:
         raise QueryDeclinedError(context.locale.format_text("declines.name_not_found", name=name))
     return keys
+
+
+def resolve_time_range(context: Context, period: str, *, is_future: bool = False) -> TimeRange:
+    """Unless `is_future`, a period that has not started asks for a forecast and is declined."""
+    time_range = resolve_period(period, context.locale, is_future=is_future)
+    if not (is_future or time_range.has_started):
+        raise QueryDeclinedError(context.locale.format_text("declines.not_understood"))
+    return time_range
 
 
 class Selection(Generic[ModelT]):
@@ -67,11 +75,7 @@ class Selection(Generic[ModelT]):
     def filter_by_period(
         self, column: SQLColumnExpression[datetime | None], period: str, *, is_future: bool = False
     ) -> None:
-        """Unless `is_future`, a period that has not started asks for a forecast and is declined."""
-        locale = self.context.locale
-        time_range = resolve_period(period, locale, is_future=is_future)
-        if not (is_future or time_range.has_started):
-            raise QueryDeclinedError(locale.format_text("declines.not_understood"))
+        time_range = resolve_time_range(self.context, period, is_future=is_future)
         self.add_filter((column >= time_range.start) & (column < time_range.end), time_range.label)
 
     def count_rows(self) -> int:

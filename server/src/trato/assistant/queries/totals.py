@@ -12,16 +12,18 @@ from trato.assistant.queries.arguments import (
     OpenCardArguments,
     RankingArguments,
 )
+from trato.assistant.queries.card_selections import (
+    select_open_cards,
+    select_won_cards,
+)
 from trato.assistant.queries.cards import (
     COUNT_AND_VALUE,
     format_total,
     list_cards_by_value,
-    select_cards,
 )
 from trato.assistant.queries.results import QueryDeclinedError, QueryResult, ResultLine
 from trato.assistant.queries.selection import Selection
 from trato.cards.models import Card
-from trato.pipelines.models import StageKind
 from trato.users.models import Role
 
 MAX_LISTED_GROUPS = 30
@@ -33,7 +35,7 @@ class _Total(NamedTuple):
 
 
 def get_pipeline_totals(context: Context, arguments: OpenCardArguments) -> QueryResult:
-    cards = select_cards(context, StageKind.OPEN, arguments)
+    cards = select_open_cards(context, arguments)
     if arguments.stage or arguments.tag:
         return list_cards_by_value(cards, "pipeline_totals")
     totals = _sum_cards(cards, Card.stage_id)
@@ -50,7 +52,7 @@ def get_pipeline_totals(context: Context, arguments: OpenCardArguments) -> Query
 def get_team_ranking(context: Context, arguments: RankingArguments) -> QueryResult:
     if context.actor.role != Role.MANAGER:
         raise QueryDeclinedError(context.locale.format_text("declines.manager_required"))
-    cards = select_cards(context, StageKind.WON, ClosedCardArguments(**arguments.model_dump()))
+    cards = select_won_cards(context, ClosedCardArguments(**arguments.model_dump()))
     totals = _sum_cards(cards, Card.owner_id)
     groups = [(context.user_names[user_id], total) for user_id, total in totals.items()]
     groups.sort(key=lambda group: (-group[1].value_cents, -group[1].card_count, group[0]))
