@@ -9,8 +9,10 @@ import {
   moveCard,
   updateCard
 } from "../../src/features/pipeline/cardMutations";
-import { createLead } from "../../src/features/pipeline/leadMutations";
-import { updateLead } from "../../src/features/records/leadMutations";
+import {
+  createLead,
+  updateLead
+} from "../../src/features/records/leadMutations";
 import {
   createNote,
   deleteNote
