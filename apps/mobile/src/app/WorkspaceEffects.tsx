@@ -2,7 +2,7 @@ import { useEffect } from "react";
 import { useDuplicateResolution } from "../features/contacts/useDuplicateResolution";
 import { useForegroundReport } from "../features/notifications/useForegroundReport";
 import { useRevertedWriteToast } from "../features/outbox/useRevertedWriteToast";
-import { useRejectedCardToast } from "../features/pipeline/useExistingCardToast";
+import { useRejectedCardToast } from "../features/pipeline/useRejectedCardToast";
 import { useIsForeground } from "../hooks/useIsForeground";
 import { useSyncedList } from "../hooks/useSyncedList";
 import { useWorkspace } from "../hooks/useWorkspace";

@@ -47,7 +47,7 @@ it("snaps back with a toast when a colleague moved the same card first", async (
   await device.setNetworkMode("online");
 
   expect(
-    await screen.findByText(/Outra pessoa alterou este item antes/)
+    await screen.findByText(/Outra pessoa alterou o cartão antes/)
   ).toBeOnTheScreen();
   expect(getColumn("Ganho").getByText("Padaria Estrela")).toBeOnTheScreen();
   expect(getColumn("Ganho").getByText(ONE_CARD)).toBeOnTheScreen();

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
-import { LoadPlaceholder } from "../../components/LoadPlaceholder";
 import { StackScreen } from "../../components/StackScreen";
 import { Group, SectionHeading } from "../../components/ui/Group";
 import { IconButton } from "../../components/ui/IconButton";
@@ -15,6 +14,8 @@ import { DetailsGroup } from "../records/DetailsGroup";
 import { FailedEditBanner } from "../records/FailedEditBanner";
 import { LeadsSection } from "../records/LeadsSection";
 import { ProfileHeader } from "../records/ProfileHeader";
+import { ProfilePlaceholder } from "../records/ProfilePlaceholder";
+import { useNameVisibility } from "../records/useNameVisibility";
 import { useTrackRecentRecord } from "../search/recentRecords";
 import { ContactActions } from "./ContactActions";
 import { ContactFormSheet } from "./ContactFormSheet";
@@ -36,23 +37,15 @@ export function ContactScreen({
   // ContactActions fetches them.
   const conversations = useRecords(buildConversationsQuery(contactId));
   useTrackRecentRecord("contact", contact?.id);
+  const { isNameHidden, scrollProps } = useNameVisibility();
+  const title = t("records.types.contact");
   const openForm = (): void => setOpenSheet("edit");
   const closeSheet = (): void => setOpenSheet(null);
 
-  if (!contact) {
-    return (
-      <StackScreen title={t("records.types.contact")}>
-        <LoadPlaceholder
-          source={source}
-          emptyIcon="search-x"
-          emptyText={t("errors.not_found")}
-        />
-      </StackScreen>
-    );
-  }
+  if (!contact) return <ProfilePlaceholder title={title} source={source} />;
   return (
     <StackScreen
-      title={t("records.types.contact")}
+      title={isNameHidden ? contact.name : title}
       actions={
         <IconButton
           icon="pencil"
@@ -62,7 +55,7 @@ export function ContactScreen({
       }
     >
       <FailedEditBanner recordId={contactId} onReview={openForm} />
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView contentContainerStyle={styles.content} {...scrollProps}>
         <ProfileHeader name={contact.name} tags={contact.tags} />
         <ContactActions contact={contact} />
         <DetailsGroup record={contact} parentCompany={company} />

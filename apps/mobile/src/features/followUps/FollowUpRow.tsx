@@ -90,7 +90,7 @@ export const FollowUpRow = memo(function FollowUpRow({
         <Text
           variant="title"
           color={isDone ? "textTertiary" : "text"}
-          numberOfLines={2}
+          numberOfLines={hasSubjectLink ? 3 : undefined}
           style={isDone && styles.done}
         >
           {title}

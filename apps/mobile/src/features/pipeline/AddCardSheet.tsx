@@ -11,11 +11,11 @@ import { CompanyFormSheet } from "../companies/CompanyFormSheet";
 import { buildContactLeadsQuery } from "../contacts/contactQueries";
 import { formatFields, joinDetails } from "../records/formatFields";
 import { findOrCreateContactLead } from "../records/leadMutations";
-import type { Subject } from "../records/subject";
+import { getSubject, type Subject } from "../records/subject";
+import { useProfileToast } from "../records/useProfileToast";
 import { useRecordSearch } from "../search/useRecordSearch";
 import { CreateLeadSheet } from "./CreateLeadSheet";
 import { useAddCard } from "./useAddCard";
-import { useExistingCardToast } from "./useExistingCardToast";
 import { getFirstStage } from "./usePipelines";
 
 interface Props {
@@ -34,7 +34,7 @@ export function AddCardSheet({
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const addCard = useAddCard();
-  const showExistingCard = useExistingCardToast();
+  const showProfileToast = useProfileToast();
   const [text, setText] = useState("");
   const [typeToCreate, setTypeToCreate] = useState<Subject["type"] | null>(
     null
@@ -61,7 +61,11 @@ export function AddCardSheet({
         params: [id, pipeline.id]
       })
     );
-    if (existingCard) showExistingCard(existingCard);
+    if (existingCard)
+      showProfileToast(
+        t("errors.already_in_pipeline"),
+        getSubject(existingCard)
+      );
     else addCard(resolveSubject(), pipeline);
     onShowStage(existingCard?.stage_id ?? getFirstStage(pipeline).id);
     onClose();

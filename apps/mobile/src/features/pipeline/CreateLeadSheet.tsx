@@ -11,13 +11,12 @@ import {
   type SelectOption
 } from "../../components/ui/SelectField";
 import { TextField } from "../../components/ui/TextField";
-import { useToast } from "../../components/ui/ToastProvider";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { CompanyField } from "../companies/CompanyField";
 import { getFieldProps } from "../records/fieldProps";
 import { buildNameSchema } from "../records/fieldSchemas";
 import { createLead } from "../records/leadMutations";
-import { useOpenProfile } from "../records/useOpenProfile";
+import { useProfileToast } from "../records/useProfileToast";
 import { buildValueSchema, OwnerField, ValueField } from "./cardFields";
 import { ExistingLeadBanner } from "./ExistingLeadBanner";
 import {
@@ -42,8 +41,7 @@ export function CreateLeadSheet({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const workspace = useWorkspace();
-  const showToast = useToast();
-  const openProfile = useOpenProfile();
+  const showProfileToast = useProfileToast();
   const pipelines = usePipelines();
   const defaultPipeline = useSelectedPipeline();
   const { control, handleSubmit, formState, setValue } = useForm({
@@ -85,10 +83,7 @@ export function CreateLeadSheet({
       },
       pipeline && cardFields
     );
-    showToast({
-      text: t("pipeline.leadCreated"),
-      action: { label: t("common.open"), onPress: () => openProfile(lead) }
-    });
+    showProfileToast(t("pipeline.leadCreated"), lead);
     onClose();
   });
 

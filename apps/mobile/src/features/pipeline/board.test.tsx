@@ -235,7 +235,9 @@ it("snaps to the server's stage with a toast on a conflict", async () => {
   await moveCardTo("Ana Souza", "Proposta");
 
   expect(
-    screen.getByText(/Outra pessoa alterou este item antes/)
+    screen.getByText(
+      "Outra pessoa alterou o cartão antes: Ana Souza está em Negociação."
+    )
   ).toBeOnTheScreen();
   expect(getColumn("Negociação").getByText("Ana Souza")).toBeOnTheScreen();
 });

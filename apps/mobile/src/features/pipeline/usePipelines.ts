@@ -1,7 +1,7 @@
 import type { Records, Schemas } from "@trato/shared/api";
 import { useEffect } from "react";
 import type { RecordQuery } from "../../data/recordReader";
-import { useRecords } from "../../hooks/useRecords";
+import { useRecord, useRecords } from "../../hooks/useRecords";
 import { useServices } from "../../hooks/useServices";
 import { useCurrentUser } from "../../hooks/useWorkspace";
 
@@ -28,6 +28,13 @@ export function useSelectedPipeline(
   }, [keyValueStore, storageKey, requestedId]);
 
   return pipelines.find(({ id }) => id === selectedId) ?? pipelines[0];
+}
+
+export function useCardStage(
+  card: Records["card"] | undefined
+): Schemas["StageOut"] | undefined {
+  const pipeline = useRecord("pipeline", card?.pipeline_id);
+  return pipeline?.stages.find(({ id }) => id === card?.stage_id);
 }
 
 /** Returns the stage where a new card starts. */

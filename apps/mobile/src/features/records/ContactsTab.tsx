@@ -7,6 +7,7 @@ import { GroupRow } from "../../components/ui/Group";
 import { useChildList } from "../../hooks/useChildList";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { buildRequest } from "../../services/api/requests";
+import { CompanyPickerSheet } from "../companies/CompanyPickerSheet";
 import { ContactFormSheet } from "../contacts/ContactFormSheet";
 import { updateContact } from "../contacts/contactMutations";
 import { DetailsGroup } from "./DetailsGroup";
@@ -19,17 +20,15 @@ interface Props {
   lead: Records["lead"] | undefined;
   /** The subject itself, or the company of `lead`. */
   company: Records["company"] | undefined;
-  onEditLead: () => void;
 }
 
-export function ContactsTab({
-  lead,
-  company,
-  onEditLead
-}: Props): ReactElement {
+export function ContactsTab({ lead, company }: Props): ReactElement {
   const { t } = useTranslation();
   const workspace = useWorkspace();
-  const [isAdding, setIsAdding] = useState(false);
+  const [openSheet, setOpenSheet] = useState<"contact" | "company" | null>(
+    null
+  );
+  const closeSheet = (): void => setOpenSheet(null);
   const ownContactId = lead?.contact_id ?? null;
   const companyId = lead ? lead.company_id : company?.id;
   // A lead has one contact of its own; any others belong to its company.
@@ -42,6 +41,11 @@ export function ContactsTab({
       updateContact(workspace, contact, { company_id: companyId });
   }
 
+  function linkCompany(company_id: string | null): void {
+    if (lead) updateLead(workspace, lead, { company_id });
+    closeSheet();
+  }
+
   return (
     <>
       {canAddContact && (
@@ -49,10 +53,16 @@ export function ContactsTab({
           isAction
           icon="plus"
           title={t("records.contact.add")}
-          onPress={() => setIsAdding(true)}
+          onPress={() => setOpenSheet("contact")}
         />
       )}
-      {ownContactId && <RecordRow type="contact" id={ownContactId} />}
+      {ownContactId && (
+        <RecordRow
+          type="contact"
+          id={ownContactId}
+          isCompanyOmitted={!!companyId}
+        />
+      )}
       {companyId && (
         <CompanyContacts companyId={companyId} excludedId={ownContactId} />
       )}
@@ -62,7 +72,7 @@ export function ContactsTab({
           icon="building-2"
           title={t("records.lead.linkCompany")}
           detail={t("records.lead.linkCompanyReason")}
-          onPress={onEditLead}
+          onPress={() => setOpenSheet("company")}
         />
       )}
       {!ownContactId && !companyId && (
@@ -76,12 +86,19 @@ export function ContactsTab({
       {!lead && company && (
         <LeadsSection parentField="company_id" parentId={company.id} />
       )}
-      {isAdding && (
+      {openSheet === "contact" && (
         <ContactFormSheet
           initialFields={{ company_id: companyId }}
           onCreated={attachContact}
           onUseExisting={attachContact}
-          onClose={() => setIsAdding(false)}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === "company" && (
+        <CompanyPickerSheet
+          selectedId={null}
+          onSelect={linkCompany}
+          onClose={closeSheet}
         />
       )}
     </>
@@ -123,7 +140,12 @@ function CompanyContacts({
       {contacts.items
         .filter(contact => contact.id !== excludedId)
         .map(contact => (
-          <RecordRow key={contact.id} type="contact" id={contact.id} />
+          <RecordRow
+            key={contact.id}
+            type="contact"
+            id={contact.id}
+            isCompanyOmitted
+          />
         ))}
       <ShowMoreButton list={contacts} />
     </>

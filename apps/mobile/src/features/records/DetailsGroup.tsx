@@ -47,6 +47,7 @@ export function DetailsGroup({
             key={name}
             icon={icon}
             title={texts[name]}
+            maxLineCount={0}
             detail={t(`records.fields.${name}`)}
             trailing={<Icon name="copy" size={16} />}
             accessibilityHint={t("records.copy")}

@@ -38,7 +38,12 @@ export function LeadsSection({
       <SectionHeading title={t("records.lead.plural")} />
       <Group>
         {leads.items.map(lead => (
-          <RecordRow key={lead.id} type="lead" id={lead.id} />
+          <RecordRow
+            key={lead.id}
+            type="lead"
+            id={lead.id}
+            isCompanyOmitted={parentField === "company_id"}
+          />
         ))}
         {onCreate && (
           <GroupRow

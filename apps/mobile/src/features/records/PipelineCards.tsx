@@ -2,7 +2,7 @@ import type { Records } from "@trato/shared/api";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Group, GroupRow } from "../../components/ui/Group";
+import { Group, GroupRow, IconTile } from "../../components/ui/Group";
 import { Icon } from "../../components/ui/Icon";
 import { Text } from "../../components/ui/Text";
 import { Touchable } from "../../components/ui/Touchable";
@@ -13,9 +13,9 @@ import { AddToPipelineSheet } from "../pipeline/AddToPipelineSheet";
 import { CardEditSheet } from "../pipeline/CardEditSheet";
 import { formatCardValue } from "../pipeline/formatCardValue";
 import { MoveCardSheet } from "../pipeline/MoveCardSheet";
-import { STAGE_ICONS } from "../pipeline/StageIcon";
+import { StageIcon } from "../pipeline/StageIcon";
 import { useAddCard } from "../pipeline/useAddCard";
-import { usePipelines } from "../pipeline/usePipelines";
+import { useCardStage, usePipelines } from "../pipeline/usePipelines";
 import { joinDetails } from "./formatFields";
 import { buildSubjectFilter, getSubjectKeys, type Subject } from "./subject";
 
@@ -73,14 +73,16 @@ function CardGroup({ card }: { card: Records["card"] }): ReactElement {
   const [openSheet, setOpenSheet] = useState<"move" | "edit" | null>(null);
   const pipeline = useRecord("pipeline", card.pipeline_id);
   const owner = useRecord("user", card.owner_id);
-  const stage = pipeline?.stages.find(({ id }) => id === card.stage_id);
+  const stage = useCardStage(card);
   const closeSheet = (): void => setOpenSheet(null);
 
   return (
     <>
       <Group>
         <GroupRow
-          icon={STAGE_ICONS[stage?.kind ?? "open"]}
+          leading={
+            <IconTile icon={<StageIcon kind={stage?.kind ?? "open"} />} />
+          }
           title={stage?.name ?? ""}
           detail={joinDetails([pipeline?.name, card.lost_reason])}
           trailing={

@@ -5,6 +5,9 @@ import { Badge } from "../../components/ui/Badge";
 import { Text } from "../../components/ui/Text";
 import { GUTTER } from "../../styles/theme";
 
+// A longer name in the large font would push the actions off a small screen.
+const MAX_LARGE_NAME_LENGTH = 40;
+
 interface Props {
   name: string;
   subtitle?: string;
@@ -19,7 +22,15 @@ export function ProfileHeader({
   return (
     <View style={styles.header}>
       <Avatar name={name} size={72} />
-      <Text role="heading" variant="heading" selectable style={styles.name}>
+      <Text
+        role="heading"
+        variant="heading"
+        selectable
+        style={[
+          styles.name,
+          name.length <= MAX_LARGE_NAME_LENGTH && styles.largeName
+        ]}
+      >
         {name}
       </Text>
       {!!subtitle && (
@@ -30,7 +41,9 @@ export function ProfileHeader({
       {tags.length > 0 && (
         <View style={styles.tags}>
           {tags.map(tag => (
-            <Badge key={tag} tone="neutral" text={tag} />
+            <View key={tag} style={styles.tag}>
+              <Badge tone="neutral" text={tag} />
+            </View>
           ))}
         </View>
       )}
@@ -45,7 +58,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
     paddingTop: 18
   },
-  name: { marginTop: 8, fontSize: 22, textAlign: "center" },
+  name: { marginTop: 8, textAlign: "center" },
+  largeName: { fontSize: 22 },
+  tag: { maxWidth: "100%" },
   tags: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -17,12 +17,12 @@ import { LeadFormSheet } from "./LeadFormSheet";
 import { NotesTab } from "./NotesTab";
 import { PipelineCards } from "./PipelineCards";
 import { ProfileHeader } from "./ProfileHeader";
+import { ProfilePlaceholder } from "./ProfilePlaceholder";
+import { useNameVisibility } from "./useNameVisibility";
 import { useSubjectProfile } from "./useSubjectProfile";
 
 const TABS = ["contacts", "notes", "followUps", "history"] as const;
 const TAB_STRIP_INDEX = 1;
-// The scroll offset at which the name in ProfileHeader is out of view.
-const NAME_BOTTOM_OFFSET = 120;
 
 export function RecordScreen({
   route
@@ -31,7 +31,7 @@ export function RecordScreen({
   const { t } = useTranslation();
   const [tab, setTab] = useState<(typeof TABS)[number]>("contacts");
   const [isEditing, setIsEditing] = useState(false);
-  const [isNameHidden, setIsNameHidden] = useState(false);
+  const { isNameHidden, scrollProps } = useNameVisibility();
   const { source, subject, lead, company, contact } = useSubjectProfile(
     subjectType,
     subjectId
@@ -41,17 +41,7 @@ export function RecordScreen({
   const openForm = (): void => setIsEditing(true);
   const closeForm = (): void => setIsEditing(false);
 
-  if (!subject) {
-    return (
-      <StackScreen title={title}>
-        <LoadPlaceholder
-          source={source}
-          emptyIcon="search-x"
-          emptyText={t("errors.not_found")}
-        />
-      </StackScreen>
-    );
-  }
+  if (!subject) return <ProfilePlaceholder title={title} source={source} />;
   return (
     <StackScreen
       title={isNameHidden ? subject.name : title}
@@ -68,13 +58,7 @@ export function RecordScreen({
       {contact && (
         <FailedEditBanner recordId={contact.id} onReview={openForm} />
       )}
-      <ScrollView
-        stickyHeaderIndices={[TAB_STRIP_INDEX]}
-        scrollEventThrottle={16}
-        onScroll={({ nativeEvent }) =>
-          setIsNameHidden(nativeEvent.contentOffset.y > NAME_BOTTOM_OFFSET)
-        }
-      >
+      <ScrollView stickyHeaderIndices={[TAB_STRIP_INDEX]} {...scrollProps}>
         <View>
           <ProfileHeader
             name={subject.name}
@@ -96,11 +80,7 @@ export function RecordScreen({
         <View style={styles.tabContent}>
           {tab === "contacts" &&
             (source.record ? (
-              <ContactsTab
-                lead={lead}
-                company={company}
-                onEditLead={openForm}
-              />
+              <ContactsTab lead={lead} company={company} />
             ) : (
               <LoadPlaceholder
                 source={source}

@@ -229,6 +229,19 @@ describe("the Contacts tab", () => {
     expect(getLeadContact().name).toBe("Bia Melo");
   });
 
+  it("links the lead to a company without opening its form", async () => {
+    const company = server.records.saveRecord("company", buildCompany());
+    const contact = server.records.saveRecord("contact", buildContact());
+    await openLead({ contact_id: contact.id });
+
+    await pressText("Vincular a uma empresa");
+    await pressText(company.name);
+
+    expect(server.records.getRecord("lead", lead.id).company_id).toBe(
+      company.id
+    );
+  });
+
   it("links the existing contact with the typed number", async () => {
     const contact = server.records.saveRecord("contact", buildContact());
     await openLead();

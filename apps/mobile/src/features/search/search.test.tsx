@@ -5,6 +5,10 @@ import {
   buildMessage
 } from "../../../dev/fakeServer/routes/conversations";
 import {
+  buildCard,
+  buildPipeline
+} from "../../../dev/fakeServer/routes/pipelines";
+import {
   buildCompany,
   buildContact,
   buildLead
@@ -67,6 +71,20 @@ it("groups the results by type", async () => {
     "Contatos",
     "Rita Estrela"
   ]);
+});
+
+it("shows the stage and value of a lead whose card is cached", async () => {
+  const { stages } = server.records.saveRecord("pipeline", buildPipeline());
+  const lead = server.records.saveRecord("lead", buildLead());
+  server.records.saveRecord(
+    "card",
+    buildCard(stages[1], { subject_id: lead.id, value_cents: 50000 })
+  );
+  await renderSignedInApp(server);
+
+  await searchText(lead.name);
+
+  expect(await screen.findByText("Proposta · R$ 500,00")).toBeOnTheScreen();
 });
 
 it("sends only the query at which typing pauses", async () => {

@@ -25,6 +25,8 @@ export const pipeline = defineStrings({
     move: "Mover",
     moveLabel: "Mover {{name}}",
     moved: "Cartão movido para {{stage}}",
+    conflict:
+      "Outra pessoa alterou o cartão antes: {{name}} está em {{stage}}.",
     closingMessage: "{{name}} vai para a etapa {{stage}}.",
     wonTitle: "Negócio ganho?",
     wonConfirm: "Marcar como ganho",
@@ -77,6 +79,7 @@ export const pipeline = defineStrings({
     move: "Move",
     moveLabel: "Move {{name}}",
     moved: "Card moved to {{stage}}",
+    conflict: "Someone else changed the card first: {{name}} is in {{stage}}.",
     closingMessage: "{{name}} will move to {{stage}}.",
     wonTitle: "Deal won?",
     wonConfirm: "Mark as won",
