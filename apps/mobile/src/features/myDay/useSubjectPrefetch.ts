@@ -1,67 +1,21 @@
-import type { Records, RecordType } from "@trato/shared/api";
+import type { Records } from "@trato/shared/api";
 import { useCallback } from "react";
 import { usePrefetch } from "../../hooks/usePrefetch";
 import { useWorkspace } from "../../hooks/useWorkspace";
-import type { ApiRequest } from "../../services/api/requests";
-import type { Workspace } from "../../services/workspace";
-import {
-  buildCompanyRequest,
-  buildContactRequest,
-  buildLeadRequest
-} from "../records/profileRequests";
-import { getSubject, type Subject } from "../records/subject";
+import { cacheSubjects } from "../records/cacheSubjects";
+import { getSubject } from "../records/subject";
 
-const MAX_FOLLOW_UP_COUNT = 10;
+const MAX_PREFETCHED_SUBJECTS = 10;
 
-/** Caches the subjects of the first `followUps`, so that the user can call them offline. */
+/** Caches the subjects of the first `followUps`. */
 export function useSubjectPrefetch(followUps: Records["follow_up"][]): void {
   const workspace = useWorkspace();
   usePrefetch(
-    useCallback(async () => {
-      // One request at a time leaves a slow connection to the screen's own requests.
-      for (const followUp of followUps.slice(0, MAX_FOLLOW_UP_COUNT))
-        await cacheSubject(workspace, getSubject(followUp));
+    useCallback(() => {
+      const subjects = followUps
+        .slice(0, MAX_PREFETCHED_SUBJECTS)
+        .map(getSubject);
+      return cacheSubjects(workspace, subjects);
     }, [workspace, followUps])
-  );
-}
-
-/** A lead's phone number is on its contact or, without one, on its company. */
-async function cacheSubject(
-  workspace: Workspace,
-  { type, id }: Subject
-): Promise<void> {
-  const lead =
-    type === "lead"
-      ? await getOrFetchRecord(workspace, "lead", id, buildLeadRequest)
-      : undefined;
-  const companyId = lead ? lead.company_id : id;
-  if (lead?.contact_id)
-    await getOrFetchRecord(
-      workspace,
-      "contact",
-      lead.contact_id,
-      buildContactRequest
-    );
-  if (companyId)
-    await getOrFetchRecord(
-      workspace,
-      "company",
-      companyId,
-      buildCompanyRequest
-    );
-}
-
-/** Events keep a cached record current, so it needs no request. */
-async function getOrFetchRecord<Type extends RecordType>(
-  { cache, sync }: Workspace,
-  recordType: Type,
-  id: string,
-  buildRecordRequest: (id: string) => ApiRequest<Records[Type]>
-): Promise<Records[Type]> {
-  return (
-    cache.getRecord(recordType, id) ??
-    sync.fetchRecords(buildRecordRequest(id), record => ({
-      [recordType]: [record]
-    }))
   );
 }

@@ -4,9 +4,13 @@ import { usePrefetch } from "../../hooks/usePrefetch";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { AggregateLoader } from "../../services/sync/aggregateLoader";
 import type { Workspace } from "../../services/workspace";
+import { cacheSubjects } from "../records/cacheSubjects";
+import { getSubject } from "../records/subject";
 import { buildStageCardsRequest, buildTotalsRequest } from "./boardRequests";
 import { useSelectedPipeline } from "./usePipelines";
 import { TOTALS_RECORD_TYPES } from "./useStageTotals";
+
+const MAX_PREFETCHED_SUBJECTS = 30;
 
 /** Caches the selected pipeline's board, so that it works offline before it was ever opened. */
 export function useBoardPrefetch(): void {
@@ -19,7 +23,7 @@ export function useBoardPrefetch(): void {
   );
 }
 
-/** Fetches the totals, and the first page of each stage. */
+/** Fetches the totals, the first page of each stage, and the subjects of the user's own cards. */
 async function fetchBoard(
   workspace: Workspace,
   pipeline: Records["pipeline"]
@@ -29,7 +33,7 @@ async function fetchBoard(
     buildTotalsRequest(pipeline.id),
     TOTALS_RECORD_TYPES
   );
-  await Promise.all([
+  const [, ...pages] = await Promise.all([
     totalsLoader.loadAggregate(),
     ...pipeline.stages.map(stage =>
       workspace.sync.fetchRecords(
@@ -38,4 +42,10 @@ async function fetchBoard(
       )
     )
   ]);
+  const ownSubjects = pages
+    .flatMap(page => page.items)
+    .filter(card => card.owner_id === workspace.getUser().id)
+    .slice(0, MAX_PREFETCHED_SUBJECTS)
+    .map(getSubject);
+  await cacheSubjects(workspace, ownSubjects);
 }
