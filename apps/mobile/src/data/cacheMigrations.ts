@@ -72,12 +72,6 @@ export const CACHE_MIGRATIONS: Migration[] = [
       size INTEGER NOT NULL,
       PRIMARY KEY (media_id, variant)
     )`,
-    `CREATE TABLE recent_records (
-      position INTEGER PRIMARY KEY,
-      record_type TEXT NOT NULL,
-      id TEXT NOT NULL,
-      UNIQUE (record_type, id)
-    )`,
     // record_types is a JSON array of the types that the response was computed from.
     `CREATE TABLE aggregates (
       request_key TEXT PRIMARY KEY,
@@ -93,5 +87,13 @@ export const CACHE_MIGRATIONS: Migration[] = [
       PRIMARY KEY (request_key, record_type, id)
     )`,
     `CREATE TABLE event_cursor (id INTEGER PRIMARY KEY CHECK (id = 1), sequence INTEGER NOT NULL)`
+  ],
+  [
+    `CREATE TABLE recent_records (
+      position INTEGER PRIMARY KEY,
+      record_type TEXT NOT NULL,
+      id TEXT NOT NULL,
+      UNIQUE (record_type, id)
+    )`
   ]
 ];
