@@ -12,14 +12,14 @@ import type {
   NativeScrollEvent,
   NativeSyntheticEvent
 } from "react-native";
-import { Text } from "../../components/ui/Text";
 import type { SyncedList } from "../../hooks/useSyncedList";
 import { formatDay } from "../../i18n/dates";
-import { createThemedStyles } from "../../styles/useTheme";
 import { MessageBubble } from "./bubble/MessageBubble";
 import { JumpToLatestButton } from "./JumpToLatestButton";
 import { OlderMessagesStatus } from "./OlderMessagesStatus";
+import { ThreadHeading } from "./ThreadHeading";
 import { getLastSequence } from "./useThread";
+import type { UnreadRange } from "./useUnreadRange";
 
 const JUMP_BUTTON_DISTANCE = 300;
 const TARGET_POSITION = { viewOffset: -120 };
@@ -34,12 +34,17 @@ interface Props {
   thread: SyncedList<Message>;
   /** The message to scroll to and highlight. */
   targetId: string | undefined;
+  unreadRange: UnreadRange;
   now: Date;
 }
 
-export function MessageList({ thread, targetId, now }: Props): ReactElement {
+export function MessageList({
+  thread,
+  targetId,
+  unreadRange,
+  now
+}: Props): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const listRef = useRef<FlashListRef<Message>>(null);
   const listHeight = useRef(0);
   const targetCount = useTargetCount(targetId);
@@ -87,14 +92,18 @@ export function MessageList({ thread, targetId, now }: Props): ReactElement {
     return (
       <>
         {startsDay && (
-          <Text
-            role="heading"
-            variant="label"
+          <ThreadHeading
             color="textSecondary"
-            style={styles.day}
-          >
-            {formatDay(t, item.created_at, now)}
-          </Text>
+            text={formatDay(t, item.created_at, now)}
+          />
+        )}
+        {previous && item.id === unreadRange.firstMessageId && (
+          <ThreadHeading
+            color="accent"
+            text={t("conversation.newMessages", {
+              count: unreadRange.messageCount
+            })}
+          />
         )}
         <MessageBubble
           message={item}
@@ -149,16 +158,3 @@ function useTargetCount(targetId: string | undefined): number {
     setState({ targetId, count: targetId ? state.count + 1 : state.count });
   return state.count;
 }
-
-const useStyles = createThemedStyles(colors => ({
-  day: {
-    alignSelf: "center",
-    overflow: "hidden",
-    marginTop: 10,
-    marginBottom: 2,
-    paddingHorizontal: 10,
-    paddingVertical: 4,
-    borderRadius: 8,
-    backgroundColor: colors.surface
-  }
-}));

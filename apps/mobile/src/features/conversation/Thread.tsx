@@ -12,6 +12,7 @@ import { ThreadContext, type ThreadScope } from "./threadContext";
 import type { ReplyRestriction } from "./useReplyRestriction";
 import { useTargetMessage } from "./useTargetMessage";
 import { useThread } from "./useThread";
+import { useUnreadRange } from "./useUnreadRange";
 
 type RouteProps = StackRouteProps<"Conversation">;
 
@@ -38,6 +39,7 @@ export function Thread({
   );
   const thread = useThread(conversation, targetId !== undefined);
   const isTargetLoaded = useTargetMessage(thread, targetId, setTargetId);
+  const unreadRange = useUnreadRange(conversation, thread.items);
   const [menuMessage, setMenuMessage] = useState<Records["message"]>();
   const { id: contactId, name: contactName } = conversation.contact;
   const channelType = conversation.channel_type;
@@ -81,6 +83,7 @@ export function Thread({
           <MessageList
             thread={thread}
             targetId={isTargetLoaded ? targetId : undefined}
+            unreadRange={unreadRange}
             now={now}
           />
         </ThreadContext>

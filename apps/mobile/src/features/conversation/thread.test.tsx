@@ -1,4 +1,10 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import {
+  act,
+  fireEvent,
+  screen,
+  waitFor,
+  within
+} from "@testing-library/react-native";
 import { subDays } from "date-fns/subDays";
 import { buildConversation } from "../../../dev/fakeServer/routes/conversations";
 import { buildContact } from "../../../dev/fakeServer/routes/records";
@@ -50,6 +56,44 @@ async function openThreadAt(messageId) {
     })
   );
 }
+
+describe("the unread heading", () => {
+  const listThreadTexts = () =>
+    within(screen.getByLabelText("Conversa"))
+      .getAllByText(/^Texto|mensagens novas/)
+      .map(element => element.props.children);
+
+  beforeEach(async () => {
+    const lastMessage = addMessages(3).at(-1);
+    scenario.updateConversation({
+      unread_count: 2,
+      last_message_at: lastMessage.created_at
+    });
+    await scenario.openThread();
+    await screen.findByText("Texto 3");
+  });
+
+  it("precedes the first unread message", () => {
+    expect(listThreadTexts()).toEqual([
+      "Texto 1",
+      "2 mensagens novas",
+      "Texto 2",
+      "Texto 3"
+    ]);
+  });
+
+  it("does not move when a message arrives", async () => {
+    await scenario.receiveMessage("Texto 4");
+
+    expect(listThreadTexts()).toEqual([
+      "Texto 1",
+      "2 mensagens novas",
+      "Texto 2",
+      "Texto 3",
+      "Texto 4"
+    ]);
+  });
+});
 
 it("separates messages by day", async () => {
   scenario.addMessage({ created_at: subDays(new Date(), 1).toISOString() });
