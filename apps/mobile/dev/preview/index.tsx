@@ -21,6 +21,19 @@ for (const { prototype } of [HTMLInputElement, HTMLTextAreaElement]) {
   };
 }
 
+// A browser also scrolls a view whose overflow is hidden, to reveal the caret.
+addEventListener(
+  "scroll",
+  ({ target }) => {
+    if (
+      target instanceof HTMLDivElement &&
+      getComputedStyle(target).overflowY === "hidden"
+    )
+      target.scrollTop = 0;
+  },
+  { capture: true }
+);
+
 void createPreviewAdapters().then(platformAdapters => {
   // For the browser's console: pushService.emitNotification({ url: "trato://settings" }).
   Object.assign(window, { pushService: platformAdapters.push });

@@ -8,8 +8,8 @@ import {
 import { AccessibilityInfo, View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useRequiredContext } from "../../hooks/useRequiredContext";
-import { GUTTER } from "../../styles/theme";
-import { createThemedStyles } from "../../styles/useTheme";
+import { DARK_THEME, GUTTER } from "../../styles/theme";
+import { createThemedStyles, ThemeContext } from "../../styles/useTheme";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -32,7 +32,6 @@ export function ToastProvider({
 }: {
   children: ReactNode;
 }): ReactElement {
-  const styles = useStyles();
   const [toast, setToast] = useState<Toast | null>(null);
 
   useEffect(() => {
@@ -42,31 +41,46 @@ export function ToastProvider({
     return () => clearTimeout(timer);
   }, [toast]);
 
-  function handleActionPress(): void {
-    setToast(null);
-    toast?.action?.onPress();
-  }
-
   return (
     <ToastContext value={setToast}>
       {children}
       {toast && (
-        <KeyboardStickyView style={styles.position}>
-          <View style={styles.toast}>
-            <Text variant="detail" style={styles.text}>
-              {toast.text}
-            </Text>
-            {toast.action && (
-              <Touchable onPress={handleActionPress} style={styles.action}>
-                <Text variant="title" color="accent">
-                  {toast.action.label}
-                </Text>
-              </Touchable>
-            )}
-          </View>
-        </KeyboardStickyView>
+        // Dark in both themes: a white toast is hard to see above white rows and bubbles.
+        <ThemeContext value={DARK_THEME}>
+          <ToastBar {...toast} onClose={() => setToast(null)} />
+        </ThemeContext>
       )}
     </ToastContext>
+  );
+}
+
+function ToastBar({
+  text,
+  action,
+  onClose
+}: Toast & { onClose: () => void }): ReactElement {
+  const styles = useStyles();
+
+  function handleActionPress(): void {
+    onClose();
+    action?.onPress();
+  }
+
+  return (
+    <KeyboardStickyView style={styles.position}>
+      <View style={styles.toast}>
+        <Text variant="detail" style={styles.text}>
+          {text}
+        </Text>
+        {action && (
+          <Touchable onPress={handleActionPress} style={styles.action}>
+            <Text variant="title" color="accent">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </KeyboardStickyView>
   );
 }
 
@@ -78,7 +92,7 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: 14,
     borderWidth: 1,
     borderColor: colors.divider,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.muted,
     boxShadow: "0 4px 16px rgba(0, 0, 0, 0.2)"
   },
   text: { flex: 1, paddingHorizontal: GUTTER, paddingVertical: 12 },

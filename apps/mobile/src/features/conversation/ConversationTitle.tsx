@@ -47,16 +47,30 @@ export function ConversationTitle({ conversation, now }: Props): ReactElement {
         <Text role="heading" variant="title" numberOfLines={1}>
           {conversation.contact.name}
         </Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={1}>
-          {describeAssignee()}
-        </Text>
+        <View style={styles.details}>
+          <WindowBadge conversation={conversation} now={now} />
+          <Text
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={1}
+            style={styles.texts}
+          >
+            {describeAssignee()}
+          </Text>
+        </View>
       </View>
-      <WindowBadge conversation={conversation} now={now} />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  title: { flex: 1, flexDirection: "row", alignItems: "center", gap: 10 },
-  texts: { flex: 1 }
+  title: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 10,
+    paddingVertical: 4
+  },
+  texts: { flex: 1 },
+  details: { flexDirection: "row", alignItems: "center", gap: 6, marginTop: 2 }
 });

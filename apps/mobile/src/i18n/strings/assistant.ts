@@ -34,7 +34,7 @@ export const assistant = defineStrings({
       skippedAudio_one: "{{count}} áudio ficou fora do resumo.",
       skippedAudio_other: "{{count}} áudios ficaram fora do resumo.",
       saveAsNote: "Salvar como nota",
-      saved: "Resumo salvo como nota interna"
+      saved: "Resumo salvo como nota interna."
     },
     suggest: {
       label: "Sugerir resposta",
@@ -76,7 +76,7 @@ export const assistant = defineStrings({
       skippedAudio_other:
         "{{count}} audio messages were left out of the summary.",
       saveAsNote: "Save as note",
-      saved: "Summary saved as an internal note"
+      saved: "Summary saved as an internal note."
     },
     suggest: {
       label: "Suggest",
