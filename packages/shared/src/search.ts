@@ -20,6 +20,19 @@ export function normalizeSearchText(text: string): string {
     .trim();
 }
 
+/** Returns the `items` whose fields contain every word of `query`, for lists that only the app searches. */
+export function filterByQuery<Item>(
+  items: Item[],
+  query: string,
+  getFields: (item: Item) => string[]
+): Item[] {
+  const terms = normalizeSearchText(query).split(" ");
+  return items.filter(item => {
+    const text = normalizeSearchText(getFields(item).join(" "));
+    return terms.every(term => text.includes(term));
+  });
+}
+
 /** Returns whether `query` has the two letters or digits that a search needs. */
 export function isSearchableQuery(query: string): boolean {
   return TWO_ALPHANUMERICS.test(normalizeSearchText(query));

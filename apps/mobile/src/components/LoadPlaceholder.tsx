@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import type { Reloadable } from "../hooks/useSyncedList";
 import { useIsOffline } from "../hooks/useWorkspace";
 import { describeError } from "../i18n/describeError";
-import { Button } from "./ui/Button";
 import { EmptyState } from "./ui/EmptyState";
+import { ErrorState } from "./ui/ErrorState";
 import type { IconName } from "./ui/Icon";
 import { Skeleton } from "./ui/Skeleton";
 
@@ -29,13 +29,9 @@ export function LoadPlaceholder({
     return <EmptyState icon="cloud-off" text={t("common.offlineEmpty")} />;
   if (errorCode === null) return <Skeleton />;
   return (
-    <EmptyState icon="circle-alert" text={describeError(t, errorCode)}>
-      <Button
-        isCompact
-        variant="secondary"
-        label={t("common.retry")}
-        onPress={() => void reload()}
-      />
-    </EmptyState>
+    <ErrorState
+      text={describeError(t, errorCode)}
+      onRetry={() => void reload()}
+    />
   );
 }

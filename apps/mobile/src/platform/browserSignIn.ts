@@ -1,4 +1,4 @@
-export interface AuthorizationGrant {
+interface AuthorizationGrant {
   code: string;
   codeVerifier: string;
   redirectUri: string;

@@ -1,4 +1,4 @@
-export type SerialQueue = <Result>(
+type SerialQueue = <Result>(
   operation: () => Promise<Result>
 ) => Promise<Result>;
 

@@ -1,20 +1,14 @@
-import { useState, type ReactElement, type ReactNode } from "react";
+import { useState, type ReactElement } from "react";
 import {
   useController,
   type Control,
   type FieldPathByValue,
   type FieldValues
 } from "react-hook-form";
-import { OptionRow } from "./OptionRow";
 import { PickerField } from "./PickerField";
-import { Sheet } from "./Sheet";
+import { SelectSheet, type SelectOption } from "./SelectSheet";
 
-export interface SelectOption {
-  value: string;
-  label: string;
-  description?: string;
-  leading?: ReactNode;
-}
+export type { SelectOption };
 
 interface Props<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -36,9 +30,7 @@ export function SelectField<Values extends FieldValues, Output>({
   const { field, fieldState } = useController({ control, name });
   const [isOpen, setIsOpen] = useState(false);
 
-  function selectValue(value: string): void {
-    setIsOpen(false);
-    if (value === field.value) return;
+  function changeValue(value: string): void {
     field.onChange(value);
     onChange?.(value);
   }
@@ -52,16 +44,13 @@ export function SelectField<Values extends FieldValues, Output>({
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Sheet title={label} onClose={() => setIsOpen(false)}>
-          {options.map(({ value, ...rowProps }) => (
-            <OptionRow
-              key={value}
-              {...rowProps}
-              isSelected={value === field.value}
-              onPress={() => selectValue(value)}
-            />
-          ))}
-        </Sheet>
+        <SelectSheet
+          title={label}
+          options={options}
+          value={field.value}
+          onChange={changeValue}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
   );

@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { Spinner } from "../../components/ui/Spinner";
 import { Text } from "../../components/ui/Text";
-import { useTheme } from "../../styles/useTheme";
 
 export function ProgressLabel({ text }: { text: string }): ReactElement {
   return (
     <View aria-live="polite" style={styles.row}>
-      <ActivityIndicator color={useTheme().colors.accent} />
+      <Spinner />
       <Text color="textSecondary" style={styles.text}>
         {text}
       </Text>

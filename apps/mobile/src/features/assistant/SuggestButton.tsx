@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { IconButton } from "../../components/ui/IconButton";
+import { Spinner } from "../../components/ui/Spinner";
 import { useToast } from "../../components/ui/ToastProvider";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { getErrorCode } from "../../services/api/errors";
 import { buildRequest } from "../../services/api/requests";
 import { MIN_TARGET_SIZE } from "../../styles/theme";
-import { useTheme } from "../../styles/useTheme";
 import { describeAssistantError } from "./describeAssistantError";
 import { useLanguage } from "./useLanguage";
 
@@ -23,7 +23,6 @@ export function SuggestButton({
   onDraft
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { api } = useWorkspace();
   const language = useLanguage();
 
@@ -47,9 +46,8 @@ export function SuggestButton({
   }
 
   return isLoading ? (
-    <ActivityIndicator
+    <Spinner
       aria-label={t("assistant.suggest.loading")}
-      color={colors.accent}
       style={styles.progress}
     />
   ) : (

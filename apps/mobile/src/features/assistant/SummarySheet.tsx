@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Banner } from "../../components/ui/Banner";
 import { Button } from "../../components/ui/Button";
 import { EmptyState } from "../../components/ui/EmptyState";
+import { ErrorState } from "../../components/ui/ErrorState";
 import { Sheet } from "../../components/ui/Sheet";
 import { Text } from "../../components/ui/Text";
 import { useToast } from "../../components/ui/ToastProvider";
@@ -66,17 +67,10 @@ function Summary({ conversation, onClose }: Props): ReactElement {
   }
   if (state.status === "failed") {
     return (
-      <EmptyState
-        icon="circle-alert"
+      <ErrorState
         text={describeAssistantError(t, state.errorCode)}
-      >
-        <Button
-          isCompact
-          variant="secondary"
-          label={t("common.retry")}
-          onPress={() => setState({ status: "loading" })}
-        />
-      </EmptyState>
+        onRetry={() => setState({ status: "loading" })}
+      />
     );
   }
 

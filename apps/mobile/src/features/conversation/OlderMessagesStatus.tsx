@@ -1,11 +1,11 @@
 import type { Records } from "@trato/shared/api";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Button } from "../../components/ui/Button";
+import { Spinner } from "../../components/ui/Spinner";
 import type { SyncedList } from "../../hooks/useSyncedList";
 import { MIN_TARGET_SIZE } from "../../styles/theme";
-import { useTheme } from "../../styles/useTheme";
 import { THREAD_PAGE_SIZE } from "./useThread";
 
 /** The top of a thread. Its height is constant, so that a load does not move the messages. */
@@ -15,14 +15,10 @@ export function OlderMessagesStatus({
   thread: SyncedList<Records["message"]>;
 }): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   return (
     <View style={styles.status}>
       {thread.isLoading && thread.items.length >= THREAD_PAGE_SIZE && (
-        <ActivityIndicator
-          aria-label={t("common.loading")}
-          color={colors.accent}
-        />
+        <Spinner aria-label={t("common.loading")} />
       )}
       {thread.errorCode !== null && (
         <Button

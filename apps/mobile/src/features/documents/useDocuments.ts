@@ -1,5 +1,5 @@
 import type { Records } from "@trato/shared/api";
-import { normalizeSearchText } from "@trato/shared/search";
+import { filterByQuery, normalizeSearchText } from "@trato/shared/search";
 import { useEffect, useMemo } from "react";
 import { useSyncedList, type Reloadable } from "../../hooks/useSyncedList";
 import { buildRequest } from "../../services/api/requests";
@@ -17,26 +17,26 @@ export function useDocuments(
   // Every page is cached, so that search covers the whole library and works offline.
   useEffect(showMore);
 
-  const sortedEntries = useMemo(
-    () =>
-      items
-        .map(document => ({
-          document,
-          // The exact folder name keeps apart folders that differ only in case or accents.
-          text: [
-            normalizeSearchText(document.folder),
-            document.folder,
-            normalizeSearchText(document.name)
-          ].join("\n")
-        }))
-        .sort((first, second) => (first.text < second.text ? -1 : 1)),
-    [items]
-  );
-  const terms = normalizeSearchText(query).split(" ");
+  const documents = useMemo(() => sortDocuments(items), [items]);
   return {
     ...loadState,
-    items: sortedEntries
-      .filter(({ text }) => terms.every(term => text.includes(term)))
-      .map(({ document }) => document)
+    items: filterByQuery(documents, query, ({ folder, name }) => [folder, name])
   };
+}
+
+function sortDocuments(
+  documents: Records["document"][]
+): Records["document"][] {
+  return documents
+    .map(document => ({
+      document,
+      // The exact folder name separates folders that differ only in case or accents.
+      sortKey: [
+        normalizeSearchText(document.folder),
+        document.folder,
+        normalizeSearchText(document.name)
+      ].join("\n")
+    }))
+    .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
+    .map(({ document }) => document);
 }

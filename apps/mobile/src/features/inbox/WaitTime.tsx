@@ -1,10 +1,8 @@
+import { minutesInDay, minutesInHour } from "date-fns/constants";
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text } from "../../components/ui/Text";
-
-const MINUTES_PER_HOUR = 60;
-const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 
 interface Props {
   since: string;
@@ -17,21 +15,21 @@ export function WaitTime({ since, now }: Props): ReactElement {
   const minutes = Math.max(differenceInMinutes(now, since), 1);
 
   function formatWait(): string {
-    if (minutes < MINUTES_PER_HOUR)
+    if (minutes < minutesInHour)
       return t("inbox.wait.minutes", { count: minutes });
-    if (minutes < MINUTES_PER_DAY)
+    if (minutes < minutesInDay)
       return t("inbox.wait.hours", {
-        count: Math.floor(minutes / MINUTES_PER_HOUR)
+        count: Math.floor(minutes / minutesInHour)
       });
     return t("inbox.wait.days", {
-      count: Math.floor(minutes / MINUTES_PER_DAY)
+      count: Math.floor(minutes / minutesInDay)
     });
   }
 
   return (
     <Text
       variant="notice"
-      color={minutes < MINUTES_PER_HOUR ? "textSecondary" : "danger"}
+      color={minutes < minutesInHour ? "textSecondary" : "danger"}
     >
       {formatWait()}
     </Text>

@@ -3,7 +3,7 @@ import {
   resolveVariables,
   type VariableValues
 } from "@trato/shared/messageVariables";
-import { normalizeSearchText } from "@trato/shared/search";
+import { filterByQuery, normalizeSearchText } from "@trato/shared/search";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -105,10 +105,10 @@ function searchQuickReplies(
   const text = normalizeSearchText(query).replace(/^\//, "");
   const hasPrefix = (item: QuickReply): boolean =>
     normalizeSearchText(item.shortcut).startsWith(text);
-  const matches = quickReplies.filter(item => {
-    const fields = normalizeSearchText(`${item.shortcut} ${item.title}`);
-    return text.split(" ").every(term => fields.includes(term));
-  });
+  const matches = filterByQuery(quickReplies, text, item => [
+    item.shortcut,
+    item.title
+  ]);
   return [
     ...matches.filter(hasPrefix),
     ...matches.filter(item => !hasPrefix(item))

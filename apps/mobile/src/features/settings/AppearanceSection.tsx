@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { Group, SectionHeading } from "../../components/ui/Group";
 import { useServices } from "../../hooks/useServices";
-import { ChoiceRow } from "./SettingsRow";
+import { SelectRow } from "./SettingsRow";
 
 export function AppearanceSection(): ReactElement {
   const { t } = useTranslation();
@@ -13,26 +13,26 @@ export function AppearanceSection(): ReactElement {
     <>
       <SectionHeading title={t("settings.appearance")} />
       <Group>
-        <ChoiceRow
+        <SelectRow
           icon="languages"
           title={t("settings.language")}
           value={language}
-          optionLabels={{
-            system: t("settings.followDevice"),
-            "pt-BR": "Português (Brasil)",
-            en: "English"
-          }}
+          options={[
+            { value: "system", label: t("settings.followDevice") },
+            { value: "pt-BR", label: "Português (Brasil)" },
+            { value: "en", label: "English" }
+          ]}
           onChange={value => preferences.setState({ language: value })}
         />
-        <ChoiceRow
+        <SelectRow
           icon="sun-moon"
           title={t("settings.theme")}
           value={theme}
-          optionLabels={{
-            system: t("settings.followDevice"),
-            light: t("settings.lightTheme"),
-            dark: t("settings.darkTheme")
-          }}
+          options={[
+            { value: "system", label: t("settings.followDevice") },
+            { value: "light", label: t("settings.lightTheme") },
+            { value: "dark", label: t("settings.darkTheme") }
+          ]}
           onChange={value => preferences.setState({ theme: value })}
         />
       </Group>

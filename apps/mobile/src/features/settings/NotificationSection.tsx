@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { ActivityIndicator } from "react-native-paper";
 import { useStore } from "zustand";
 import { Banner } from "../../components/ui/Banner";
 import { Group, SectionHeading } from "../../components/ui/Group";
+import { Spinner } from "../../components/ui/Spinner";
 import { useToast } from "../../components/ui/ToastProvider";
 import { useServices } from "../../hooks/useServices";
 import { useCurrentUser, useWorkspace } from "../../hooks/useWorkspace";
@@ -92,7 +92,7 @@ function TestNotificationRow(): ReactElement {
     <SettingsRow
       icon="bell-ring"
       title={t("settings.sendTest")}
-      trailing={isSending && <ActivityIndicator size={18} />}
+      trailing={isSending && <Spinner />}
       onPress={() => void sendTestNotification()}
     />
   );

@@ -3,8 +3,10 @@ import { StyleSheet, View } from "react-native";
 import { Switch } from "react-native-paper";
 import { GroupRow, type GroupRowProps } from "../../components/ui/Group";
 import { Icon } from "../../components/ui/Icon";
-import { OptionRow } from "../../components/ui/OptionRow";
-import { Sheet } from "../../components/ui/Sheet";
+import {
+  SelectSheet,
+  type SelectSheetProps
+} from "../../components/ui/SelectSheet";
 
 type RowProps = Pick<GroupRowProps, "icon" | "title">;
 
@@ -45,44 +47,22 @@ export function SwitchRow({
   );
 }
 
-interface ChoiceRowProps<Value extends string> extends RowProps {
-  value: Value;
-  /** The text of each value, in the order of the sheet. */
-  optionLabels: Record<Value, string>;
-  onChange: (value: Value) => void;
-}
-
-export function ChoiceRow<Value extends string>({
-  value,
-  optionLabels,
-  onChange,
-  ...rowProps
-}: ChoiceRowProps<Value>): ReactElement {
+export function SelectRow<Value extends string>({
+  icon,
+  ...sheetProps
+}: RowProps & Omit<SelectSheetProps<Value>, "onClose">): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-
-  function selectOption(option: Value): void {
-    setIsOpen(false);
-    onChange(option);
-  }
-
+  const { title, options, value } = sheetProps;
   return (
     <>
       <SettingsRow
-        {...rowProps}
-        detail={optionLabels[value]}
+        icon={icon}
+        title={title}
+        detail={options.find(option => option.value === value)?.label}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Sheet title={rowProps.title} onClose={() => setIsOpen(false)}>
-          {(Object.keys(optionLabels) as Value[]).map(option => (
-            <OptionRow
-              key={option}
-              label={optionLabels[option]}
-              isSelected={option === value}
-              onPress={() => selectOption(option)}
-            />
-          ))}
-        </Sheet>
+        <SelectSheet {...sheetProps} onClose={() => setIsOpen(false)} />
       )}
     </>
   );

@@ -1,6 +1,6 @@
 import type { Records } from "@trato/shared/api";
 import type { VariableValues } from "@trato/shared/messageVariables";
-import { createSearchMatcher, isSearchableQuery } from "@trato/shared/search";
+import { filterByQuery } from "@trato/shared/search";
 import { fillTemplate } from "@trato/shared/templateFilling";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -73,12 +73,10 @@ function TemplateList({
     params: [channelId],
     orderBy: "payload ->> 'unsupported_reason' IS NOT NULL, payload ->> 'name'"
   });
-  const matchesQuery = createSearchMatcher(query);
-  const matches = isSearchableQuery(query)
-    ? templates.filter(item =>
-        matchesQuery([formatIdentifier(item.name), item.body])
-      )
-    : templates;
+  const matches = filterByQuery(templates, query, item => [
+    item.name,
+    item.body
+  ]);
 
   function buildLabel({ id, name, language }: Template): string {
     const hasTranslation = templates.some(
