@@ -113,13 +113,22 @@ it("offers another app for a PDF that cannot be shown", async () => {
   expect(device.platform.media.exporter.openFile).toHaveBeenCalledTimes(1);
 });
 
-it("shows a download's progress, and opens nothing when it is cancelled", async () => {
+it("shows a download's progress", async () => {
   const { size } = addDocument(SPREADSHEET);
   await openDocuments();
   const transfer = suspendNextTransfer(device, "downloadFile");
   await pressText(SPREADSHEET.name);
+
   act(() => transfer.reportProgress(size / 2));
+
   expect(screen.getByText("Baixando… 50%")).toBeOnTheScreen();
+});
+
+it("opens nothing when the download is cancelled", async () => {
+  addDocument(SPREADSHEET);
+  await openDocuments();
+  suspendNextTransfer(device, "downloadFile");
+  await pressText(SPREADSHEET.name);
 
   await pressLabel("Cancelar download");
 

@@ -90,7 +90,7 @@ it("resolves the name of the contact's company", async () => {
   );
 });
 
-it("highlights an unresolved variable and disables Send", async () => {
+it("highlights an unresolved variable", async () => {
   await insertQuickReply("Nota fiscal");
 
   expect(screen.getByLabelText("Completar {company.name}")).toBeOnTheScreen();
@@ -98,6 +98,11 @@ it("highlights an unresolved variable and disables Send", async () => {
     start: 11,
     end: 25
   });
+});
+
+it("disables Send while a variable is unresolved", async () => {
+  await insertQuickReply("Nota fiscal");
+
   expect(screen.getByLabelText("Enviar")).toBeDisabled();
 });
 

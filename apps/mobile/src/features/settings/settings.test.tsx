@@ -58,13 +58,21 @@ it("refuses an empty name", async () => {
   expect(getServerUser().name).toBe("Bruno Lima");
 });
 
-it("saves the availability and shows it on the header's avatar", async () => {
+it("saves the availability", async () => {
+  await openSettings();
+
+  await pressText("Ausente");
+  await flushPromises();
+
+  expect(getServerUser().status).toBe("away");
+});
+
+it("shows the availability on the header's avatar", async () => {
   await openSettings();
 
   await pressText("Ausente");
   await pressLabel("Voltar");
 
-  expect(getServerUser().status).toBe("away");
   expect(screen.getByLabelText("Ajustes")).toHaveAccessibilityValue({
     text: "Ausente"
   });

@@ -213,16 +213,23 @@ it("says that it waits for the customer after a template", async () => {
   ).toBeOnTheScreen();
 });
 
-it("offers another template, and does not wait, after a rejected one", async () => {
-  scenario.server.http.injectFaults("post", THREAD_PATH, [
-    { status: 409, code: "template_unavailable" }
-  ]);
-  await openTemplateForm();
+describe("after a rejected template", () => {
+  beforeEach(async () => {
+    scenario.server.http.injectFaults("post", THREAD_PATH, [
+      { status: 409, code: "template_unavailable" }
+    ]);
+    await openTemplateForm();
+    await pressText("Enviar");
+    await screen.findByLabelText("Não enviada");
+  });
 
-  await pressText("Enviar");
+  it("offers another one", () => {
+    expect(screen.getByText("Escolher outro modelo")).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText("Escolher outro modelo")).toBeOnTheScreen();
-  expect(screen.queryByText(/assim que o cliente responder/)).toBeNull();
+  it("does not wait for the customer's reply", () => {
+    expect(screen.queryByText(/assim que o cliente responder/)).toBeNull();
+  });
 });
 
 it("restores the text field when the customer replies", async () => {

@@ -86,7 +86,7 @@ it("sends an attachment that was queued before a restart", async () => {
   ]);
 });
 
-it("reports progress, and holds the message until the upload ends", async () => {
+it("reports the sent fraction", async () => {
   const transfer = suspendNextTransfer(device, "uploadFile");
   const upload = await sendAttachment();
 
@@ -95,6 +95,13 @@ it("reports progress, and holds the message until the upload ends", async () => 
   expect(device.workspace.uploader.progress.getState()).toEqual({
     [upload.mediaId]: 0.5
   });
+});
+
+it("does not send the message during its upload", async () => {
+  suspendNextTransfer(device, "uploadFile");
+
+  await sendAttachment();
+
   expect(listMessageRequests()).toEqual([]);
 });
 
