@@ -8,7 +8,6 @@ import {
 } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 import { ConfirmProvider } from "../components/ui/ConfirmProvider";
-import { ToastProvider } from "../components/ui/ToastProvider";
 import { ServicesContext } from "../hooks/useServices";
 import type { PlatformAdapters } from "../platform/adapters";
 import { getAppServices } from "../services/appServices";
@@ -32,13 +31,11 @@ export function App({
             <KeyboardProvider>
               <ThemeProvider>
                 <ConfirmProvider>
-                  <ToastProvider>
-                    <ErrorBoundary
-                      onReload={() => services.session.rebuildCache()}
-                    >
-                      <SessionGate />
-                    </ErrorBoundary>
-                  </ToastProvider>
+                  <ErrorBoundary
+                    onReload={() => services.session.rebuildCache()}
+                  >
+                    <SessionGate />
+                  </ErrorBoundary>
                 </ConfirmProvider>
               </ThemeProvider>
             </KeyboardProvider>

@@ -4,7 +4,7 @@ import {
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useEffect, useState, type ReactElement, type ReactNode } from "react";
-import { Portal } from "react-native-paper";
+import { ToastProvider } from "../components/ui/ToastProvider";
 import { ContactScreen } from "../features/contacts/ContactScreen";
 import { ConversationScreen } from "../features/conversation/ConversationScreen";
 import { DocumentsScreen } from "../features/documents/DocumentsScreen";
@@ -61,8 +61,8 @@ export function RootNavigator({ pendingLink, children }: Props): ReactElement {
       onStateChange={reportOpenConversation}
       theme={buildNavigationTheme(useTheme())}
     >
-      {/* Sheets render here, where they can use the workspace and navigation. */}
-      <Portal.Host>
+      {/* Toasts and sheets render here, where they can use the workspace and navigation. */}
+      <ToastProvider>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen
@@ -87,7 +87,7 @@ export function RootNavigator({ pendingLink, children }: Props): ReactElement {
           <Stack.Screen name="FailedWrites" component={FailedWritesScreen} />
         </Stack.Navigator>
         {children}
-      </Portal.Host>
+      </ToastProvider>
     </NavigationContainer>
   );
 }

@@ -7,6 +7,7 @@ import {
 } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
+import { Portal } from "react-native-paper";
 import { useRequiredContext } from "../../hooks/useRequiredContext";
 import { DARK_THEME, GUTTER } from "../../styles/theme";
 import { createThemedStyles, ThemeContext } from "../../styles/useTheme";
@@ -27,6 +28,7 @@ export function useToast(): (toast: Toast) => void {
   return useRequiredContext(ToastContext);
 }
 
+/** Sheets use the same portal host, so whichever of a toast and a sheet is newer is on top. */
 export function ToastProvider({
   children
 }: {
@@ -43,13 +45,17 @@ export function ToastProvider({
 
   return (
     <ToastContext value={setToast}>
-      {children}
-      {toast && (
-        // Dark in both themes: a white toast is hard to see above white rows and bubbles.
-        <ThemeContext value={DARK_THEME}>
-          <ToastBar {...toast} onClose={() => setToast(null)} />
-        </ThemeContext>
-      )}
+      <Portal.Host>
+        {children}
+        {toast && (
+          <Portal key={toast.text}>
+            {/* Dark in both themes: a white toast is hard to see above white rows and bubbles. */}
+            <ThemeContext value={DARK_THEME}>
+              <ToastBar {...toast} onClose={() => setToast(null)} />
+            </ThemeContext>
+          </Portal>
+        )}
+      </Portal.Host>
     </ToastContext>
   );
 }

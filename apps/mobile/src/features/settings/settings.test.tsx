@@ -204,3 +204,13 @@ it("signs out after a confirmation", async () => {
 
   expect(await screen.findByText("Entrar")).toBeOnTheScreen();
 });
+
+it("removes the toast at sign-out", async () => {
+  await openSettings();
+  await pressText("Armazenamento");
+  const toast = screen.getByText("Não há nada para limpar.");
+
+  await act(() => device.session.signOut());
+
+  expect(toast).not.toBeOnTheScreen();
+});
