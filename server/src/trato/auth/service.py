@@ -4,7 +4,7 @@ from collections.abc import Collection
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, func, select
+from sqlalchemy import any_, bindparam, delete, func, select
 from sqlalchemy.orm import Session
 
 from trato.auth.actor import Actor
@@ -20,6 +20,7 @@ from trato.users.models import User
 
 SESSION_IDLE_TIMEOUT = timedelta(days=90)
 
+_SELECT_SESSION_IDS = select(DeviceSession.id).where(DeviceSession.id == any_(bindparam("ids")))
 _SELECT_ACTOR = (
     select(
         EventCounter.last_sequence,
@@ -102,6 +103,4 @@ def revoke_user_sessions(session: Session, user: User) -> None:
 def filter_unrevoked_session_ids(
     session: Session, device_session_ids: Collection[UUID]
 ) -> set[UUID]:
-    return set(
-        session.scalars(select(DeviceSession.id).where(DeviceSession.id.in_(device_session_ids)))
-    )
+    return set(session.connection().scalars(_SELECT_SESSION_IDS, {"ids": list(device_session_ids)}))

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete, select, tuple_
+from sqlalchemy import bindparam, delete, select, tuple_
 from sqlalchemy.orm import Session
 
 from trato.contacts.events import publish_contact
@@ -19,6 +19,14 @@ _PLACEHOLDER_PREFIXES = {
     IdentityKind.MESSENGER_USER_ID: "Messenger",
     IdentityKind.INSTAGRAM_USER_ID: "Instagram",
 }
+_SELECT_CONTACTS_BY_IDENTITY = (
+    select(ContactIdentity.kind, Contact)
+    .join(Contact, Contact.id == ContactIdentity.contact_id)
+    .where(
+        ContactIdentity.org_id == bindparam("org_id"),
+        tuple_(ContactIdentity.kind, ContactIdentity.value).in_(bindparam("identities")),
+    )
+)
 
 
 @dataclass(frozen=True)
@@ -163,14 +171,8 @@ def _find_contacts_by_identity(
     session: Session, org_id: UUID, identities: Mapping[IdentityKind, str]
 ) -> dict[IdentityKind, Contact]:
     """Return the contact of each stored identity, in the order of `identities`."""
-    rows = session.execute(
-        select(ContactIdentity.kind, Contact)
-        .join(Contact, Contact.id == ContactIdentity.contact_id)
-        .where(
-            ContactIdentity.org_id == org_id,
-            tuple_(ContactIdentity.kind, ContactIdentity.value).in_(list(identities.items())),
-        )
-    )
+    parameters = {"org_id": org_id, "identities": list(identities.items())}
+    rows = session.execute(_SELECT_CONTACTS_BY_IDENTITY, parameters)
     contacts_by_kind = {row.kind: row.Contact for row in rows}
     return {kind: contacts_by_kind[kind] for kind in identities if kind in contacts_by_kind}
 

@@ -1,9 +1,10 @@
 """Loading, idempotent creation and versioned updates of an organization's records."""
 
-from typing import TypeVar
+from functools import cache
+from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import Select, bindparam, func, select
 from sqlalchemy.orm import Mapped, Session, mapped_column
 
 from trato.core.errors import ConflictError, InvalidFieldError, NotFoundError
@@ -13,6 +14,9 @@ from trato.idempotency.models import Tombstone
 
 RecordT = TypeVar("RecordT", bound=TenantModel)
 
+_ACQUIRE_ADVISORY_LOCK = select(
+    func.pg_advisory_xact_lock(func.hashtextextended(bindparam("key"), 0))
+)
 _SELECT_TOMBSTONE = select(Tombstone.id).filter_by(
     org_id=bindparam("org_id"), record_id=bindparam("record_id")
 )
@@ -27,10 +31,17 @@ class Versioned:
 def find_record(
     session: Session, org_id: UUID, model: type[RecordT], record_id: UUID, *, lock: bool = False
 ) -> RecordT | None:
-    statement = select(model).where(model.org_id == org_id, model.id == record_id)
+    parameters = {"org_id": org_id, "record_id": record_id}
+    record: RecordT | None = session.scalar(_select_record(model, lock=lock), parameters)
+    return record
+
+
+@cache
+def _select_record(model: type[TenantModel], *, lock: bool) -> Select[Any]:
+    statement = select(model).filter_by(org_id=bindparam("org_id"), id=bindparam("record_id"))
     if lock:
         statement = statement.with_for_update(of=model, key_share=True)
-    return session.scalar(statement.execution_options(populate_existing=True))
+    return statement.execution_options(populate_existing=True, prepare=True)
 
 
 def load_record(
@@ -52,7 +63,7 @@ def require_reference(
 
 def acquire_advisory_lock(session: Session, key: str) -> None:
     """Serialize the transactions that are about to insert a row with the unique value `key`."""
-    session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(key, 0))))
+    session.execute(_ACQUIRE_ADVISORY_LOCK, {"key": key})
 
 
 def find_created_record(

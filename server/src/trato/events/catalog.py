@@ -4,11 +4,11 @@ import operator
 from functools import reduce
 from typing import TYPE_CHECKING, Annotated, Any
 
-from pydantic import Field
+from pydantic import Field, TypeAdapter
 
 from trato.core.domains import import_domain_modules
 from trato.core.schemas import OutputSchema
-from trato.events.schemas import RecordRemoved
+from trato.events.schemas import BaseEvent, RecordRemoved
 
 _EVENT_TYPES = [
     RecordRemoved,
@@ -19,6 +19,8 @@ if TYPE_CHECKING:
     Event = Any
 else:
     Event = Annotated[reduce(operator.or_, _EVENT_TYPES), Field(discriminator="type")]
+
+EVENT_ADAPTER: TypeAdapter[BaseEvent] = TypeAdapter(Event)
 
 
 class EventPage(OutputSchema):

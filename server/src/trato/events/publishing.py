@@ -4,18 +4,32 @@ from typing import Any
 from uuid import UUID
 
 import structlog
+from pydantic_core import to_json
 from redis import RedisError
-from sqlalchemy import event, insert, update
+from sqlalchemy import event, text
 from sqlalchemy.orm import Session
 
 from trato.core.runtime import get_session_runtime
 from trato.core.settings import Settings
-from trato.events.models import EventCounter, StoredEvent
 from trato.events.schemas import BaseEvent, RecordReference, RecordRemoved
 from trato.idempotency.models import Tombstone
 
 # Key in `Session.info` of the newest event sequence that the session's results include.
 SEQUENCE_INFO_KEY = "event_sequence"
+
+# One statement, so that the counter's row lock is held for one round trip before the commit.
+_APPEND_EVENTS = text("""
+    WITH counter AS (
+        UPDATE event_counters SET last_sequence = last_sequence + :event_count
+        WHERE org_id = :org_id
+        RETURNING org_id, last_sequence - :event_count AS previous_sequence
+    )
+    INSERT INTO events (org_id, sequence, payload, conversation_id, user_id)
+    SELECT org_id, previous_sequence + position, payload, conversation_id, user_id
+    FROM counter, jsonb_to_recordset(:events)
+        AS item(position int, payload jsonb, conversation_id uuid, user_id uuid)
+    RETURNING sequence
+""").execution_options(prepare=True)
 
 logger = structlog.get_logger()
 
@@ -37,7 +51,7 @@ def publish_event(
     pending_rows = session.info.setdefault("pending_events", {}).setdefault(org_id, [])
     pending_rows.append(
         {
-            "org_id": org_id,
+            "position": len(pending_rows) + 1,
             "payload": payload.model_dump(mode="json", exclude={"sequence"}),
             "conversation_id": conversation_id,
             "user_id": user_id,
@@ -77,18 +91,9 @@ def _append_pending_events(session: Session) -> None:
     for org_id, rows in sorted(rows_by_org_id.items()):
         # The counter is the last lock that a transaction takes, so it is held briefly.
         session.flush()
-        last_sequence = session.execute(
-            update(EventCounter)
-            .where(EventCounter.org_id == org_id)
-            .values(last_sequence=EventCounter.last_sequence + len(rows))
-            .returning(EventCounter.last_sequence)
-        ).scalar_one()
-        first_sequence = last_sequence - len(rows) + 1
-        session.connection().execute(
-            insert(StoredEvent),
-            [{**row, "sequence": sequence} for sequence, row in enumerate(rows, first_sequence)],
-        )
-        session.info[SEQUENCE_INFO_KEY] = last_sequence
+        parameters = {"org_id": org_id, "event_count": len(rows), "events": to_json(rows).decode()}
+        sequences = session.connection().scalars(_APPEND_EVENTS, parameters)
+        session.info[SEQUENCE_INFO_KEY] = max(sequences)
 
 
 @event.listens_for(Session, "after_commit")

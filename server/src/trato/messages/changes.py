@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from datetime import datetime, timedelta
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -21,6 +21,10 @@ from trato.providers.interface import InboundChange
 
 # Meta redelivers a webhook for up to 7 days.
 CHANGE_RETENTION = timedelta(days=8)
+
+_SELECT_CHANGES = select(MessageChange).filter_by(
+    org_id=bindparam("org_id"), provider_message_id=bindparam("provider_message_id")
+)
 
 
 def apply_change(
@@ -44,12 +48,8 @@ def apply_change(
 
 def apply_earlier_changes(session: Session, message: Message) -> None:
     """Apply to the new `message` the changes that arrived before it."""
-    for change in session.scalars(
-        select(MessageChange).where(
-            MessageChange.org_id == message.org_id,
-            MessageChange.provider_message_id == message.provider_message_id,
-        )
-    ):
+    parameters = {"org_id": message.org_id, "provider_message_id": message.provider_message_id}
+    for change in session.scalars(_SELECT_CHANGES, parameters):
         if message.kind != MessageKind.DELETED:
             _modify_message(session, message, change)
         change.value = None

@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from trato.channels.models import Channel
@@ -21,6 +21,12 @@ from trato.messages.events import publish_message
 from trato.messages.models import Direction, MediaStatus, Message, MessageKind, MessageStatus
 from trato.notifications.service import notify_inbound_message
 from trato.providers.interface import IdentityChange, InboundMessage
+
+_SELECT_MESSAGE_ID = select(Message.id).filter_by(
+    org_id=bindparam("org_id"),
+    provider_message_id=bindparam("provider_message_id"),
+    part_index=bindparam("part_index"),
+)
 
 
 def store_inbound_message(
@@ -102,10 +108,5 @@ def _find_message_id(
 ) -> UUID | None:
     if provider_message_id is None:
         return None
-    return session.scalar(
-        select(Message.id).where(
-            Message.org_id == org_id,
-            Message.provider_message_id == provider_message_id,
-            Message.part_index == part_index,
-        )
-    )
+    key = {"org_id": org_id, "provider_message_id": provider_message_id, "part_index": part_index}
+    return session.scalar(_SELECT_MESSAGE_ID, key)

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, and_, bindparam, func, or_, select
+from sqlalchemy import ColumnElement, and_, any_, bindparam, func, or_, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -46,7 +46,22 @@ _SELECT_RECIPIENT_IDS = (
     .where(Conversation.id == bindparam("conversation_id"))
     .execution_options(prepare=True)
 )
-_INSERT_NOTIFICATIONS = insert(Notification).on_conflict_do_nothing().returning(Notification)
+_OPTIONAL_COLUMNS = ["conversation_id", "message_id", "follow_up_id", "due_at"]
+_SELECT_NEW_ROWS = select(
+    func.gen_random_uuid().label("id"),
+    User.org_id,
+    User.id.label("user_id"),
+    *(
+        bindparam(name, type_=Notification.__table__.columns[name].type).label(name)
+        for name in ["kind", *_OPTIONAL_COLUMNS]
+    ),
+).where(User.id == any_(bindparam("user_ids")))
+_INSERT_NOTIFICATIONS = (
+    insert(Notification)
+    .from_select(_SELECT_NEW_ROWS.selected_columns.keys(), _SELECT_NEW_ROWS)
+    .on_conflict_do_nothing()
+    .returning(*Notification.__table__.columns)
+)
 _SELECT_IPHONE_REGISTRATIONS = (
     select(PushRegistration.id, DeviceSession.user_id)
     .join(DeviceSession, DeviceSession.id == PushRegistration.id)
@@ -105,10 +120,9 @@ def create_notifications(
     """Notify `user_ids`, except those who were notified of the same `due_at` before."""
     if not user_ids:
         return
-    notifications = session.scalars(
-        _INSERT_NOTIFICATIONS,
-        [{"org_id": org_id, "user_id": user_id, "kind": kind, **columns} for user_id in user_ids],
-    ).all()
+    parameters = dict.fromkeys(_OPTIONAL_COLUMNS) | columns | {"kind": kind, "user_ids": user_ids}
+    session.flush()
+    notifications = session.connection().execute(_INSERT_NOTIFICATIONS, parameters).all()
     for notification in notifications:
         publish_event(
             session,
@@ -118,20 +132,18 @@ def create_notifications(
             user_id=notification.user_id,
         )
     if get_session_runtime(session).settings.push_gateway_url:
-        _schedule_deliveries(session, notifications)
+        _schedule_deliveries(session, org_id, {item.user_id: item.id for item in notifications})
 
 
-def _schedule_deliveries(session: Session, notifications: Sequence[Notification]) -> None:
-    notifications_by_user_id = {item.user_id: item for item in notifications}
-    rows = session.execute(
-        _SELECT_IPHONE_REGISTRATIONS, {"user_ids": list(notifications_by_user_id)}
-    )
-    for registration_id, user_id in rows:
-        notification = notifications_by_user_id[user_id]
+def _schedule_deliveries(
+    session: Session, org_id: UUID, notification_ids_by_user_id: dict[UUID, UUID]
+) -> None:
+    parameters = {"user_ids": list(notification_ids_by_user_id)}
+    for registration_id, user_id in session.execute(_SELECT_IPHONE_REGISTRATIONS, parameters):
         delivery = PushDelivery(
             id=uuid4(),
-            org_id=notification.org_id,
-            notification_id=notification.id,
+            org_id=org_id,
+            notification_id=notification_ids_by_user_id[user_id],
             registration_id=registration_id,
         )
         session.add(delivery)

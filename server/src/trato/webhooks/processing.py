@@ -4,7 +4,7 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 import structlog
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session
 
 from trato.channels.models import Channel
@@ -31,6 +31,19 @@ from trato.webhooks.models import Webhook
 PROCESSING_TASK = "webhooks.process"
 # With exponential backoff, the attempts span about three days.
 MAX_PROCESSING_ATTEMPTS = 18
+
+_IS_PENDING = (Webhook.channel_id == bindparam("channel_id")) & (
+    Webhook.next_attempt_at <= func.now()
+)
+_SELECT_OLDEST_ID = (
+    select(Webhook.id).where(_IS_PENDING).order_by(Webhook.sequence).limit(1).correlate()
+)
+_LOCK_OLDEST = (
+    select(Webhook, Channel)
+    .join(Channel, Channel.id == Webhook.channel_id)
+    .where(Webhook.id == _SELECT_OLDEST_ID.scalar_subquery(), _IS_PENDING)
+    .with_for_update(of=Webhook, skip_locked=True)
+)
 
 logger = structlog.get_logger()
 
@@ -60,17 +73,11 @@ def _process_next_webhook(runtime: Runtime, channel_id: UUID) -> bool:
     worker holds it, that worker also takes the later ones; waiting for it instead would let one
     busy channel occupy every worker thread.
     """
-    is_pending = (Webhook.channel_id == channel_id) & (Webhook.next_attempt_at <= func.now())
-    select_oldest_id = select(Webhook.id).where(is_pending).order_by(Webhook.sequence).limit(1)
     with runtime.sessions.begin() as session:
-        webhook = session.scalar(
-            select(Webhook)
-            .where(Webhook.id == select_oldest_id.scalar_subquery(), is_pending)
-            .with_for_update(skip_locked=True)
-        )
-        if webhook is None:
+        row = session.execute(_LOCK_OLDEST, {"channel_id": channel_id}).first()
+        if row is None:
             return False
-        channel = session.get_one(Channel, channel_id)
+        webhook, channel = row
         is_applied = _apply_webhook(runtime, channel, webhook)
         webhook.next_attempt_at = None
         if is_applied:

@@ -2,7 +2,7 @@
 
 import hmac
 
-from sqlalchemy import Text, any_, literal, or_, select
+from sqlalchemy import Text, any_, bindparam, or_, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
 
@@ -13,6 +13,12 @@ from trato.core.settings import Settings
 from trato.providers.payloads import PayloadNode, parse_payload
 from trato.webhooks.models import Webhook
 from trato.webhooks.processing import enqueue_processing
+
+_ANY_ID = any_(bindparam("ids", type_=ARRAY(Text)))
+_SELECT_ADDRESSED_CHANNELS = select(Channel).where(
+    Channel.encrypted_credentials.is_not(None),
+    or_(Channel.external_id == _ANY_ID, Channel.business_account_id == _ANY_ID),
+)
 
 
 def get_verify_token(settings: Settings) -> str:
@@ -54,15 +60,4 @@ def _find_addressed_channels(session: Session, envelope: PayloadNode) -> list[Ch
         addressed_ids.add(entry.get_text("id"))
         for change in entry.get_items("changes"):
             addressed_ids.add(change.get_text("value", "metadata", "phone_number_id"))
-    any_addressed_id = any_(literal(list(addressed_ids), ARRAY(Text)))
-    return list(
-        session.scalars(
-            select(Channel).where(
-                Channel.encrypted_credentials.is_not(None),
-                or_(
-                    Channel.external_id == any_addressed_id,
-                    Channel.business_account_id == any_addressed_id,
-                ),
-            )
-        )
-    )
+    return list(session.scalars(_SELECT_ADDRESSED_CHANNELS, {"ids": list(addressed_ids)}))
