@@ -7,6 +7,7 @@ from importlib.metadata import version
 
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
+from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.staticfiles import StaticFiles
 
 from trato.core.domains import import_domain_modules
@@ -21,6 +22,16 @@ from trato.web.body_limits import BodyLimitMiddleware
 from trato.web.errors import build_error_response
 from trato.web.pages import STATIC_DIRECTORY
 
+_UNCOMPRESSED_TYPES = (
+    # A file keeps its Content-Length, from which the app shows a download's progress.
+    "application/octet-stream",
+    "application/pdf",
+    "audio/*",
+    "image/*",
+    "video/*",
+    # A page holds a CSRF token beside reflected input, which compression would leak (BREACH).
+    "text/html",
+)
 _PROBLEM_RESPONSE = {
     "model": Problem,
     "description": "An error, identified by `code`.",
@@ -55,6 +66,7 @@ def create_app(settings: Settings) -> FastAPI:
     # The last middleware added is the outermost.
     app.add_middleware(EventSequenceMiddleware)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(GZipMiddleware, compresslevel=1, exclude_content_types=_UNCOMPRESSED_TYPES)
     app.add_middleware(
         CORSMiddleware,
         allow_origins=settings.cors_origins,
