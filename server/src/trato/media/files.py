@@ -16,7 +16,7 @@ from trato.media.images import inspect_image
 from trato.media.models import Media
 from trato.media.naming import normalize_file_name, normalize_mime, split_extension
 from trato.media.object_store import use_object_store
-from trato.media.recordings import M4A_MIME, inspect_recording, transcode_to_m4a
+from trato.media.recordings import M4A_MIME, process_recording
 
 MAX_FILE_BYTES = 100 * 1024 * 1024
 READ_CHUNK_BYTES = 256 * 1024
@@ -60,9 +60,9 @@ def store_file(
             media.width, media.height = image.width, image.height
             media.thumbnail_key = f"{media.object_key}.thumbnail"
             store.put(media.thumbnail_key, image.thumbnail)
-        elif recording := inspect_recording(source):
+        elif recording := process_recording(source, media.mime, transcoded.name):
             media.duration_s = recording.duration_s
-            if recording.needs_transcoding and transcode_to_m4a(source, transcoded.name):
+            if recording.is_transcoded:
                 source, media.mime = transcoded, M4A_MIME
                 media.file_name = f"{split_extension(media.file_name)[0]}.m4a"
         media.size = source.seek(0, SEEK_END)

@@ -1,78 +1,46 @@
-"""Duration of audio and video, and transcoding of audio that iOS cannot play."""
+"""Duration of audio and video, and transcoding of audio that iOS cannot play.
 
+FFmpeg runs in a child process, so that it takes no memory from the API or the worker, and a file
+that crashes it is only stored unchanged.
+"""
+
+import json
+import shutil
+import subprocess
+import sys
 from dataclasses import dataclass
+from tempfile import NamedTemporaryFile
 from typing import IO
-
-import av
-from av.container import InputContainer
-from av.stream import Disposition
 
 M4A_MIME = "audio/mp4"
 MAX_TRANSCODED_SECONDS = 3600
+TRANSCODER_TIMEOUT_SECONDS = 300
 
-_SAMPLE_RATE = 48_000
-_BIT_RATE_PER_CHANNEL = 48_000
-# Playlist demuxers are excluded, because they open the paths and URLs that a file names.
-_ALLOWED_DEMUXERS = "ogg,matroska,mov,mp3,aac,wav,flac,amr,asf,caf"
-_IOS_DEMUXERS = {"mov", "mp3", "aac", "wav", "flac", "caf"}
-_IOS_CODEC_PREFIXES = ("aac", "mp3", "alac", "flac", "pcm_")
+_TRANSCODER_COMMAND = [sys.executable, "-P", "-m", "trato.media.transcoder"]
+# A voice note with no extension has the generic type.
+_RECORDING_MIME_PREFIXES = ("audio/", "video/", "application/ogg", "application/octet-stream")
 
 
 @dataclass(frozen=True)
 class RecordingDetails:
     duration_s: int | None
-    needs_transcoding: bool
+    is_transcoded: bool
 
 
-def inspect_recording(source: IO[bytes]) -> RecordingDetails | None:
-    """Return None unless the content of `source` is audio or video."""
-    try:
-        with _open_container(source) as container:
-            duration = container.duration
-            return RecordingDetails(
-                duration_s=max(1, round(duration / av.time_base)) if duration else None,
-                needs_transcoding=_needs_transcoding(container),
-            )
-    except (av.FFmpegError, OSError):
+def process_recording(source: IO[bytes], mime: str, output_path: str) -> RecordingDetails | None:
+    """Return None unless `source` is audio or video. Transcoded audio goes to `output_path`."""
+    if not mime.startswith(_RECORDING_MIME_PREFIXES):
         return None
-
-
-def transcode_to_m4a(source: IO[bytes], output_path: str) -> bool:
-    """Return False if `source` is undecodable or longer than MAX_TRANSCODED_SECONDS."""
-    decoded_seconds = 0.0
-    try:
-        with (
-            _open_container(source) as container,
-            # faststart puts the index first, so that playback starts during the download.
-            av.open(output_path, "w", "ipod", options={"movflags": "faststart"}) as output,
-        ):
-            layout = "mono" if container.streams.audio[0].codec_context.channels == 1 else "stereo"
-            stream = output.add_stream("aac", rate=_SAMPLE_RATE, layout=layout)
-            stream.codec_context.bit_rate = _BIT_RATE_PER_CHANNEL * stream.codec_context.channels
-            for frame in container.decode(audio=0):
-                decoded_seconds += frame.samples / frame.sample_rate
-                if decoded_seconds > MAX_TRANSCODED_SECONDS:
-                    return False
-                # Recorders write irregular timestamps, which the MP4 muxer rejects.
-                frame.pts = None
-                output.mux(stream.encode(frame))
-            output.mux(stream.encode(None))
-    except av.FFmpegError:
-        return False
-    return decoded_seconds > 0
-
-
-def _open_container(source: IO[bytes]) -> InputContainer:
-    source.seek(0)
-    return av.open(source, "r", options={"format_whitelist": _ALLOWED_DEMUXERS})
-
-
-def _needs_transcoding(container: InputContainer) -> bool:
-    streams = container.streams
-    has_video = any(Disposition.attached_pic not in item.disposition for item in streams.video)
-    # codec_context is None when FFmpeg has no decoder for the stream.
-    if has_video or not streams.audio or not streams.audio[0].codec_context:
-        return False
-    demuxer_name = container.format.name.split(",")[0]
-    codec_name = streams.audio[0].codec_context.name
-    return demuxer_name not in _IOS_DEMUXERS or not codec_name.startswith(_IOS_CODEC_PREFIXES)
+    with NamedTemporaryFile() as input_file:
+        source.seek(0)
+        shutil.copyfileobj(source, input_file)
+        input_file.flush()
+        command = [*_TRANSCODER_COMMAND, input_file.name, output_path, str(MAX_TRANSCODED_SECONDS)]
+        try:
+            # FFmpeg's errors quote the file's content, so they stay out of the log.
+            output = subprocess.check_output(
+                command, stderr=subprocess.DEVNULL, timeout=TRANSCODER_TIMEOUT_SECONDS
+            )
+        except subprocess.SubprocessError:
+            return None
+    return RecordingDetails(**json.loads(output))
