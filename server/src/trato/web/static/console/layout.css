@@ -147,7 +147,7 @@ body:has(#menu:popover-open) :is(main, .organization) {
     display: none;
   }
 
-  #menu {
+  #menu:not(:popover-open) {
     position: static;
     display: flex;
     flex: 1;
