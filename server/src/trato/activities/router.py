@@ -7,8 +7,9 @@ from trato.activities.schemas import ActivityOut, ActivityQuery
 from trato.auth.dependencies import CurrentActor
 from trato.core.dependencies import DatabaseSession
 from trato.core.pagination import Page
+from trato.core.routing import TransactionRoute
 
-router = APIRouter(prefix="/activities", tags=["activities"])
+router = APIRouter(prefix="/activities", tags=["activities"], route_class=TransactionRoute)
 
 
 @router.get("")

@@ -8,9 +8,10 @@ from trato.cards import moves, service
 from trato.cards.schemas import CardCreate, CardMove, CardOut, CardQuery, CardUpdate
 from trato.core.dependencies import DatabaseSession
 from trato.core.pagination import Page
+from trato.core.routing import TransactionRoute
 from trato.idempotency.dependencies import IsReplay
 
-router = APIRouter(prefix="/cards", tags=["cards"])
+router = APIRouter(prefix="/cards", tags=["cards"], route_class=TransactionRoute)
 
 
 @router.get("")

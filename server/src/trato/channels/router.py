@@ -5,8 +5,9 @@ from trato.channels import service
 from trato.channels.schemas import ChannelOut
 from trato.core.dependencies import DatabaseSession
 from trato.core.pagination import Page
+from trato.core.routing import TransactionRoute
 
-router = APIRouter(prefix="/channels", tags=["channels"])
+router = APIRouter(prefix="/channels", tags=["channels"], route_class=TransactionRoute)
 
 
 @router.get("")

@@ -8,9 +8,10 @@ from trato.companies import service
 from trato.companies.schemas import CompanyCreate, CompanyOut, CompanyUpdate
 from trato.core.dependencies import DatabaseSession
 from trato.core.pagination import Page, PageQuery
+from trato.core.routing import TransactionRoute
 from trato.idempotency.dependencies import IsReplay
 
-router = APIRouter(prefix="/companies", tags=["companies"])
+router = APIRouter(prefix="/companies", tags=["companies"], route_class=TransactionRoute)
 
 
 @router.get("")

@@ -15,9 +15,10 @@ from trato.contacts.schemas import (
 from trato.conversations.schemas import ConversationOut
 from trato.core.dependencies import DatabaseSession
 from trato.core.pagination import Page
+from trato.core.routing import TransactionRoute
 from trato.idempotency.dependencies import IsReplay
 
-router = APIRouter(prefix="/contacts", tags=["contacts"])
+router = APIRouter(prefix="/contacts", tags=["contacts"], route_class=TransactionRoute)
 
 
 @router.get("")

@@ -31,11 +31,12 @@ async def _begin_transaction(connection: HTTPConnection) -> AsyncIterator[Sessio
             yield session
             has_succeeded = True
         finally:
-            # Neither cancellation nor a full thread pool may delay the release of row locks.
-            with CancelScope(shield=True):
-                await to_thread.run_sync(
-                    _end_transaction, session, has_succeeded, limiter=CapacityLimiter(1)
-                )
+            if session.in_transaction():
+                # Neither cancellation nor a full thread pool may delay the release of row locks.
+                with CancelScope(shield=True):
+                    await to_thread.run_sync(
+                        _end_transaction, session, has_succeeded, limiter=CapacityLimiter(1)
+                    )
 
 
 def _end_transaction(session: Session, has_succeeded: bool) -> None:

@@ -4,11 +4,12 @@ from fastapi import APIRouter, Query, WebSocket
 
 from trato.auth.dependencies import CurrentActor
 from trato.core.dependencies import CurrentRuntime, DatabaseSession
+from trato.core.routing import TransactionRoute
 from trato.events.catalog import EventPage
 from trato.events.service import read_event_pages
 from trato.events.socket import serve_socket
 
-router = APIRouter(prefix="/events", tags=["events"])
+router = APIRouter(prefix="/events", tags=["events"], route_class=TransactionRoute)
 
 
 @router.get("")

@@ -19,7 +19,14 @@ class FollowUp(Versioned, NamedSubjectRecord):
         build_tenant_foreign_key("owner_id", "users"),
         Index("ix_follow_ups_subject", "subject_id", "due_at"),
         Index("ix_follow_ups_open", "org_id", "due_at", "id", postgresql_where=_IS_OPEN),
-        Index("ix_follow_ups_open_by_owner", "owner_id", "due_at", "id", postgresql_where=_IS_OPEN),
+        Index(
+            "ix_follow_ups_open_by_owner",
+            "org_id",
+            "owner_id",
+            "due_at",
+            "id",
+            postgresql_where=_IS_OPEN,
+        ),
     )
 
     owner_id: Mapped[UUID]

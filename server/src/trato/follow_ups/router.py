@@ -6,11 +6,12 @@ from fastapi import APIRouter, Query
 from trato.auth.dependencies import CurrentActor
 from trato.core.dependencies import DatabaseSession
 from trato.core.pagination import Page
+from trato.core.routing import TransactionRoute
 from trato.follow_ups import service
 from trato.follow_ups.schemas import FollowUpCreate, FollowUpOut, FollowUpQuery, FollowUpUpdate
 from trato.idempotency.dependencies import IsReplay
 
-router = APIRouter(prefix="/follow-ups", tags=["follow-ups"])
+router = APIRouter(prefix="/follow-ups", tags=["follow-ups"], route_class=TransactionRoute)
 
 
 @router.get("")

@@ -6,10 +6,11 @@ from trato.auth.dependencies import CurrentActor
 from trato.conversations.schemas import ConversationOut
 from trato.core.dependencies import DatabaseSession
 from trato.core.pagination import Page
+from trato.core.routing import TransactionRoute
 from trato.indicators import service
 from trato.indicators.schemas import IndicatorConversationQuery, IndicatorScope, IndicatorsOut
 
-router = APIRouter(prefix="/indicators", tags=["indicators"])
+router = APIRouter(prefix="/indicators", tags=["indicators"], route_class=TransactionRoute)
 
 
 @router.get("")

@@ -6,11 +6,12 @@ from fastapi import APIRouter, Query
 from trato.auth.dependencies import CurrentActor
 from trato.core.dependencies import DatabaseSession
 from trato.core.pagination import Page
+from trato.core.routing import TransactionRoute
 from trato.idempotency.dependencies import IsReplay
 from trato.leads import service
 from trato.leads.schemas import LeadCreate, LeadOut, LeadQuery, LeadUpdate
 
-router = APIRouter(prefix="/leads", tags=["leads"])
+router = APIRouter(prefix="/leads", tags=["leads"], route_class=TransactionRoute)
 
 
 @router.get("")

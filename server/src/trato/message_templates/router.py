@@ -5,10 +5,11 @@ from fastapi import APIRouter, Query
 from trato.auth.dependencies import CurrentActor
 from trato.core.dependencies import DatabaseSession
 from trato.core.pagination import Page
+from trato.core.routing import TransactionRoute
 from trato.message_templates import service
 from trato.message_templates.schemas import TemplateOut, TemplateQuery
 
-router = APIRouter(prefix="/templates", tags=["templates"])
+router = APIRouter(prefix="/templates", tags=["templates"], route_class=TransactionRoute)
 
 
 @router.get("")

@@ -6,11 +6,16 @@ from fastapi import APIRouter, Query
 from trato.auth.dependencies import CurrentActor
 from trato.core.dependencies import DatabaseSession
 from trato.core.pagination import Page, PageQuery
+from trato.core.routing import TransactionRoute
 from trato.idempotency.dependencies import IsReplay
 from trato.messages import service
 from trato.messages.schemas import MessageCreate, MessageOut
 
-router = APIRouter(prefix="/conversations/{conversation_id}/messages", tags=["messages"])
+router = APIRouter(
+    prefix="/conversations/{conversation_id}/messages",
+    tags=["messages"],
+    route_class=TransactionRoute,
+)
 
 
 @router.get("")

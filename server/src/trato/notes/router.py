@@ -6,11 +6,12 @@ from fastapi import APIRouter, Query
 from trato.auth.dependencies import CurrentActor
 from trato.core.dependencies import DatabaseSession
 from trato.core.pagination import Page
+from trato.core.routing import TransactionRoute
 from trato.idempotency.dependencies import IsReplay
 from trato.notes import service
 from trato.notes.schemas import NoteCreate, NoteOut, NoteQuery, NoteUpdate
 
-router = APIRouter(prefix="/notes", tags=["notes"])
+router = APIRouter(prefix="/notes", tags=["notes"], route_class=TransactionRoute)
 
 
 @router.get("")

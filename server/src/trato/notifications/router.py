@@ -3,11 +3,12 @@ from fastapi import APIRouter
 from trato.auth.dependencies import CurrentActor
 from trato.core.dependencies import CurrentRuntime, DatabaseSession
 from trato.core.rate_limits import enforce_rate_limit
+from trato.core.routing import TransactionRoute
 from trato.notifications import registrations, service
 from trato.notifications.badge import count_unread_conversations
 from trato.notifications.schemas import BadgeOut, LocalRemindersUpdate
 
-router = APIRouter(prefix="/notifications", tags=["notifications"])
+router = APIRouter(prefix="/notifications", tags=["notifications"], route_class=TransactionRoute)
 
 
 @router.get("/badge")

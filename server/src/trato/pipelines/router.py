@@ -5,10 +5,11 @@ from fastapi import APIRouter
 from trato.auth.dependencies import CurrentActor
 from trato.core.dependencies import DatabaseSession
 from trato.core.pagination import Page
+from trato.core.routing import TransactionRoute
 from trato.pipelines import service
 from trato.pipelines.schemas import PipelineOut, StageTotal
 
-router = APIRouter(prefix="/pipelines", tags=["pipelines"])
+router = APIRouter(prefix="/pipelines", tags=["pipelines"], route_class=TransactionRoute)
 
 
 @router.get("")

@@ -4,10 +4,11 @@ from fastapi import APIRouter, Query
 
 from trato.auth.dependencies import CurrentActor
 from trato.core.dependencies import DatabaseSession
+from trato.core.routing import TransactionRoute
 from trato.search import service
 from trato.search.schemas import SearchQuery, SearchResults
 
-router = APIRouter(prefix="/search", tags=["search"])
+router = APIRouter(prefix="/search", tags=["search"], route_class=TransactionRoute)
 
 
 @router.get("")

@@ -3,11 +3,12 @@ from fastapi import APIRouter
 from trato.auth.dependencies import CurrentActor, SignedInActor
 from trato.core.dependencies import DatabaseSession
 from trato.core.pagination import Page
+from trato.core.routing import TransactionRoute
 from trato.idempotency.dependencies import IsReplay
 from trato.users import service
 from trato.users.schemas import ProfileOut, ProfileUpdate, UserOut
 
-router = APIRouter(tags=["users"])
+router = APIRouter(tags=["users"], route_class=TransactionRoute)
 
 
 @router.get("/me")

@@ -4,9 +4,10 @@ from fastapi import APIRouter, Depends, Header, Query, Request
 from fastapi.responses import PlainTextResponse
 
 from trato.core.dependencies import CurrentRuntime, DatabaseSession
+from trato.core.routing import TransactionRoute
 from trato.webhooks import service
 
-router = APIRouter(prefix="/webhooks/meta", tags=["webhooks"])
+router = APIRouter(prefix="/webhooks/meta", tags=["webhooks"], route_class=TransactionRoute)
 
 
 async def _read_raw_body(request: Request) -> bytes:

@@ -1448,7 +1448,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_follow_ups_open_by_owner",
         "follow_ups",
-        ["owner_id", "due_at", "id"],
+        ["org_id", "owner_id", "due_at", "id"],
         unique=False,
         postgresql_where=sa.text("done_at IS NULL"),
     )
