@@ -22,9 +22,11 @@ def read_documented_scripts():
 
 
 def run_script(script, environment, working_directory):
-    search_path = os.pathsep.join([str(Path(sys.executable).parent), os.environ["PATH"]])
-    variables = os.environ | build_production_variables(environment) | {"PATH": search_path}
-    subprocess.run(["sh", "-e", "-c", script], cwd=working_directory, env=variables, check=True)
+    # `poetry -C server install` writes a shebang that is relative to the server's directory.
+    trato_function = f'trato() {{ "{sys.executable}" "{sys.prefix}/bin/trato" "$@"; }}'
+    command = ["sh", "-e", "-c", f"{trato_function}\n{script}"]
+    variables = os.environ | build_production_variables(environment)
+    subprocess.run(command, cwd=working_directory, env=variables, check=True)
 
 
 def read_media_files(environment):
