@@ -33,7 +33,7 @@ def test_body_past_the_limit_gets_a_problem(agent, build_content):
     response = agent.patch("/me", content=build_content([b" " * DEFAULT_MAX_BODY_SIZE, b"{}"]))
 
     assert response.status_code == 413
-    assert response.json()["code"] == "payload_too_large"
+    assert response.json()["code"] == "content_too_large"
 
 
 def test_console_body_past_the_limit_gets_a_page(client):

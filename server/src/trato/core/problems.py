@@ -41,7 +41,7 @@ def build_problem_response(problem: Problem, headers: Mapping[str, str] | None =
 
 def build_body_size_problem(max_body_size: int) -> Problem:
     detail = f"the request body must be at most {max_body_size} bytes"
-    return Problem(status=413, code="payload_too_large", detail=detail)
+    return Problem(status=413, code="content_too_large", detail=detail)
 
 
 class ErrorResponseBuilder(Protocol):

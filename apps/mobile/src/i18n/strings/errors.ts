@@ -13,7 +13,6 @@ export const errors = defineStrings({
     no_membership: "Sua conta foi desativada. Fale com o gerente.",
     service_unavailable:
       "O Trato está fora do ar. Tente de novo em alguns minutos.",
-    payload_too_large: "O conteúdo é grande demais para enviar.",
     content_too_large: "O arquivo é grande demais para enviar.",
     plan_feature_required:
       "Este recurso não faz parte do plano da sua empresa. Para usá-lo, fale com quem administra a conta.",
@@ -76,7 +75,6 @@ export const errors = defineStrings({
     manager_required: "Only a manager can do this.",
     no_membership: "Your account was deactivated. Talk to your manager.",
     service_unavailable: "Trato is down. Try again in a few minutes.",
-    payload_too_large: "The content is too large to send.",
     content_too_large: "The file is too large to send.",
     plan_feature_required:
       "This feature isn't part of your company's plan. To upgrade, talk to whoever manages the account.",
