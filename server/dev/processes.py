@@ -18,7 +18,8 @@ SERVER_DIRECTORY = Path(__file__).parent.parent
 STARTUP_TIMEOUT_SECONDS = 120
 SHUTDOWN_TIMEOUT_SECONDS = 5
 # Clients send only a token or a receipt on a WebSocket. Uvicorn's default is 16 MiB.
-MAX_FRAME_OPTION = "--ws-max-size=16384"
+# Compression would take 45 KB for each socket, to shorten frames of one or two packets.
+SOCKET_OPTIONS = ["--ws-max-size=16384", "--ws-per-message-deflate=false"]
 
 Process = subprocess.Popen[bytes]
 
@@ -33,7 +34,7 @@ def run_stack(environment: DevEnvironment) -> Iterator[list[Process]]:
         worker_options = ["--concurrency=4", "--loglevel=warning"]
         beat_options = ["--beat", f"--schedule={schedule_path}"]
         commands = [
-            ["uvicorn", "dev.api:app", "--log-level=warning", MAX_FRAME_OPTION, *api_address],
+            ["uvicorn", "dev.api:app", "--log-level=warning", *SOCKET_OPTIONS, *api_address],
             ["uvicorn", "dev.fakes_server:app", "--log-level=warning", *fakes_address],
             ["celery", "--quiet", "--app=dev.worker", "worker", *worker_options, *beat_options],
         ]

@@ -11,7 +11,7 @@ from typing import IO
 
 import click
 
-from dev.processes import MAX_FRAME_OPTION, run_module, wait_until_listening
+from dev.processes import SOCKET_OPTIONS, run_module, wait_until_listening
 from dev.settings import DevEnvironment
 from dev.smtp_server import run_smtp_server
 from dev.storage import create_unmigrated_environment
@@ -21,6 +21,7 @@ def build_production_variables(environment: DevEnvironment) -> dict[str, str]:
     return environment.export_variables() | {
         "SECRET_KEY": environment.build_settings().secret_key.get_secret_value(),
         "PUBLIC_URL": environment.api_url,
+        "MALLOC_ARENA_MAX": "2",
         # The default is Meta's own host.
         "GRAPH_API_URL": f"{environment.fakes_url}/graph",
     }
@@ -32,7 +33,7 @@ def run_production_stack(
 ) -> Iterator[None]:
     """Run the API and the worker with the commands of docs/deployment.md."""
     port_option = f"--port={environment.api_port}"
-    api_command = ["uvicorn", "trato.production.api:app", port_option, MAX_FRAME_OPTION]
+    api_command = ["uvicorn", "trato.production.api:app", port_option, *SOCKET_OPTIONS]
     worker_command = ["celery", "--quiet", "--app", "trato.production.worker", "worker"]
     with (
         run_module(environment, api_command, variables, log_file) as api_process,

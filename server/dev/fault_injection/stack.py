@@ -14,7 +14,7 @@ from tempfile import TemporaryDirectory
 from typing import IO, Any
 
 from dev.fault_injection.service import Service
-from dev.processes import MAX_FRAME_OPTION, SERVER_DIRECTORY, wait_until_listening, wait_until_ready
+from dev.processes import SERVER_DIRECTORY, SOCKET_OPTIONS, wait_until_listening, wait_until_ready
 from dev.production_stack import build_production_variables
 from dev.settings import DevEnvironment
 from dev.storage import find_free_port, prepare_database
@@ -75,7 +75,7 @@ def _build_redis_command(port: int, directory: str) -> list[str]:
 
 
 def _build_api_command(port: int) -> list[str]:
-    options = ["--host=127.0.0.1", f"--port={port}", "--log-level=warning", MAX_FRAME_OPTION]
+    options = ["--host=127.0.0.1", f"--port={port}", "--log-level=warning", *SOCKET_OPTIONS]
     return [sys.executable, "-m", "uvicorn", "trato.production.api:app", *options]
 
 

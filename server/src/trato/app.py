@@ -75,7 +75,9 @@ def create_app(settings: Settings) -> FastAPI:
         expose_headers=[EVENT_SEQUENCE_HEADER, "Date"],
     )
     app.add_middleware(RequestLogMiddleware)
-    for module in import_domain_modules("router"):
-        app.include_router(module.router)
+    routers = [module.router for module in import_domain_modules("router")]
+    # Routes are tried in order, so those of the API precede those of the pages.
+    for router in sorted(routers, key=lambda item: not item.include_in_schema):
+        app.include_router(router)
     app.mount("/static", StaticFiles(directory=STATIC_DIRECTORY))
     return app

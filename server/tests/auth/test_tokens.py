@@ -1,3 +1,5 @@
+import time
+
 import pytest
 
 from tests.support.oauth import refresh_tokens, request_profile, sign_in_user
@@ -47,6 +49,15 @@ def test_expired_access_token_is_refused(client, tenant, settings, monkeypatch):
     monkeypatch.setattr(settings, "access_token_lifetime_seconds", -1)
 
     assert request_profile(client, sign_in_user(client, tenant.agent.email)).status_code == 401
+
+
+def test_access_token_expires_after_it_was_accepted(client, tokens, monkeypatch):
+    request_profile(client, tokens).raise_for_status()
+    expiry_time = time.time() + tokens["expires_in"]
+
+    monkeypatch.setattr(time, "time", lambda: expiry_time)
+
+    assert request_profile(client, tokens).status_code == 401
 
 
 def test_refresh_token_is_not_an_access_token(client, tokens):

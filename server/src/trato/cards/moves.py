@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from trato.activities.recording import record_stage_moves
@@ -16,12 +16,16 @@ from trato.core.records import increment_version, load_record
 from trato.pipelines.models import Pipeline, Stage, StageKind
 from trato.subjects.service import load_subject
 
+_LOCK_PIPELINE = (
+    select(Pipeline)
+    .filter_by(org_id=bindparam("org_id"), id=bindparam("pipeline_id"))
+    .with_for_update(read=True)
+)
+
 
 def lock_pipeline_stages(session: Session, org_id: UUID, pipeline_id: UUID) -> Pipeline:
     """Load the pipeline with a shared lock, so that no stage is removed before the commit."""
-    pipeline = session.scalar(
-        select(Pipeline).filter_by(org_id=org_id, id=pipeline_id).with_for_update(read=True)
-    )
+    pipeline = session.scalar(_LOCK_PIPELINE, {"org_id": org_id, "pipeline_id": pipeline_id})
     if pipeline is None:
         raise InvalidFieldError("pipeline_id", f"Pipeline {pipeline_id} was not found")
     return pipeline

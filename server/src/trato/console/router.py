@@ -17,7 +17,7 @@ from trato.console.sections import (
     web_chats,
 )
 
-router = APIRouter()
+router = APIRouter(include_in_schema=False)
 for module in (
     sign_in,
     channels,
@@ -36,6 +36,6 @@ for module in (
     router.include_router(module.router)
 
 
-@router.get("/", include_in_schema=False)
+@router.get("/")
 def redirect_to_console() -> Response:
     return RedirectResponse("/console", 303)

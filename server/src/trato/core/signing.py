@@ -1,6 +1,9 @@
 """Signed claims (JWT). Each token kind has its own key, so no token is valid as another kind."""
 
 import hashlib
+import math
+import time
+from functools import lru_cache
 from typing import Any
 
 import jwt
@@ -12,14 +15,18 @@ _ALGORITHM = "HS256"
 
 
 def encode_token(settings: Settings, claims: dict[str, Any], token_kind: str) -> str:
-    return jwt.encode(claims, _load_key(settings, token_kind), _ALGORITHM)
+    return jwt.encode(claims, jwt.Key.load(settings.derive_key(token_kind), _ALGORITHM), _ALGORITHM)
 
 
 def decode_token(settings: Settings, token: str, token_kind: str) -> dict[str, Any]:
     try:
-        return jwt.decode(token, _load_key(settings, token_kind), [_ALGORITHM])
+        claims = _verify_token(token, settings.derive_key(token_kind))
+        # The token may have expired since its claims were cached.
+        if claims.get("exp", math.inf) <= time.time():
+            raise jwt.ExpiredSignatureError
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError(f"{token_kind} is invalid or expired") from error
+    return dict(claims)
 
 
 def hash_token(token: str) -> str:
@@ -27,5 +34,6 @@ def hash_token(token: str) -> str:
     return hashlib.sha256(token.encode()).hexdigest()
 
 
-def _load_key(settings: Settings, token_kind: str) -> jwt.Key:
-    return jwt.Key.load(settings.derive_key(token_kind), _ALGORITHM)
+@lru_cache(maxsize=2048)
+def _verify_token(token: str, key: bytes) -> dict[str, Any]:
+    return jwt.decode(token, jwt.Key.load(key, _ALGORITHM), [_ALGORITHM])
