@@ -1,10 +1,17 @@
+import signal
 from io import BytesIO
 
 import av
 import pytest
 from PIL import Image
+from structlog.testing import capture_logs
 
-from tests.support.media_files import build_audio, build_image, upload_file
+from tests.support.media_files import build_audio, build_image, post_file, upload_file
+
+
+def stop_transcoder_with_signal(monkeypatch, signal_number):
+    command = ["sh", "-c", f"kill -{signal_number} $$"]
+    monkeypatch.setattr("trato.media.recordings._TRANSCODER_COMMAND", command)
 
 
 @pytest.mark.parametrize(
@@ -62,6 +69,28 @@ def test_undecodable_file_is_kept(agent, content, name, mime):
 
     assert (media["mime"], media["duration_s"], media["thumbnail_url"]) == (mime, None, None)
     assert agent.get(media["url"]).content == content
+
+
+def test_audio_is_kept_when_the_transcoder_crashes(agent, monkeypatch):
+    stop_transcoder_with_signal(monkeypatch, signal.SIGKILL)
+    content = build_audio()
+
+    assert agent.get(upload_file(agent, content, "voz.ogg", "audio/ogg")["url"]).content == content
+
+
+def test_transcoder_crash_is_logged(agent, monkeypatch):
+    stop_transcoder_with_signal(monkeypatch, signal.SIGKILL)
+
+    with capture_logs() as entries:
+        upload_file(agent, build_audio(), "voz.ogg", "audio/ogg")
+
+    assert "transcoder_failed" in [entry["event"] for entry in entries]
+
+
+def test_transcoding_interrupted_by_a_restart_returns_503(agent, monkeypatch):
+    stop_transcoder_with_signal(monkeypatch, signal.SIGTERM)
+
+    assert post_file(agent, build_audio(), "voz.ogg", "audio/ogg").status_code == 503
 
 
 def test_photo_with_damaged_exif_is_kept(agent):

@@ -6,11 +6,16 @@ that crashes it is only stored unchanged.
 
 import json
 import shutil
+import signal
 import subprocess
 import sys
 from dataclasses import dataclass
 from tempfile import NamedTemporaryFile
 from typing import IO
+
+import structlog
+
+from trato.core.errors import ServiceUnavailableError
 
 M4A_MIME = "audio/mp4"
 MAX_TRANSCODED_SECONDS = 3600
@@ -19,6 +24,10 @@ TRANSCODER_TIMEOUT_SECONDS = 300
 _TRANSCODER_COMMAND = [sys.executable, "-P", "-m", "trato.media.transcoder"]
 # A voice note with no extension has the generic type.
 _RECORDING_MIME_PREFIXES = ("audio/", "video/", "application/ogg", "application/octet-stream")
+# A restart of the service signals its child processes too.
+_SHUTDOWN_RETURN_CODES = (-signal.SIGINT, -signal.SIGTERM)
+
+logger = structlog.get_logger()
 
 
 @dataclass(frozen=True)
@@ -35,12 +44,23 @@ def process_recording(source: IO[bytes], mime: str, output_path: str) -> Recordi
         source.seek(0)
         shutil.copyfileobj(source, input_file)
         input_file.flush()
-        command = [*_TRANSCODER_COMMAND, input_file.name, output_path, str(MAX_TRANSCODED_SECONDS)]
-        try:
-            # FFmpeg's errors quote the file's content, so they stay out of the log.
-            output = subprocess.check_output(
-                command, stderr=subprocess.DEVNULL, timeout=TRANSCODER_TIMEOUT_SECONDS
-            )
-        except subprocess.SubprocessError:
-            return None
-    return RecordingDetails(**json.loads(output))
+        return _run_transcoder(input_file.name, output_path)
+
+
+def _run_transcoder(input_path: str, output_path: str) -> RecordingDetails | None:
+    command = [*_TRANSCODER_COMMAND, input_path, output_path, str(MAX_TRANSCODED_SECONDS)]
+    try:
+        # FFmpeg's errors quote the file's content, so they stay out of the log.
+        output = subprocess.check_output(
+            command, stderr=subprocess.DEVNULL, timeout=TRANSCODER_TIMEOUT_SECONDS
+        )
+    except subprocess.TimeoutExpired:
+        logger.warning("transcoder_timed_out")
+        return None
+    except subprocess.CalledProcessError as error:
+        if error.returncode in _SHUTDOWN_RETURN_CODES:
+            detail = f"the transcoder was stopped by signal {-error.returncode}"
+            raise ServiceUnavailableError("service_unavailable", detail) from error
+        logger.warning("transcoder_failed", return_code=error.returncode)
+        return None
+    return RecordingDetails(**json.loads(output)) if output else None

@@ -1,7 +1,8 @@
-"""The child process of `process_recording`. It fails unless its input is audio or video."""
+"""The child process of `process_recording`. It prints nothing unless its input is a recording."""
 
 import json
 import sys
+from contextlib import suppress
 from pathlib import Path
 from typing import IO
 
@@ -19,7 +20,7 @@ _IOS_CODEC_PREFIXES = ("aac", "mp3", "alac", "flac", "pcm_")
 
 def main() -> None:
     input_path, output_path, max_seconds = sys.argv[1:]
-    with Path(input_path).open("rb") as source:
+    with Path(input_path).open("rb") as source, suppress(av.FFmpegError):
         with _open_container(source) as container:
             duration = container.duration
             needs_transcoding = _needs_transcoding(container)
@@ -28,7 +29,7 @@ def main() -> None:
             "is_transcoded": needs_transcoding
             and _transcode_to_m4a(source, output_path, int(max_seconds)),
         }
-    json.dump(details, sys.stdout)
+        json.dump(details, sys.stdout)
 
 
 def _transcode_to_m4a(source: IO[bytes], output_path: str, max_seconds: int) -> bool:
