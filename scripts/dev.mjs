@@ -1,6 +1,15 @@
 // Starts the server, Metro for phones and the browser preview. Ctrl-C stops all of them.
 import { spawnSync } from "node:child_process";
+import { once } from "node:events";
+import { createServer } from "node:net";
 import concurrently from "concurrently";
+
+const PORTS = {
+  API_PORT: process.env.API_PORT ?? 8000,
+  FAKES_PORT: process.env.FAKES_PORT ?? 8001,
+  RCT_METRO_PORT: process.env.RCT_METRO_PORT ?? 8081,
+  PREVIEW_PORT: process.env.PREVIEW_PORT ?? 8082
+};
 
 function runPython(commandArguments, stdio) {
   return spawnSync(
@@ -14,6 +23,21 @@ function exitWithError(message) {
   console.error(`Error: ${message}`);
   process.exit(1);
 }
+
+async function requireFreePort(variableName, port) {
+  try {
+    const server = createServer().listen(Number(port), "127.0.0.1");
+    await once(server, "listening");
+    await once(server.close(), "close");
+  } catch (error) {
+    exitWithError(
+      `port ${port} is unavailable (${error.code}): free it or set ${variableName}`
+    );
+  }
+}
+
+for (const [variableName, port] of Object.entries(PORTS))
+  await requireFreePort(variableName, port);
 
 const importCheck = runPython(["-c", "import trato"], "ignore");
 if (importCheck.error)
@@ -40,7 +64,7 @@ const { result } = concurrently(
     {
       name: "preview",
       cwd: "apps/mobile",
-      command: `metro serve --config dev/preview/metro.config.js --port ${process.env.PREVIEW_PORT ?? 8082}`
+      command: `metro serve --config dev/preview/metro.config.js --port ${PORTS.PREVIEW_PORT}`
     }
   ],
   {

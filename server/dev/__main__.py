@@ -9,9 +9,11 @@ from contextlib import contextmanager, suppress
 from pathlib import Path
 
 import click
+import httpx
 import psycopg
 from alembic import command
 from redis import Redis, RedisError
+from sqlalchemy.exc import SQLAlchemyError
 
 from dev.accounts import (
     ACCOUNT_NAMES,
@@ -104,8 +106,13 @@ def _stop_on_signal() -> Iterator[None]:
 @click.argument("account_name", type=click.Choice(ACCOUNT_NAMES))
 def print_access_token(account_name: str) -> None:
     """Print an access token of a seeded account."""
-    with open_runtime(DevEnvironment()) as runtime, runtime.sessions.begin() as session:
-        click.echo(create_access_token(session, load_account_user(session, account_name)))
+    try:
+        with open_runtime(DevEnvironment()) as runtime, runtime.sessions.begin() as session:
+            click.echo(create_access_token(session, load_account_user(session, account_name)))
+    except SQLAlchemyError as error:
+        reason = str(error).splitlines()[0]
+        message = f"a database seeded by `npm run dev` is required at DATABASE_URL: {reason}"
+        raise click.ClickException(message) from error
 
 
 @main.command("seed")
@@ -129,8 +136,15 @@ def replay_webhooks(path: Path) -> None:
     environment = DevEnvironment()
     with open_runtime(environment) as runtime:
         webhook_url = f"{environment.api_url}/webhooks/meta"
-        for name, envelope in load_envelopes(absolute_path, runtime.settings.graph_api_url):
-            post_signed_webhook(runtime.http_client, webhook_url, envelope)
+        envelopes = list(load_envelopes(absolute_path, runtime.settings.graph_api_url))
+        if not envelopes:
+            raise click.ClickException(f"path {absolute_path} has no Meta webhook")
+        for name, envelope in envelopes:
+            try:
+                post_signed_webhook(runtime.http_client, webhook_url, envelope)
+            except httpx.ConnectError as error:
+                message = f"the API is required at {environment.api_url}: run `npm run dev`"
+                raise click.ClickException(message) from error
             click.echo(f"accepted  {name}")
 
 

@@ -6,6 +6,8 @@ from collections.abc import Iterator
 from pathlib import Path
 from typing import Any
 
+import click
+
 from dev.accounts import (
     INSTAGRAM_ACCOUNT_ID,
     MESSENGER_PAGE_ID,
@@ -26,7 +28,7 @@ def load_envelopes(path: Path, graph_api_url: str) -> Iterator[tuple[str, Payloa
     A file holds one envelope, or an object whose values are envelopes.
     """
     for file_path in sorted(path.rglob("*.json")) if path.is_dir() else [path]:
-        document = _rewrite_urls(json.loads(file_path.read_bytes()), graph_api_url)
+        document = _rewrite_urls(_read_json(file_path), graph_api_url)
         for name, envelope in _find_envelopes(file_path.name, document):
             if envelope.get("object") == "whatsapp_business_account":
                 _readdress_whatsapp_envelope(name, envelope)
@@ -34,6 +36,13 @@ def load_envelopes(path: Path, graph_api_url: str) -> Iterator[tuple[str, Payloa
             elif envelope.get("object") in _ACCOUNT_IDS_BY_OBJECT:
                 _readdress_messenger_envelope(name, envelope, graph_api_url)
                 yield name, envelope
+
+
+def _read_json(file_path: Path) -> Any:
+    try:
+        return json.loads(file_path.read_bytes())
+    except ValueError as error:
+        raise click.ClickException(f"file {file_path} is not JSON: {error}") from error
 
 
 def _find_envelopes(name: str, document: object) -> Iterator[tuple[str, Payload]]:
