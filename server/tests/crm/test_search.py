@@ -20,6 +20,15 @@ def test_every_list_matches_by_shared_rules(agent, whatsapp, query, text, expect
     assert [len(hits) for hits in results.values()] == [int(expected)] * 4
 
 
+@pytest.mark.parametrize("query", ["sant'ana", "sant\u2019ana"])
+def test_either_apostrophe_matches_both(agent, query):
+    names = {"Rita Sant'Ana", "Caio Sant\u2019Ana"}
+    for name in names:
+        create_lead(agent, name)
+
+    assert set(list_hits(agent, query, "leads")) == names
+
+
 @pytest.mark.parametrize(
     "query", ["11.222.333/0001-81", "3333-4444", "compras@", "d'agua", "sp", "sorriso saude"]
 )

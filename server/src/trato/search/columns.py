@@ -18,8 +18,8 @@ _TAGS_SQL = r"regexp_replace(array_to_tsvector(array_remove(tags, ''))::text, ''
 
 
 def build_search_column(source_sql: str) -> MappedColumn[str]:
-    """Return a column with `source_sql` in lower case, without accents, after a leading space."""
-    single_line = rf"translate(coalesce({source_sql}, ''), E'\n\t\u00a0', '   ')"
+    """Return a column with a space, then `source_sql` as `normalize_search_text` writes it."""
+    single_line = rf"translate(coalesce({source_sql}, ''), E'\n\t\u00a0\u2019', '   ''')"
     unaccented = rf"regexp_replace(normalize({single_line}, NFD), '[\u0300-\u036f]', '', 'g')"
     computed = Computed(f"' ' || lower({unaccented})", persisted=True)
     # With the C collation a B-tree index serves LIKE 'prefix%'.

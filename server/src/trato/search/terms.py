@@ -14,6 +14,8 @@ MIN_ALPHANUMERIC_COUNT = 2
 MIN_SUBSTRING_LENGTH = 3
 
 _COMBINING_MARKS = re.compile("[\u0300-\u036f]")
+# The iOS keyboard types it for the apostrophe key.
+_TYPOGRAPHIC_APOSTROPHE = "\u2019"
 _SEPARATORS_BETWEEN_DIGITS = re.compile(rf"(?<=\d){SEPARATOR_PATTERN}+(?=\d)")
 _WORD_WITH_DIGIT = re.compile(r"\S*\d\S*")
 _LIKE_METACHARACTER = re.compile(r"[%_\\]")
@@ -28,7 +30,7 @@ TermCounts = tuple[int, ...]
 def normalize_search_text(text: str) -> str:
     """Return `text` in lower case, without accents, with single spaces between its words."""
     unaccented = _COMBINING_MARKS.sub("", unicodedata.normalize("NFD", text))
-    return " ".join(unaccented.lower().split())
+    return " ".join(unaccented.replace(_TYPOGRAPHIC_APOSTROPHE, "'").lower().split())
 
 
 def parse_search_query(query: str) -> Alternatives:

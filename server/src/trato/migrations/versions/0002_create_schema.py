@@ -65,7 +65,7 @@ def upgrade() -> None:
             "search_text",
             sa.Text(collation="C"),
             sa.Computed(
-                "' ' || lower(regexp_replace(normalize(translate(coalesce(name || '  ' || coalesce(tax_id, '') || '  ' || coalesce(phone, '') || '  ' || coalesce(email, '') || '  ' || regexp_replace(array_to_tsvector(array_remove(tags, ''))::text, '''(''?)', '\\1', 'g'), ''), E'\\n\\t\\u00a0', '   '), NFD), '[\\u0300-\\u036f]', '', 'g'))",
+                "' ' || lower(regexp_replace(normalize(translate(coalesce(name || '  ' || coalesce(tax_id, '') || '  ' || coalesce(phone, '') || '  ' || coalesce(email, '') || '  ' || regexp_replace(array_to_tsvector(array_remove(tags, ''))::text, '''(''?)', '\\1', 'g'), ''), E'\\n\\t\\u00a0\\u2019', '   '''), NFD), '[\\u0300-\\u036f]', '', 'g'))",
                 persisted=True,
             ),
             nullable=False,
@@ -313,7 +313,7 @@ def upgrade() -> None:
             "search_text",
             sa.Text(collation="C"),
             sa.Computed(
-                "' ' || lower(regexp_replace(normalize(translate(coalesce(text, ''), E'\\n\\t\\u00a0', '   '), NFD), '[\\u0300-\\u036f]', '', 'g'))",
+                "' ' || lower(regexp_replace(normalize(translate(coalesce(text, ''), E'\\n\\t\\u00a0\\u2019', '   '''), NFD), '[\\u0300-\\u036f]', '', 'g'))",
                 persisted=True,
             ),
             nullable=False,
@@ -425,7 +425,7 @@ def upgrade() -> None:
             "search_text",
             sa.Text(collation="C"),
             sa.Computed(
-                "' ' || lower(regexp_replace(normalize(translate(coalesce(name || '  ' || coalesce(phone, '') || '  ' || coalesce(email, '') || '  ' || regexp_replace(array_to_tsvector(array_remove(tags, ''))::text, '''(''?)', '\\1', 'g'), ''), E'\\n\\t\\u00a0', '   '), NFD), '[\\u0300-\\u036f]', '', 'g'))",
+                "' ' || lower(regexp_replace(normalize(translate(coalesce(name || '  ' || coalesce(phone, '') || '  ' || coalesce(email, '') || '  ' || regexp_replace(array_to_tsvector(array_remove(tags, ''))::text, '''(''?)', '\\1', 'g'), ''), E'\\n\\t\\u00a0\\u2019', '   '''), NFD), '[\\u0300-\\u036f]', '', 'g'))",
                 persisted=True,
             ),
             nullable=False,
@@ -993,7 +993,7 @@ def upgrade() -> None:
             "search_text",
             sa.Text(collation="C"),
             sa.Computed(
-                "' ' || lower(regexp_replace(normalize(translate(coalesce(name || '  ' || regexp_replace(array_to_tsvector(array_remove(tags, ''))::text, '''(''?)', '\\1', 'g'), ''), E'\\n\\t\\u00a0', '   '), NFD), '[\\u0300-\\u036f]', '', 'g'))",
+                "' ' || lower(regexp_replace(normalize(translate(coalesce(name || '  ' || regexp_replace(array_to_tsvector(array_remove(tags, ''))::text, '''(''?)', '\\1', 'g'), ''), E'\\n\\t\\u00a0\\u2019', '   '''), NFD), '[\\u0300-\\u036f]', '', 'g'))",
                 persisted=True,
             ),
             nullable=False,
@@ -1084,7 +1084,7 @@ def upgrade() -> None:
             "search_text",
             sa.Text(collation="C"),
             sa.Computed(
-                "' ' || lower(regexp_replace(normalize(translate(coalesce(body, ''), E'\\n\\t\\u00a0', '   '), NFD), '[\\u0300-\\u036f]', '', 'g'))",
+                "' ' || lower(regexp_replace(normalize(translate(coalesce(body, ''), E'\\n\\t\\u00a0\\u2019', '   '''), NFD), '[\\u0300-\\u036f]', '', 'g'))",
                 persisted=True,
             ),
             nullable=False,
