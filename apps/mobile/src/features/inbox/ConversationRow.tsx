@@ -9,6 +9,7 @@ import { Icon } from "../../components/ui/Icon";
 import { Text } from "../../components/ui/Text";
 import { Touchable } from "../../components/ui/Touchable";
 import { WindowBadge } from "../../components/WindowBadge";
+import { useCurrentUser } from "../../hooks/useWorkspace";
 import { formatTimeOrDay } from "../../i18n/dates";
 import { GUTTER } from "../../styles/theme";
 import {
@@ -16,6 +17,7 @@ import {
   type RowAction
 } from "../conversation/rowActions";
 import { STATUS_ICONS } from "../conversation/useConversationActions";
+import { OwnerAvatar } from "../pipeline/OwnerAvatar";
 import { ConversationSnippet } from "./ConversationSnippet";
 import { WaitTime } from "./WaitTime";
 
@@ -39,6 +41,7 @@ export const ConversationRow = memo(function ConversationRow({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isManager = useCurrentUser().role === "manager";
   const { id, contact, status, unread_count: count } = conversation;
 
   function openConversation(): void {
@@ -87,6 +90,9 @@ export const ConversationRow = memo(function ConversationRow({
               text={String(count)}
               label={t("inbox.unreadCount", { count })}
             />
+          )}
+          {isManager && conversation.assignee_id && (
+            <OwnerAvatar ownerId={conversation.assignee_id} size={24} />
           )}
         </View>
       </View>

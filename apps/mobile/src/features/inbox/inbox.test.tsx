@@ -112,6 +112,29 @@ it.each([
   }
 );
 
+it("shows the assignee to a manager", async () => {
+  server.records.updateRecord("user", server.userId, { role: "manager" });
+  const assignee = server.records.saveRecord(
+    "user",
+    buildUser({ id: crypto.randomUUID(), name: "Carla Dias" })
+  );
+  addConversation("Ana Souza", { assignee_id: assignee.id });
+
+  await openInbox();
+
+  expect(await screen.findByLabelText(/Carla Dias/)).toBeOnTheScreen();
+});
+
+it("omits the assignee for an agent", async () => {
+  server.records.updateRecord("user", server.userId, { name: "Carla Dias" });
+  addConversation("Ana Souza", { assignee_id: server.userId });
+
+  await openInbox();
+  await screen.findByText("Ana Souza");
+
+  expect(screen.queryByLabelText(/Carla Dias/)).toBeNull();
+});
+
 it("filters by channel", async () => {
   const channel = server.records.saveRecord(
     "channel",

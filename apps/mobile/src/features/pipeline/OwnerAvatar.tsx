@@ -4,11 +4,15 @@ import { View } from "react-native";
 import { Avatar } from "../../components/ui/Avatar";
 import { useRecord } from "../../hooks/useRecords";
 
-export function OwnerAvatar({
-  ownerId
-}: {
+interface Props {
   ownerId: string;
-}): ReactElement | null {
+  size?: number;
+}
+
+export function OwnerAvatar({
+  ownerId,
+  size = 28
+}: Props): ReactElement | null {
   const { t } = useTranslation();
   const owner = useRecord("user", ownerId);
   if (!owner) return null;
@@ -17,7 +21,7 @@ export function OwnerAvatar({
       role="img"
       aria-label={t("pipeline.ownerLabel", { name: owner.name })}
     >
-      <Avatar name={owner.name} size={28} />
+      <Avatar name={owner.name} size={size} />
     </View>
   );
 }
