@@ -18,11 +18,12 @@ import { MessageBubble } from "./bubble/MessageBubble";
 import { JumpToLatestButton } from "./JumpToLatestButton";
 import { OlderMessagesStatus } from "./OlderMessagesStatus";
 import { ThreadHeading } from "./ThreadHeading";
+import { useScrollAnchor } from "./useScrollAnchor";
 import { getLastSequence } from "./useThread";
 import type { UnreadRange } from "./useUnreadRange";
 
 const JUMP_BUTTON_DISTANCE = 300;
-const TARGET_POSITION = { viewOffset: -120 };
+const ANCHOR_POSITION = { viewOffset: -120 };
 const CHAT_ANCHORING = {
   startRenderingFromBottom: true,
   autoscrollToBottomThreshold: 0.2
@@ -47,11 +48,11 @@ export function MessageList({
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<Message>>(null);
   const listHeight = useRef(0);
-  const targetCount = useTargetCount(targetId);
+  const anchor = useScrollAnchor(targetId, unreadRange.firstMessageId);
   // The thread's last sequence when the user scrolled away from its end; null at the end.
   const [seenSequence, setSeenSequence] = useState<number | null>(null);
   const messages = useMemo(() => [...thread.items].reverse(), [thread.items]);
-  const targetIndex = messages.findIndex(message => message.id === targetId);
+  const anchorIndex = messages.findIndex(({ id }) => id === anchor.messageId);
   const [newestMessage] = thread.items;
   const unsentId = newestMessage?.sequence === 0 ? newestMessage.id : null;
 
@@ -117,10 +118,10 @@ export function MessageList({
   return (
     <>
       <FlashList
-        // Each target remounts the list: scrollToIndex loses to the autoscroll that follows a load.
-        key={targetCount}
-        initialScrollIndex={targetIndex < 0 ? undefined : targetIndex}
-        initialScrollIndexParams={targetIndex < 0 ? undefined : TARGET_POSITION}
+        // Each anchor remounts the list: scrollToIndex loses to the autoscroll that follows a load.
+        key={anchor.changeCount}
+        initialScrollIndex={anchorIndex < 0 ? undefined : anchorIndex}
+        initialScrollIndexParams={anchorIndex < 0 ? undefined : ANCHOR_POSITION}
         ref={listRef}
         aria-label={t("conversation.title")}
         data={messages}
@@ -131,6 +132,7 @@ export function MessageList({
         maintainVisibleContentPosition={CHAT_ANCHORING}
         onLayout={handleLayout}
         onScroll={trackScroll}
+        onScrollBeginDrag={anchor.ignoreUnreadMessages}
         onStartReached={targetId ? undefined : thread.showMore}
         onStartReachedThreshold={1}
         keyboardShouldPersistTaps="handled"
@@ -149,12 +151,4 @@ export function MessageList({
       )}
     </>
   );
-}
-
-/** Returns how many times `targetId` has changed to a message id. */
-function useTargetCount(targetId: string | undefined): number {
-  const [state, setState] = useState({ targetId, count: 0 });
-  if (state.targetId !== targetId)
-    setState({ targetId, count: targetId ? state.count + 1 : state.count });
-  return state.count;
 }

@@ -83,6 +83,24 @@ describe("the unread heading", () => {
   });
 });
 
+it.each([30, 60])(
+  "opens at the heading of %i unread messages",
+  async unreadCount => {
+    const lastMessage = addMessages(80).at(-1);
+    scenario.updateConversation({
+      unread_count: unreadCount,
+      last_message_at: lastMessage.created_at
+    });
+
+    await scenario.openThread();
+
+    expect(
+      await screen.findByText(`${unreadCount} mensagens novas`)
+    ).toBeOnTheScreen();
+    expect(screen.queryByText("Texto 80")).toBeNull();
+  }
+);
+
 it("separates messages by day", async () => {
   scenario.addMessage({ created_at: subDays(new Date(), 1).toISOString() });
   addMessages(2);
@@ -214,15 +232,21 @@ describe("rendering", () => {
     rowRenders.mockClear();
   }
 
-  it("renders one inbox row and one bubble for a new message", async () => {
-    await openAndResetCounts();
+  it.each(["agent", "manager"])(
+    "renders one inbox row and one bubble for a new message to the %s",
+    async role => {
+      const { records, userId } = scenario.server;
+      records.updateRecord("user", userId, { role });
+      scenario.updateConversation({ assignee_id: userId });
+      await openAndResetCounts();
 
-    await scenario.receiveMessage("Novidade");
-    await screen.findByText("Novidade");
+      await scenario.receiveMessage("Novidade");
+      await screen.findByText("Novidade");
 
-    expect(bubbleRenders).toHaveBeenCalledTimes(1);
-    expect(rowRenders).toHaveBeenCalledTimes(1);
-  });
+      expect(bubbleRenders).toHaveBeenCalledTimes(1);
+      expect(rowRenders).toHaveBeenCalledTimes(1);
+    }
+  );
 
   it("renders no bubble and no inbox row for a keystroke", async () => {
     await openAndResetCounts();

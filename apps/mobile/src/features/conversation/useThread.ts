@@ -37,7 +37,9 @@ export function useThread(
   opensAtMessage: boolean
 ): PagedList<Records["message"]> {
   const [pageSize] = useState(
-    opensAtMessage ? TARGETED_PAGE_SIZE : THREAD_PAGE_SIZE
+    opensAtMessage || conversation.unread_count >= THREAD_PAGE_SIZE
+      ? TARGETED_PAGE_SIZE
+      : THREAD_PAGE_SIZE
   );
   const thread = useChildList(
     conversation.id,
