@@ -4,6 +4,8 @@ import { getWindowStatus } from "./serviceWindow";
 const NOW = new Date("2027-01-08T12:00:00Z");
 
 it.each([
+  [-1, { state: "open", hoursLeft: 23 }],
+  [0, { state: "open", hoursLeft: 23 }],
   [1, { state: "open", hoursLeft: 23 }],
   [22 * 60, { state: "open", hoursLeft: 2 }],
   [22 * 60 + 1, { state: "expiring", hoursLeft: 1 }],

@@ -16,6 +16,7 @@ export function getWindowStatus(
   if (lastInboundAt === null) return { state: "closed" };
   const closesAt = addHours(lastInboundAt, windowHours);
   if (closesAt <= now) return { state: "closed" };
-  const hoursLeft = differenceInHours(closesAt, now);
+  // A screen updates `now` periodically, so it can precede a `lastInboundAt` that just arrived.
+  const hoursLeft = Math.min(differenceInHours(closesAt, now), windowHours - 1);
   return { state: hoursLeft < EXPIRING_HOURS ? "expiring" : "open", hoursLeft };
 }
