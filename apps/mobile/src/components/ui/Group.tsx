@@ -70,6 +70,8 @@ export interface GroupRowProps extends AccessibilityProps {
   isAction?: boolean;
   /** The line limit of `title` and of `detail`; 0 for none. */
   maxLineCount?: number;
+  /** When true, `title` shrinks to fit one line instead of wrapping between digits. */
+  isTitleNumeric?: boolean;
 }
 
 /** A row of a Group, or of a plain section. */
@@ -81,6 +83,7 @@ export function GroupRow({
   trailing,
   isAction,
   maxLineCount = 2,
+  isTitleNumeric,
   ...touchableProps
 }: GroupRowProps): ReactElement {
   const styles = useStyles();
@@ -91,7 +94,8 @@ export function GroupRow({
         <Text
           variant="title"
           color={isAction ? "accent" : "text"}
-          numberOfLines={maxLineCount}
+          numberOfLines={isTitleNumeric ? 1 : maxLineCount}
+          adjustsFontSizeToFit={isTitleNumeric}
         >
           {title}
         </Text>

@@ -48,6 +48,7 @@ export function DetailsGroup({
             icon={icon}
             title={texts[name]}
             maxLineCount={0}
+            isTitleNumeric={name !== "email"}
             detail={t(`records.fields.${name}`)}
             trailing={<Icon name="copy" size={16} />}
             accessibilityHint={t("records.copy")}

@@ -95,6 +95,7 @@ function CardGroup({ card }: { card: Records["card"] }): ReactElement {
         <GroupRow
           icon="banknote"
           title={formatCardValue(t, card)}
+          isTitleNumeric
           detail={owner && t("pipeline.ownerLabel", { name: owner.name })}
           trailing={<Icon name="pencil" size={16} />}
           accessibilityHint={t("records.card.edit")}

@@ -294,3 +294,30 @@ describe("the Follow-ups tab", () => {
     expect(screen.getByLabelText("Concluir Enviar proposta")).toBeChecked();
   });
 });
+
+it.each([/1\.234\.567,89/, /11\.222\.333\/0001-81/])(
+  "fits %s on one line",
+  async numberPattern => {
+    const company = server.records.saveRecord(
+      "company",
+      buildCompany({ tax_id: "11222333000181" })
+    );
+    const { stages } = server.records.saveRecord("pipeline", buildPipeline());
+    server.records.saveRecord(
+      "card",
+      buildCard(stages[0], {
+        subject_type: "company",
+        subject_id: company.id,
+        value_cents: 123456789
+      })
+    );
+    await renderSignedInApp(server);
+
+    await openRecord(company.name);
+
+    expect((await screen.findByText(numberPattern)).props).toMatchObject({
+      numberOfLines: 1,
+      adjustsFontSizeToFit: true
+    });
+  }
+);
