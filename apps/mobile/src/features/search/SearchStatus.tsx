@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { LoadPlaceholder } from "../../components/LoadPlaceholder";
 import { EmptyState } from "../../components/ui/EmptyState";
+import { Spinner } from "../../components/ui/Spinner";
 import type { Reloadable } from "../../hooks/useSyncedList";
 import { useIsOffline } from "../../hooks/useWorkspace";
-import { useTheme } from "../../styles/useTheme";
 
 interface Props {
   searches: Reloadable[];
@@ -18,7 +18,6 @@ export function SearchStatus({
   hasResults
 }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const isOffline = useIsOffline();
   const source: Reloadable = {
     isLoading: searches.some(search => search.isLoading),
@@ -44,13 +43,7 @@ export function SearchStatus({
       />
     );
   if (!source.isLoading) return null;
-  return (
-    <ActivityIndicator
-      aria-label={t("common.loading")}
-      color={colors.accent}
-      style={styles.spinner}
-    />
-  );
+  return <Spinner aria-label={t("common.loading")} style={styles.spinner} />;
 }
 
 const styles = StyleSheet.create({ spinner: { padding: 16 } });
