@@ -66,11 +66,13 @@ class SeedThread:
     lines: list[str | SeedLine]
     channel_type: ChannelType = ChannelType.WHATSAPP
     status: ConversationStatus = ConversationStatus.OPEN
+    # Defaults to the entry of SEEDED_ACCOUNT_IDS for `channel_type`.
+    channel_external_id: str | None = None
 
 
 def add_thread(session: Session, thread: SeedThread) -> None:
-    is_seeded = Channel.external_id == SEEDED_ACCOUNT_IDS[thread.channel_type]
-    channel = session.scalars(select(Channel).where(is_seeded)).one()
+    external_id = thread.channel_external_id or SEEDED_ACCOUNT_IDS[thread.channel_type]
+    channel = session.scalars(select(Channel).filter_by(external_id=external_id)).one()
     ended_at = get_current_time().replace(microsecond=0) - timedelta(minutes=thread.age_minutes)
     customer = _build_customer(thread)
     contact = resolve_contact(session, channel.org_id, customer)

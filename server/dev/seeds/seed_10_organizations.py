@@ -1,6 +1,8 @@
 from sqlalchemy.orm import Session
 
 from dev.accounts import (
+    BASIC_PLAN_BUSINESS_ACCOUNT_ID,
+    BASIC_PLAN_PHONE_NUMBER_ID,
     SEEDED_ACCOUNT_IDS,
     WHATSAPP_BUSINESS_ACCOUNT_ID,
     WHATSAPP_PHONE_NUMBER_ID,
@@ -39,3 +41,12 @@ def add_seed_data(session: Session) -> None:
 
     basic_org_id = create_organization(session, "Padaria Trigo Bom", []).id
     create_dev_user(session, basic_org_id, "basic-plan", "Fábio Nunes", Role.MANAGER)
+    create_channel(
+        session,
+        basic_org_id,
+        channel_type=ChannelType.WHATSAPP,
+        display_name="WhatsApp da padaria",
+        external_id=BASIC_PLAN_PHONE_NUMBER_ID,
+        business_account_id=BASIC_PLAN_BUSINESS_ACCOUNT_ID,
+        credentials=DEV_CREDENTIALS,
+    )

@@ -1,5 +1,6 @@
 from sqlalchemy.orm import Session
 
+from dev.accounts import BASIC_PLAN_PHONE_NUMBER_ID
 from dev.threads import SeedLine, SeedThread, add_thread
 from trato.channels.models import ChannelType
 from trato.conversations.models import ConversationStatus
@@ -207,6 +208,18 @@ THREADS = [
         ],
         ChannelType.MESSENGER,
         ConversationStatus.CLOSED,
+    ),
+    SeedThread(
+        "Renata Campos",
+        "5511954321098",
+        "basic-plan",
+        9,
+        [
+            "Bom dia! Vocês aceitam encomenda de salgados para sábado?",
+            "> Bom dia, Renata! Aceitamos sim. O cento sai por *R$ 89,00*.",
+            "Quero dois centos. Vocês entregam?",
+        ],
+        channel_external_id=BASIC_PLAN_PHONE_NUMBER_ID,
     ),
 ]
 
