@@ -59,3 +59,12 @@ it.each([
 
   expect(props.onInterruption).toHaveBeenCalledTimes(expectedCount);
 });
+
+it("defers a rate change until playback resumes", () => {
+  screen.rerender(<NativeAudioPlayer {...props} isPlaying={false} rate={2} />);
+  expect(screen.getByTestId("video")).toHaveProp("rate", 1);
+
+  screen.rerender(<NativeAudioPlayer {...props} rate={2} />);
+
+  expect(screen.getByTestId("video")).toHaveProp("rate", 2);
+});

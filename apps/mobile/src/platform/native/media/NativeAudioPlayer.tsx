@@ -16,6 +16,9 @@ export function NativeAudioPlayer({
   const playerRef = useRef<VideoRef>(null);
   const source = useMemo(() => ({ uri }), [uri]);
   const [isLoaded, setIsLoaded] = useState(false);
+  // On iOS, a change of `rate` makes a paused player play for 100 ms.
+  const [appliedRate, setAppliedRate] = useState(rate);
+  if (isPlaying && appliedRate !== rate) setAppliedRate(rate);
 
   useEffect(() => {
     if (isLoaded) playerRef.current?.seek(seekRequest.positionSeconds);
@@ -26,7 +29,7 @@ export function NativeAudioPlayer({
       ref={playerRef}
       source={source}
       paused={!isPlaying || !isLoaded}
-      rate={rate}
+      rate={appliedRate}
       ignoreSilentSwitch="ignore"
       onLoad={({ duration }) => {
         setIsLoaded(true);
