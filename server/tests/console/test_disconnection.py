@@ -26,6 +26,16 @@ def test_credentials_are_erased(runtime, tenant):
         assert session.get(Channel, tenant.whatsapp.id).encrypted_credentials is None
 
 
+def test_disconnection_is_published(agent):
+    assert agent.list_event_data("channel.updated")[-1]["is_connected"] is False
+
+
+def test_reconnection_is_published(console, tenant, agent):
+    reconnect_channel(console, tenant, **DEV_CREDENTIALS.model_dump())
+
+    assert agent.list_event_data("channel.updated")[-1]["is_connected"] is True
+
+
 def test_history_stays_readable(agent, conversation_id):
     assert [message["body"] for message in agent.list_messages(conversation_id)] == ["Olá"]
 

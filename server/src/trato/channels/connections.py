@@ -98,10 +98,11 @@ def rename_channel(session: Session, channel: Channel, update: ChannelRename) ->
     publish_channel(session, channel)
 
 
-def disconnect_channel(channel: Channel) -> None:
+def disconnect_channel(session: Session, channel: Channel) -> None:
     """The app stays subscribed at Meta, because other channels can share its Page or account."""
     channel.is_connected = False
     channel.encrypted_credentials = None
+    publish_channel(session, channel)
 
 
 def subscribe_channel(runtime: Runtime, channel: Channel) -> None:

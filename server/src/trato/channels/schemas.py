@@ -22,6 +22,7 @@ class ChannelOut(OutputSchema):
     org_id: UUID
     type: ChannelType
     display_name: str
+    is_connected: bool
     limits: ChannelLimits
 
     @model_validator(mode="before")

@@ -8,6 +8,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from trato.auth.actor import Actor
+from trato.channels.events import publish_channel
 from trato.channels.models import Channel, ChannelType
 from trato.channels.service import create_channel
 from trato.core.errors import NotFoundError
@@ -45,7 +46,9 @@ def set_allowed_origins(
 
 
 def reconnect_web_chat(session: Session, actor: Actor, channel_id: UUID) -> None:
-    _load_managed_web_chat(session, actor, channel_id).channel.is_connected = True
+    channel = _load_managed_web_chat(session, actor, channel_id).channel
+    channel.is_connected = True
+    publish_channel(session, channel)
 
 
 def build_script_tag(settings: Settings, channel: Channel) -> str:

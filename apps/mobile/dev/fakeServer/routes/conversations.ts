@@ -16,6 +16,7 @@ export function buildChannel(
     org_id: ORG_ID,
     type: "whatsapp",
     display_name: "WhatsApp da loja",
+    is_connected: true,
     limits: {
       max_text_length: 4096,
       text_length_unit: "characters",

@@ -22,7 +22,7 @@ export type Recipient =
   Contact | Pick<ContactFields, "name" | "phone" | "company_id">;
 
 interface WhatsAppLauncher {
-  /** Opens the recipient's WhatsApp conversation, or starts one. */
+  /** Opens the recipient's conversation on a connected WhatsApp channel, or starts one. */
   openWhatsApp: (recipient: Recipient) => void;
   /** The caller renders it. It asks for the channel when more than one could be meant. */
   channelSheet: ReactNode;
@@ -36,7 +36,7 @@ export function useWhatsAppLauncher(): WhatsAppLauncher {
   const [pendingRecipient, setPendingRecipient] = useState<Recipient>();
   const channels = useRecords({
     recordType: "channel",
-    where: "payload ->> 'type' = 'whatsapp'",
+    where: "payload ->> 'type' = 'whatsapp' AND payload ->> 'is_connected'",
     orderBy: "payload ->> 'display_name'"
   });
 
@@ -51,7 +51,7 @@ export function useWhatsAppLauncher(): WhatsAppLauncher {
     if (!contact) return [];
     return workspace.cache
       .listRecords(buildConversationsQuery(contact.id))
-      .filter(({ channel_type }) => channel_type === "whatsapp");
+      .filter(({ channel_id }) => channels.some(({ id }) => id === channel_id));
   }
 
   function openConversation(recipient: Recipient, channelId: string): void {

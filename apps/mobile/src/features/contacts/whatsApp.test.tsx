@@ -83,6 +83,19 @@ it("explains that no WhatsApp channel is connected", async () => {
   expect(screen.getByText(/^Nenhum WhatsApp conectado/)).toBeOnTheScreen();
 });
 
+it("skips a conversation whose channel is disconnected", async () => {
+  server.records.updateRecord("channel", addConversation().channel_id, {
+    is_connected: false
+  });
+  const channel = server.records.saveRecord("channel", buildChannel());
+
+  await pressWhatsApp();
+
+  expect(server.http.listRequests("post", START_PATH)).toMatchObject([
+    { body: { channel_id: channel.id } }
+  ]);
+});
+
 it("creates a contact for a company's own number", async () => {
   const company = server.records.saveRecord(
     "company",

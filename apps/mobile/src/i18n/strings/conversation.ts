@@ -106,6 +106,12 @@ export const conversation = defineStrings({
       deadline_other:
         "O {{channel}} só aceita respostas até {{count}} dias depois da última mensagem do cliente. Você poderá responder quando ele escrever de novo."
     },
+    disconnected: {
+      agent:
+        "O canal {{channel}} está desconectado. Para responder, peça ao gerente para reconectá-lo.",
+      manager:
+        "O canal {{channel}} está desconectado. Para responder, reconecte-o em Canais, no painel do Trato."
+    },
     statuses: {
       queued: "Na fila",
       sent: "Enviada",
@@ -237,6 +243,12 @@ export const conversation = defineStrings({
         "{{channel}} accepts replies only within 24 hours of the customer's last message. You can reply when they write again.",
       deadline_other:
         "{{channel}} accepts replies only within {{count}} days of the customer's last message. You can reply when they write again."
+    },
+    disconnected: {
+      agent:
+        "{{channel}} is disconnected. To reply, ask your manager to reconnect it.",
+      manager:
+        "{{channel}} is disconnected. To reply, reconnect it in the Trato console."
     },
     statuses: {
       queued: "Queued",

@@ -29,5 +29,6 @@ def show_channels(renderer: Renderer, session: DatabaseSession, actor: CurrentMa
 def submit_disconnection(
     renderer: Renderer, session: DatabaseSession, actor: CurrentManager, channel_id: UUID
 ) -> Response:
-    connections.disconnect_channel(connections.load_managed_channel(session, actor, channel_id))
+    channel = connections.load_managed_channel(session, actor, channel_id)
+    connections.disconnect_channel(session, channel)
     return renderer.redirect_to(router.prefix, "Canal desconectado.")

@@ -6,7 +6,7 @@ import { Button } from "../../../components/ui/Button";
 import { IconButton } from "../../../components/ui/IconButton";
 import { Text } from "../../../components/ui/Text";
 import { useRecords } from "../../../hooks/useRecords";
-import { useWorkspace } from "../../../hooks/useWorkspace";
+import { useCurrentUser, useWorkspace } from "../../../hooks/useWorkspace";
 import { GUTTER } from "../../../styles/theme";
 import { createThemedStyles } from "../../../styles/useTheme";
 import { useMessageFailure } from "../bubble/useMessageFailure";
@@ -31,6 +31,7 @@ export function RestrictionNotice({
   const { t } = useTranslation();
   const styles = useStyles();
   const { drafts } = useWorkspace();
+  const { role } = useCurrentUser();
   const sentTemplate = useUnansweredTemplate(conversation);
   const startNote = (): void =>
     drafts.updateDraft(conversation.id, { isNote: true });
@@ -38,6 +39,11 @@ export function RestrictionNotice({
   function describeRestriction(): string {
     if (restriction === "planRequired")
       return t("errors.plan_feature_required");
+    if (restriction === "disconnected") {
+      return t(`conversation.disconnected.${role}`, {
+        channel: channel.display_name
+      });
+    }
     if (restriction === "deadlinePassed") {
       return t("conversation.window.deadline", {
         channel: t(`inbox.channelTypes.${channel.type}`),

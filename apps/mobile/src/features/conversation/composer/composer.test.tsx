@@ -176,6 +176,29 @@ describe("channel limits", () => {
     expect(screen.getByText(/não faz parte do plano/)).toBeOnTheScreen();
   });
 
+  it("replaces the text field when the channel is disconnected", async () => {
+    const { server, conversation } = scenario;
+    await scenario.openThread();
+
+    const data = server.records.updateRecord(
+      "channel",
+      conversation.channel_id,
+      { is_connected: false }
+    );
+    await act(async () =>
+      server.publishEvents({
+        type: "channel.updated",
+        record_type: "channel",
+        data
+      })
+    );
+
+    expect(
+      screen.getByText(/WhatsApp da loja está desconectado/)
+    ).toBeOnTheScreen();
+    expect(screen.queryByLabelText("Mensagem")).toBeNull();
+  });
+
   it("disables Send for a text over the limit in bytes", async () => {
     scenario.updateChannel("instagram", {
       max_text_length: 1000,
