@@ -17,7 +17,7 @@ import {
   type RowAction
 } from "../conversation/rowActions";
 import { STATUS_ICONS } from "../conversation/useConversationActions";
-import { OwnerAvatar } from "../pipeline/OwnerAvatar";
+import { AssigneeName } from "./AssigneeName";
 import { ConversationSnippet } from "./ConversationSnippet";
 import { WaitTime } from "./WaitTime";
 
@@ -65,6 +65,7 @@ export const ConversationRow = memo(function ConversationRow({
           <Text variant="title" numberOfLines={1} style={styles.fill}>
             {contact.name}
           </Text>
+          {isManager && <AssigneeName assigneeId={conversation.assignee_id} />}
           {status !== "open" && (
             <View role="img" aria-label={t(`conversation.banner.${status}`)}>
               <Icon name={STATUS_ICONS[status]} size={14} />
@@ -90,9 +91,6 @@ export const ConversationRow = memo(function ConversationRow({
               text={String(count)}
               label={t("inbox.unreadCount", { count })}
             />
-          )}
-          {isManager && conversation.assignee_id && (
-            <OwnerAvatar ownerId={conversation.assignee_id} size={24} />
           )}
         </View>
       </View>

@@ -4,15 +4,11 @@ import { View } from "react-native";
 import { Avatar } from "../../components/ui/Avatar";
 import { useRecord } from "../../hooks/useRecords";
 
-interface Props {
-  ownerId: string;
-  size?: number;
-}
-
 export function OwnerAvatar({
-  ownerId,
-  size = 28
-}: Props): ReactElement | null {
+  ownerId
+}: {
+  ownerId: string;
+}): ReactElement | null {
   const { t } = useTranslation();
   const owner = useRecord("user", ownerId);
   if (!owner) return null;
@@ -21,7 +17,7 @@ export function OwnerAvatar({
       role="img"
       aria-label={t("pipeline.ownerLabel", { name: owner.name })}
     >
-      <Avatar name={owner.name} size={size} />
+      <Avatar name={owner.name} size={28} />
     </View>
   );
 }
