@@ -68,6 +68,18 @@ test("opens each tab", async ({ page }) => {
   }
 });
 
+test("scrolls the board to the stage whose chip is clicked", async ({
+  page
+}) => {
+  await openTab(page, "Funil");
+
+  await page.getByText(/^Proposta ·/).click();
+
+  await expect(
+    page.getByLabel("Etapas do funil").getByText("Proposta", { exact: true })
+  ).toBeInViewport();
+});
+
 test("sends a reply", async ({ page }) => {
   await openTab(page, "Conversas");
   await page.getByRole("button", { name: /^WhatsApp Ana Souza/ }).click();

@@ -217,6 +217,14 @@ def test_reply_on_a_disconnected_chat_fails(console, channel, agent, conversatio
     ]
 
 
+def test_reconnection_is_published(console, channel, agent):
+    console.submit_form(f"/console/channels/{channel.id}/disconnect")
+
+    console.submit_form(f"/console/channels/webchat/{channel.id}/reconnect")
+
+    assert agent.list_event_data("channel.updated")[-1]["is_connected"] is True
+
+
 @pytest.mark.usefixtures("conversation_id")
 def test_reconnected_chat_keeps_the_visitors_thread(console, channel, visitor):
     console.submit_form(f"/console/channels/{channel.id}/disconnect")

@@ -27,6 +27,8 @@ addEventListener(
   ({ target }) => {
     if (
       target instanceof HTMLDivElement &&
+      // An assignment to scrollTop cancels a horizontal smooth scroll.
+      target.scrollTop > 0 &&
       getComputedStyle(target).overflowY === "hidden"
     )
       target.scrollTop = 0;
