@@ -2,7 +2,7 @@ import re
 
 from trato.search.terms import normalize_search_text
 
-_APOSTROPHE = re.compile(r"['’](s\b)?")
+_APOSTROPHE = re.compile(r"'(s\b)?")
 _STRETCHED_LETTER = re.compile(r"([a-z])\1{2,}")
 # These symbols are words because they change what a question means.
 _WORD = re.compile(r"\d+(?:[.,/:]\d+)*|[^\W\d_]+|[$%<=*]")
