@@ -121,6 +121,7 @@ def print_access_token(account_name: str) -> None:
 def seed_volume(context: click.Context, size: str) -> None:
     """Add generated volume to the first organization."""
     context.invoke(prepare_storage)
+    click.echo(f"Adding {CONVERSATION_COUNTS[size]:,} conversations; tables are locked meanwhile")
     with open_runtime(DevEnvironment()) as runtime:
         add_volume(runtime, size)
 
