@@ -3,6 +3,7 @@ from uuid import uuid4
 import pytest
 
 from dev.webhook_payloads import build_message
+from tests.support.crm import get_error
 from tests.support.drafts import post_draft
 from tests.support.times import get_past_time
 from tests.support.waiting import run_concurrently
@@ -17,6 +18,16 @@ def test_repeated_send_makes_one_row_and_one_provider_call(whatsapp, agent, work
 
     assert [response.json()["id"] for response in responses] == [message_id] * 3
     assert len(graph_api.sent_messages) == 1
+
+
+def test_send_repeated_after_a_colleagues_claim_is_already_sent(whatsapp, agent, second_agent):
+    conversation_id = whatsapp.receive_text()
+    message = agent.send_text(conversation_id)
+    second_agent.claim_conversation(conversation_id)
+
+    response = post_draft(agent, conversation_id, id=message["id"])
+
+    assert get_error(response) == (409, "already_sent")
 
 
 def test_id_of_a_colleagues_message_is_refused(whatsapp, agent, second_agent):

@@ -67,7 +67,7 @@ def get_message(
 def send_message(
     session: Session, actor: Actor, conversation_id: UUID, draft: MessageCreate
 ) -> MessageOut:
-    conversation = load_visible_conversation(session, actor, conversation_id, lock=True)
+    conversation = _lock_conversation_for_send(session, actor, conversation_id, draft.id)
     if existing := session.get(Message, draft.id):
         if (existing.conversation_id, existing.sender_user_id) != (conversation_id, actor.id):
             raise ConflictError("id_conflict", f"id {draft.id} belongs to another record")
@@ -117,6 +117,18 @@ def delete_message(session: Session, conversation: Conversation, message: Messag
     session.delete(message)
     publish_removal(session, message.org_id, "message", message.id, conversation_id=conversation.id)
     refresh_summary(session, conversation)
+
+
+def _lock_conversation_for_send(
+    session: Session, actor: Actor, conversation_id: UUID, message_id: UUID
+) -> Conversation:
+    try:
+        return load_visible_conversation(session, actor, conversation_id, lock=True)
+    except NotFoundError as error:
+        # After a lost response and a transfer, a 404 would show a delivered message as failed.
+        if session.scalar(select(Message.id).filter_by(id=message_id, sender_user_id=actor.id)):
+            raise ConflictError("already_sent", f"message {message_id} is stored") from error
+        raise
 
 
 def _load_limits(session: Session, conversation: Conversation) -> ChannelLimits:

@@ -74,3 +74,11 @@ it("keeps the text of a message whose conversation went to a colleague", async (
     { request: { body: { body: "Olá" } }, errorCode: "not_found" }
   ]);
 });
+
+it("completes a message that was sent before its conversation went to a colleague", async () => {
+  publishRemoval();
+
+  await sendText([{ status: 409, code: "already_sent" }]);
+
+  expect(listEntries()).toEqual([]);
+});

@@ -147,7 +147,9 @@ export class OutboxSender {
 
   private handleRejection(entry: OutboxEntry, error: ApiError): void {
     this.storeRecord(entry, error.problem.current, error.sequence);
-    if (entry.onRejection === "revert") {
+    if (error.code === "already_sent") {
+      this.outbox.completeEntry(entry);
+    } else if (entry.onRejection === "revert") {
       this.outbox.completeEntry(entry);
       this.outbox.lastRevertedWrite.setState({ entry, error }, true);
     } else {
