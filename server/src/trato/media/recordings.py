@@ -11,6 +11,7 @@ import subprocess
 import sys
 from dataclasses import dataclass
 from tempfile import NamedTemporaryFile
+from threading import BoundedSemaphore
 from typing import IO
 
 import structlog
@@ -20,6 +21,7 @@ from trato.core.errors import ServiceUnavailableError
 M4A_MIME = "audio/mp4"
 MAX_TRANSCODED_SECONDS = 3600
 TRANSCODER_TIMEOUT_SECONDS = 300
+MAX_CONCURRENT_TRANSCODERS = 3
 
 _TRANSCODER_COMMAND = [sys.executable, "-P", "-m", "trato.media.transcoder"]
 # A voice note with no extension has the generic type.
@@ -27,6 +29,7 @@ _RECORDING_MIME_PREFIXES = ("audio/", "video/", "application/ogg", "application/
 # A restart of the service signals its child processes too.
 _SHUTDOWN_RETURN_CODES = (-signal.SIGINT, -signal.SIGTERM)
 
+_transcoder_semaphore = BoundedSemaphore(MAX_CONCURRENT_TRANSCODERS)
 logger = structlog.get_logger()
 
 
@@ -44,7 +47,8 @@ def process_recording(source: IO[bytes], mime: str, output_path: str) -> Recordi
         source.seek(0)
         shutil.copyfileobj(source, input_file)
         input_file.flush()
-        return _run_transcoder(input_file.name, output_path)
+        with _transcoder_semaphore:
+            return _run_transcoder(input_file.name, output_path)
 
 
 def _run_transcoder(input_path: str, output_path: str) -> RecordingDetails | None:
