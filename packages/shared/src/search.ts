@@ -5,6 +5,8 @@ const TWO_ALPHANUMERICS = /[\p{L}\p{N}].*[\p{L}\p{N}]/u;
 /** Like the server's trigram index, a shorter term matches only the start of a word. */
 export const MIN_SUBSTRING_LENGTH = 3;
 const DIGIT_GROUP_END = new RegExp(`(\\d)${SEPARATOR_PATTERN}+(?=\\d)`, "g");
+// An iPhone types it in place of U+0027.
+const TYPOGRAPHIC_APOSTROPHE = /\u2019/g;
 const WORD_WITH_DIGIT = /\S*\d\S*/g;
 const DIALING_PREFIX = /^[+0](?=\d{5})/;
 
@@ -15,6 +17,7 @@ export function normalizeSearchText(text: string): string {
   return text
     .normalize("NFD")
     .replace(/[\u0300-\u036f]/g, "")
+    .replace(TYPOGRAPHIC_APOSTROPHE, "'")
     .toLowerCase()
     .replace(/\s+/g, " ")
     .trim();

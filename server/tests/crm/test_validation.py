@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 from hypothesis import given, settings, strategies
 
@@ -22,6 +24,13 @@ def test_normalize_phone_number(text, expected):
 @pytest.mark.parametrize(("text", "expected"), VALIDATION_CASES["cnpjs"])
 def test_normalize_cnpj(text, expected):
     assert normalize_cnpj(text) == expected
+
+
+@pytest.mark.parametrize(("text", "expected"), VALIDATION_CASES["emails"])
+def test_contact_email_is_normalized_or_refused(agent, text, expected):
+    response = agent.post("/contacts", json={"id": str(uuid4()), "name": "Ana", "email": text})
+
+    assert (response.is_client_error, response.json().get("email")) == (expected is None, expected)
 
 
 @deterministic

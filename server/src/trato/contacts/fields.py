@@ -30,7 +30,7 @@ EmailAddress = Annotated[
         strip_whitespace=True,
         to_lower=True,
         max_length=254,
-        pattern=r"^[^@\s\x00]+@[^@\s\x00]+\.[^@\s\x00]+$",
+        pattern=r"^[^@\s\x00:,;<>]+@[^@\s\x00:,;<>.]+(\.[^@\s\x00:,;<>.]+)+$",
     ),
 ]
 

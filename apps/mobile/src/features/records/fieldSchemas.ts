@@ -7,7 +7,7 @@ const MAX_NAME_LENGTH = 120;
 const MAX_EMAIL_LENGTH = 254;
 const MAX_TAG_COUNT = 20;
 const MAX_TAG_LENGTH = 40;
-const EMAIL_PATTERN = /^[^@\s]+@[^@\s]+\.[^@\s]+$/;
+const EMAIL_PATTERN = /^[^@\s:,;<>]+@[^@\s:,;<>.]+(\.[^@\s:,;<>.]+)+$/;
 // A CNPJ that is copied from an invoice or a message often starts with its label.
 const CNPJ_LABEL_PATTERN = /^CNPJ(\/MF)?[:\s]+/i;
 
