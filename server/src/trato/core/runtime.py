@@ -65,7 +65,7 @@ def _create_celery(settings: Settings) -> Celery:
         task_publish_retry=False,
         broker_transport_options={
             "max_retries": 0,
-            # With it, a worker that holds a prefetched task crashes in Kombu when Redis restarts.
+            # If true, Kombu crashes a worker that holds a prefetched task when Redis restarts.
             "ack_emulation": False,
             "socket_timeout": REDIS_TIMEOUT_SECONDS,
             "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,

@@ -15,7 +15,7 @@ _ALGORITHM = "HS256"
 
 
 def encode_token(settings: Settings, claims: dict[str, Any], token_kind: str) -> str:
-    return jwt.encode(claims, jwt.Key.load(settings.derive_key(token_kind), _ALGORITHM), _ALGORITHM)
+    return jwt.encode(claims, _load_key(settings.derive_key(token_kind)), _ALGORITHM)
 
 
 def decode_token(settings: Settings, token: str, token_kind: str) -> dict[str, Any]:
@@ -36,4 +36,8 @@ def hash_token(token: str) -> str:
 
 @lru_cache(maxsize=2048)
 def _verify_token(token: str, key: bytes) -> dict[str, Any]:
-    return jwt.decode(token, jwt.Key.load(key, _ALGORITHM), [_ALGORITHM])
+    return jwt.decode(token, _load_key(key), [_ALGORITHM])
+
+
+def _load_key(key: bytes) -> jwt.Key:
+    return jwt.Key.load(key, _ALGORITHM)
