@@ -1,20 +1,21 @@
 from typing import Annotated
 
 from fastapi import APIRouter, Query
+from sqlalchemy.orm import Session
 
 from trato.activities import service
 from trato.activities.schemas import ActivityOut, ActivityQuery
-from trato.auth.dependencies import CurrentActor
-from trato.core.dependencies import DatabaseSession
+from trato.auth.actor import Actor
+from trato.auth.endpoints import run_as_member
 from trato.core.pagination import Page
-from trato.core.routing import TransactionRoute
 
-router = APIRouter(prefix="/activities", tags=["activities"], route_class=TransactionRoute)
+router = APIRouter(prefix="/activities", tags=["activities"])
 
 
 @router.get("")
+@run_as_member
 def list_activities(
-    session: DatabaseSession, actor: CurrentActor, query: Annotated[ActivityQuery, Query()]
+    session: Session, actor: Actor, query: Annotated[ActivityQuery, Query()]
 ) -> Page[ActivityOut]:
     """The History of a lead or company, newest first."""
     return service.list_activities(session, actor, query)

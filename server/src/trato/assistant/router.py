@@ -4,6 +4,7 @@ from typing import Annotated
 
 import httpx
 from fastapi import APIRouter, Depends, FastAPI, Query, Request
+from sqlalchemy.orm import Session
 
 from trato.assistant import operations, service
 from trato.assistant.builtin.engine import BuiltinEngine
@@ -19,8 +20,10 @@ from trato.assistant.schemas import (
     SummaryOut,
 )
 from trato.assistant.transactions import UserDatabase
-from trato.auth.dependencies import BearerClaims, CurrentActor
-from trato.core.dependencies import CurrentRuntime, DatabaseSession
+from trato.auth.actor import Actor
+from trato.auth.dependencies import BearerClaims
+from trato.auth.endpoints import run_as_member
+from trato.core.dependencies import CurrentRuntime
 from trato.core.pagination import Page, PageQuery
 
 
@@ -44,8 +47,9 @@ router = APIRouter(prefix="/assistant", tags=["assistant"], lifespan=_open_http_
 
 
 @router.get("/messages")
+@run_as_member
 def list_assistant_messages(
-    session: DatabaseSession, actor: CurrentActor, query: Annotated[PageQuery, Query()]
+    session: Session, actor: Actor, query: Annotated[PageQuery, Query()]
 ) -> Page[AssistantMessageOut]:
     """The caller's questions and their answers, newest first."""
     return service.list_assistant_messages(session, actor, query)

@@ -6,12 +6,12 @@ from typing import TypeVar, TypeVarTuple
 from uuid import UUID
 
 from fastapi import Request
-from fastapi.concurrency import run_in_threadpool
+from sqlalchemy.orm import Session
 
 from trato.assistant.context import Context
 from trato.assistant.schemas import Language
-from trato.auth.service import load_actor
-from trato.core.errors import ForbiddenError
+from trato.auth.service import load_member
+from trato.core.transactions import run_transaction
 from trato.organizations.models import PlanFeature
 
 ArgumentsT = TypeVarTuple("ArgumentsT")
@@ -31,15 +31,9 @@ class UserDatabase:
     ) -> ResultT:
         """Authorize the user again, call `function(context, *arguments)` and commit."""
 
-        def call_function() -> ResultT:
-            with self.request.app.state.runtime.sessions.begin() as session:
-                # EventSequenceMiddleware reads the response's event sequence from it.
-                self.request.state.session_info = session.info
-                actor = load_actor(session, self.device_session_id)
-                if not actor.is_active:
-                    raise ForbiddenError("no_membership", f"user {actor.id} is not active")
-                actor.require_plan_feature(PlanFeature.AI)
-                return function(Context(session, actor, self.language), *arguments)
+        def call_function(session: Session) -> ResultT:
+            actor = load_member(session, self.device_session_id)
+            actor.require_plan_feature(PlanFeature.AI)
+            return function(Context(session, actor, self.language), *arguments)
 
-        async with self.request.app.state.connection_semaphore:
-            return await run_in_threadpool(call_function)
+        return await run_transaction(self.request, call_function)

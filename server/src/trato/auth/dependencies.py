@@ -1,15 +1,12 @@
-"""FastAPI dependencies that authenticate the bearer token."""
+"""The FastAPI dependency that authenticates the bearer token."""
 
 from typing import Annotated
 
 from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
-from trato.auth.actor import Actor
-from trato.auth.service import load_actor
 from trato.auth.tokens import AccessClaims, decode_access_token
-from trato.core.dependencies import DatabaseSession
-from trato.core.errors import ForbiddenError, UnauthorizedError
+from trato.core.errors import UnauthorizedError
 
 _bearer_scheme = HTTPBearer(auto_error=False)
 
@@ -26,21 +23,3 @@ async def _decode_bearer_token(
 
 
 BearerClaims = Annotated[AccessClaims, Depends(_decode_bearer_token)]
-
-
-def _load_signed_in_actor(claims: BearerClaims, session: DatabaseSession) -> Actor:
-    return load_actor(session, claims.sid)
-
-
-# A user who may lack a membership.
-SignedInActor = Annotated[Actor, Depends(_load_signed_in_actor)]
-
-
-def _load_member(claims: BearerClaims, session: DatabaseSession) -> Actor:
-    actor = load_actor(session, claims.sid)
-    if not actor.is_active:
-        raise ForbiddenError("no_membership", f"user {actor.id} has no active membership")
-    return actor
-
-
-CurrentActor = Annotated[Actor, Depends(_load_member)]

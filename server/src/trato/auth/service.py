@@ -11,7 +11,7 @@ from trato.auth.actor import Actor
 from trato.auth.models import AuthorizationCode, DeviceSession
 from trato.auth.tokens import RefreshClaims
 from trato.core.clock import get_current_time
-from trato.core.errors import UnauthorizedError
+from trato.core.errors import ForbiddenError, UnauthorizedError
 from trato.core.rows import fetch_rows
 from trato.events.models import EventCounter
 from trato.events.publishing import SEQUENCE_INFO_KEY, notify_feed
@@ -61,6 +61,13 @@ def load_actor(session: Session, device_session_id: UUID) -> Actor:
     columns = row._asdict()
     session.info[SEQUENCE_INFO_KEY] = columns.pop("last_sequence")
     return Actor(**columns)
+
+
+def load_member(session: Session, device_session_id: UUID) -> Actor:
+    actor = load_actor(session, device_session_id)
+    if not actor.is_active:
+        raise ForbiddenError("no_membership", f"user {actor.id} has no active membership")
+    return actor
 
 
 def rotate_refresh_token(session: Session, claims: RefreshClaims) -> DeviceSession | None:

@@ -1,15 +1,16 @@
 from fastapi import APIRouter
+from sqlalchemy.orm import Session
 
-from trato.auth.dependencies import CurrentActor
+from trato.auth.actor import Actor
+from trato.auth.endpoints import run_as_member
 from trato.channels import service
 from trato.channels.schemas import ChannelOut
-from trato.core.dependencies import DatabaseSession
 from trato.core.pagination import Page
-from trato.core.routing import TransactionRoute
 
-router = APIRouter(prefix="/channels", tags=["channels"], route_class=TransactionRoute)
+router = APIRouter(prefix="/channels", tags=["channels"])
 
 
 @router.get("")
-def list_channels(session: DatabaseSession, actor: CurrentActor) -> Page[ChannelOut]:
+@run_as_member
+def list_channels(session: Session, actor: Actor) -> Page[ChannelOut]:
     return Page(items=service.list_channels(session, actor))

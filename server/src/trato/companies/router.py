@@ -2,46 +2,48 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query
+from sqlalchemy.orm import Session
 
-from trato.auth.dependencies import CurrentActor
+from trato.auth.actor import Actor
+from trato.auth.endpoints import run_as_member
 from trato.companies import service
 from trato.companies.schemas import CompanyCreate, CompanyOut, CompanyUpdate
-from trato.core.dependencies import DatabaseSession
 from trato.core.pagination import Page, PageQuery
-from trato.core.routing import TransactionRoute
-from trato.idempotency.dependencies import IsReplay
+from trato.idempotency.keys import IdempotencyKeyHeader, claim_idempotency_key
 
-router = APIRouter(prefix="/companies", tags=["companies"], route_class=TransactionRoute)
+router = APIRouter(prefix="/companies", tags=["companies"])
 
 
 @router.get("")
+@run_as_member
 def list_companies(
-    session: DatabaseSession, actor: CurrentActor, query: Annotated[PageQuery, Query()]
+    session: Session, actor: Actor, query: Annotated[PageQuery, Query()]
 ) -> Page[CompanyOut]:
     """Ordered by name."""
     return service.list_companies(session, actor, query)
 
 
 @router.post("", status_code=201)
-def create_company(
-    session: DatabaseSession, actor: CurrentActor, draft: CompanyCreate
-) -> CompanyOut:
+@run_as_member
+def create_company(session: Session, actor: Actor, draft: CompanyCreate) -> CompanyOut:
     return service.create_company(session, actor, draft)
 
 
 @router.get("/{company_id}")
-def get_company(session: DatabaseSession, actor: CurrentActor, company_id: UUID) -> CompanyOut:
+@run_as_member
+def get_company(session: Session, actor: Actor, company_id: UUID) -> CompanyOut:
     return service.get_company(session, actor, company_id)
 
 
 @router.patch("/{company_id}")
+@run_as_member
 def update_company(
-    session: DatabaseSession,
-    actor: CurrentActor,
-    is_replay: IsReplay,
+    session: Session,
+    actor: Actor,
     company_id: UUID,
     update: CompanyUpdate,
+    idempotency_key: IdempotencyKeyHeader = None,
 ) -> CompanyOut:
-    if not is_replay:
+    if claim_idempotency_key(session, actor, idempotency_key):
         service.update_company(session, actor, company_id, update)
     return service.get_company(session, actor, company_id)

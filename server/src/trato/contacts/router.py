@@ -2,8 +2,10 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query
+from sqlalchemy.orm import Session
 
-from trato.auth.dependencies import CurrentActor
+from trato.auth.actor import Actor
+from trato.auth.endpoints import run_as_member
 from trato.contacts import conversations, service
 from trato.contacts.schemas import (
     ContactCreate,
@@ -13,59 +15,61 @@ from trato.contacts.schemas import (
     ConversationCreate,
 )
 from trato.conversations.schemas import ConversationOut
-from trato.core.dependencies import DatabaseSession
 from trato.core.pagination import Page
-from trato.core.routing import TransactionRoute
-from trato.idempotency.dependencies import IsReplay
+from trato.idempotency.keys import IdempotencyKeyHeader, claim_idempotency_key
 
-router = APIRouter(prefix="/contacts", tags=["contacts"], route_class=TransactionRoute)
+router = APIRouter(prefix="/contacts", tags=["contacts"])
 
 
 @router.get("")
+@run_as_member
 def list_contacts(
-    session: DatabaseSession, actor: CurrentActor, query: Annotated[ContactQuery, Query()]
+    session: Session, actor: Actor, query: Annotated[ContactQuery, Query()]
 ) -> Page[ContactOut]:
     """Ordered by name."""
     return service.list_contacts(session, actor, query)
 
 
 @router.post("", status_code=201)
-def create_contact(
-    session: DatabaseSession, actor: CurrentActor, draft: ContactCreate
-) -> ContactOut:
+@run_as_member
+def create_contact(session: Session, actor: Actor, draft: ContactCreate) -> ContactOut:
     """409 `phone_in_use` has the existing contact as `current`."""
     return service.create_contact(session, actor, draft)
 
 
 @router.get("/{contact_id}")
-def get_contact(session: DatabaseSession, actor: CurrentActor, contact_id: UUID) -> ContactOut:
+@run_as_member
+def get_contact(session: Session, actor: Actor, contact_id: UUID) -> ContactOut:
     return service.get_contact(session, actor, contact_id)
 
 
 @router.patch("/{contact_id}")
+@run_as_member
 def update_contact(
-    session: DatabaseSession,
-    actor: CurrentActor,
-    is_replay: IsReplay,
+    session: Session,
+    actor: Actor,
     contact_id: UUID,
     update: ContactUpdate,
+    idempotency_key: IdempotencyKeyHeader = None,
 ) -> ContactOut:
-    if not is_replay:
+    if claim_idempotency_key(session, actor, idempotency_key):
         service.update_contact(session, actor, contact_id, update)
     return service.get_contact(session, actor, contact_id)
 
 
 @router.get("/{contact_id}/conversations")
+@run_as_member
 def list_contact_conversations(
-    session: DatabaseSession, actor: CurrentActor, contact_id: UUID
+    session: Session, actor: Actor, contact_id: UUID
 ) -> Page[ConversationOut]:
     """Those that the caller may see, closed ones too, newest first, in one page."""
     return Page(items=conversations.list_contact_conversations(session, actor, contact_id))
 
 
 @router.post("/{contact_id}/conversations", status_code=201)
+@run_as_member
 def start_conversation(
-    session: DatabaseSession, actor: CurrentActor, contact_id: UUID, draft: ConversationCreate
+    session: Session, actor: Actor, contact_id: UUID, draft: ConversationCreate
 ) -> ConversationOut:
     """Create an empty WhatsApp conversation that is assigned to the caller.
 

@@ -2,8 +2,10 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query
+from sqlalchemy.orm import Session
 
-from trato.auth.dependencies import CurrentActor
+from trato.auth.actor import Actor
+from trato.auth.endpoints import run_as_member
 from trato.conversations import inbox, service, statuses
 from trato.conversations.schemas import (
     AssignmentUpdate,
@@ -12,64 +14,65 @@ from trato.conversations.schemas import (
     InboxQuery,
     ReadMarker,
 )
-from trato.core.dependencies import DatabaseSession
 from trato.core.pagination import Page
-from trato.core.routing import TransactionRoute
-from trato.idempotency.dependencies import IsReplay
+from trato.idempotency.keys import IdempotencyKeyHeader, claim_idempotency_key
 
-router = APIRouter(prefix="/conversations", tags=["conversations"], route_class=TransactionRoute)
+router = APIRouter(prefix="/conversations", tags=["conversations"])
 
 
 @router.get("")
+@run_as_member
 def list_conversations(
-    session: DatabaseSession, actor: CurrentActor, query: Annotated[InboxQuery, Query()]
+    session: Session, actor: Actor, query: Annotated[InboxQuery, Query()]
 ) -> Page[ConversationOut]:
     return inbox.list_conversations(session, actor, query)
 
 
 @router.get("/{conversation_id}")
-def get_conversation(
-    session: DatabaseSession, actor: CurrentActor, conversation_id: UUID
-) -> ConversationOut:
+@run_as_member
+def get_conversation(session: Session, actor: Actor, conversation_id: UUID) -> ConversationOut:
     return service.get_conversation(session, actor, conversation_id)
 
 
 @router.post("/{conversation_id}/read")
+@run_as_member
 def mark_conversation_read(
-    session: DatabaseSession,
-    actor: CurrentActor,
-    is_replay: IsReplay,
+    session: Session,
+    actor: Actor,
     conversation_id: UUID,
     marker: ReadMarker,
+    idempotency_key: IdempotencyKeyHeader = None,
 ) -> ConversationOut:
-    if not is_replay:
+    if claim_idempotency_key(session, actor, idempotency_key):
         service.mark_conversation_read(session, actor, conversation_id, marker)
     return service.get_conversation(session, actor, conversation_id)
 
 
 @router.post("/{conversation_id}/assign")
+@run_as_member
 def assign_conversation(
-    session: DatabaseSession,
-    actor: CurrentActor,
-    is_replay: IsReplay,
+    session: Session,
+    actor: Actor,
     conversation_id: UUID,
     update: AssignmentUpdate,
+    idempotency_key: IdempotencyKeyHeader = None,
 ) -> ConversationOut | None:
     """Returns null when the caller no longer sees the conversation."""
-    if not is_replay:
+    if claim_idempotency_key(session, actor, idempotency_key):
         service.assign_conversation(session, actor, conversation_id, update)
     return service.find_conversation(session, actor, conversation_id)
 
 
 @router.post("/{conversation_id}/status")
+@run_as_member
 def set_conversation_status(
-    session: DatabaseSession,
-    actor: CurrentActor,
-    is_replay: IsReplay,
+    session: Session,
+    actor: Actor,
     conversation_id: UUID,
     update: ConversationStatusUpdate,
+    idempotency_key: IdempotencyKeyHeader = None,
 ) -> ConversationOut:
     """Fails with 409 `customer_replied` if it would set aside a message the caller has not seen."""
-    if not is_replay:
+    if claim_idempotency_key(session, actor, idempotency_key):
         statuses.set_conversation_status(session, actor, conversation_id, update)
     return service.get_conversation(session, actor, conversation_id)

@@ -2,52 +2,55 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query
+from sqlalchemy.orm import Session
 
-from trato.auth.dependencies import CurrentActor
-from trato.core.dependencies import DatabaseSession
+from trato.auth.actor import Actor
+from trato.auth.endpoints import run_as_member
 from trato.core.pagination import Page
-from trato.core.routing import TransactionRoute
 from trato.follow_ups import service
 from trato.follow_ups.schemas import FollowUpCreate, FollowUpOut, FollowUpQuery, FollowUpUpdate
-from trato.idempotency.dependencies import IsReplay
+from trato.idempotency.keys import IdempotencyKeyHeader, claim_idempotency_key
 
-router = APIRouter(prefix="/follow-ups", tags=["follow-ups"], route_class=TransactionRoute)
+router = APIRouter(prefix="/follow-ups", tags=["follow-ups"])
 
 
 @router.get("")
+@run_as_member
 def list_follow_ups(
-    session: DatabaseSession, actor: CurrentActor, query: Annotated[FollowUpQuery, Query()]
+    session: Session, actor: Actor, query: Annotated[FollowUpQuery, Query()]
 ) -> Page[FollowUpOut]:
     """Earliest `due_at` first."""
     return service.list_follow_ups(session, actor, query)
 
 
 @router.post("", status_code=201)
-def create_follow_up(
-    session: DatabaseSession, actor: CurrentActor, draft: FollowUpCreate
-) -> FollowUpOut:
+@run_as_member
+def create_follow_up(session: Session, actor: Actor, draft: FollowUpCreate) -> FollowUpOut:
     return service.create_follow_up(session, actor, draft)
 
 
 @router.get("/{follow_up_id}")
-def get_follow_up(session: DatabaseSession, actor: CurrentActor, follow_up_id: UUID) -> FollowUpOut:
+@run_as_member
+def get_follow_up(session: Session, actor: Actor, follow_up_id: UUID) -> FollowUpOut:
     return service.get_follow_up(session, actor, follow_up_id)
 
 
 @router.patch("/{follow_up_id}")
+@run_as_member
 def update_follow_up(
-    session: DatabaseSession,
-    actor: CurrentActor,
-    is_replay: IsReplay,
+    session: Session,
+    actor: Actor,
     follow_up_id: UUID,
     update: FollowUpUpdate,
+    idempotency_key: IdempotencyKeyHeader = None,
 ) -> FollowUpOut:
-    if not is_replay:
+    if claim_idempotency_key(session, actor, idempotency_key):
         service.update_follow_up(session, actor, follow_up_id, update)
     return service.get_follow_up(session, actor, follow_up_id)
 
 
 @router.delete("/{follow_up_id}", status_code=204)
-def delete_follow_up(session: DatabaseSession, actor: CurrentActor, follow_up_id: UUID) -> None:
+@run_as_member
+def delete_follow_up(session: Session, actor: Actor, follow_up_id: UUID) -> None:
     """Also succeeds when the follow-up is already deleted."""
     service.delete_follow_up(session, actor, follow_up_id)

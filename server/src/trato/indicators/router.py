@@ -1,31 +1,31 @@
 from typing import Annotated
 
 from fastapi import APIRouter, Query
+from sqlalchemy.orm import Session
 
-from trato.auth.dependencies import CurrentActor
+from trato.auth.actor import Actor
+from trato.auth.endpoints import run_as_member
 from trato.conversations.schemas import ConversationOut
-from trato.core.dependencies import DatabaseSession
 from trato.core.pagination import Page
-from trato.core.routing import TransactionRoute
 from trato.indicators import service
 from trato.indicators.schemas import IndicatorConversationQuery, IndicatorScope, IndicatorsOut
 
-router = APIRouter(prefix="/indicators", tags=["indicators"], route_class=TransactionRoute)
+router = APIRouter(prefix="/indicators", tags=["indicators"])
 
 
 @router.get("")
+@run_as_member
 def get_indicators(
-    session: DatabaseSession, actor: CurrentActor, scope: IndicatorScope = IndicatorScope.MINE
+    session: Session, actor: Actor, scope: IndicatorScope = IndicatorScope.MINE
 ) -> IndicatorsOut:
     """The `team` scope is for managers."""
     return service.get_indicators(session, actor, scope)
 
 
 @router.get("/conversations")
+@run_as_member
 def list_indicator_conversations(
-    session: DatabaseSession,
-    actor: CurrentActor,
-    query: Annotated[IndicatorConversationQuery, Query()],
+    session: Session, actor: Actor, query: Annotated[IndicatorConversationQuery, Query()]
 ) -> Page[ConversationOut]:
     """The conversations that an indicator counts, newest first."""
     return service.list_indicator_conversations(session, actor, query)

@@ -8,14 +8,18 @@ from uuid import UUID
 from fastapi import APIRouter, Depends, FastAPI, Request, Response, UploadFile
 from fastapi.exceptions import RequestValidationError
 from pydantic import Field, ValidationError
+from sqlalchemy.orm import Session
 from starlette.requests import ClientDisconnect
 
 from trato.auth.actor import Actor
-from trato.auth.dependencies import BearerClaims, CurrentActor
-from trato.auth.service import load_actor
+from trato.auth.dependencies import BearerClaims
+from trato.auth.endpoints import run_as_member
+from trato.auth.service import load_member
 from trato.core.dependencies import CurrentRuntime, DatabaseSession
-from trato.core.errors import ForbiddenError, InvalidFieldError
+from trato.core.errors import InvalidFieldError
+from trato.core.runtime import get_session_runtime
 from trato.core.schemas import InputSchema
+from trato.core.transactions import run_transaction
 from trato.media import service
 from trato.media.naming import DEFAULT_MIME
 from trato.media.object_store import open_object_store
@@ -47,13 +51,9 @@ class _BinaryResponse(Response):
     media_type = DEFAULT_MIME
 
 
-def _authenticate_uploader(runtime: CurrentRuntime, claims: BearerClaims) -> Actor:
-    """Unlike CurrentActor, releases its database connection before the endpoint runs."""
-    with runtime.sessions() as session:
-        actor = load_actor(session, claims.sid)
-    if not actor.is_active:
-        raise ForbiddenError("no_membership", f"user {actor.id} has no active membership")
-    return actor
+async def _authenticate_uploader(request: Request, claims: BearerClaims) -> Actor:
+    """Use a transaction of its own, so that a slow upload holds no database connection."""
+    return await run_transaction(request, load_member, claims.sid)
 
 
 # The form is not a parameter, because FastAPI would read it before authentication.
@@ -88,23 +88,19 @@ async def upload_media(
 
 
 @router.get("/media/{media_id}", response_class=_BinaryResponse)
+@run_as_member
 def download_media(
-    session: DatabaseSession,
-    runtime: CurrentRuntime,
-    actor: CurrentActor,
-    media_id: UUID,
-    range_header: RangeHeader = None,
+    session: Session, actor: Actor, media_id: UUID, range_header: RangeHeader = None
 ) -> Response:
     media = service.load_readable_media(session, actor, media_id)
-    return build_file_response(runtime.settings, media, range_header)
+    return build_file_response(get_session_runtime(session).settings, media, range_header)
 
 
 @router.get("/media/{media_id}/thumbnail", response_class=_BinaryResponse)
-def download_thumbnail(
-    session: DatabaseSession, runtime: CurrentRuntime, actor: CurrentActor, media_id: UUID
-) -> Response:
+@run_as_member
+def download_thumbnail(session: Session, actor: Actor, media_id: UUID) -> Response:
     media = service.load_readable_media(session, actor, media_id)
-    return build_thumbnail_response(runtime.settings, media)
+    return build_thumbnail_response(get_session_runtime(session).settings, media)
 
 
 @router.get("/signed-media", include_in_schema=False)

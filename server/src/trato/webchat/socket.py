@@ -1,18 +1,16 @@
 """A visitor's WebSocket. It sends the whole thread after each change, so no frame can be missed."""
 
 import asyncio
-from collections.abc import Callable
 from contextlib import suppress
 from http import HTTPStatus
-from typing import Concatenate, ParamSpec, TypeVar
 from uuid import UUID
 
 from fastapi import WebSocket, WebSocketDisconnect, status
 from redis import RedisError
 from sqlalchemy.exc import OperationalError
-from sqlalchemy.orm import Session
 
 from trato.core.errors import ApiError
+from trato.core.transactions import run_transaction
 from trato.events.feed import CLOSE_TRY_AGAIN, POLL_INTERVAL_SECONDS
 from trato.media.urls import SIGNED_URL_LIFETIME
 from trato.webchat import visitors
@@ -25,9 +23,6 @@ SUBPROTOCOL = "trato-visitor"
 CLOSE_CODE_OFFSET = 4000
 MIN_READ_INTERVAL_SECONDS = 0.25
 
-ParametersT = ParamSpec("ParametersT")
-ResultT = TypeVar("ResultT")
-
 
 async def serve_visitor_socket(socket: WebSocket, widget_key: str) -> None:
     token = "".join(socket.scope["subprotocols"][1:])
@@ -35,10 +30,10 @@ async def serve_visitor_socket(socket: WebSocket, widget_key: str) -> None:
     await socket.accept(SUBPROTOCOL)
     with suppress(WebSocketDisconnect):
         try:
-            visitor = await _run_query(
+            visitor = await run_transaction(
                 socket, visitors.authenticate_visitor, widget_key, token, address
             )
-            conversation_id = await _run_query(socket, visitors.find_conversation_id, visitor)
+            conversation_id = await run_transaction(socket, visitors.find_conversation_id, visitor)
             if conversation_id is None:
                 await socket.close(CLOSE_CODE_OFFSET + HTTPStatus.NOT_FOUND)
                 return
@@ -75,9 +70,9 @@ async def _send_frames(socket: WebSocket, org_id: UUID, conversation_id: UUID) -
         while True:
             changed.clear()
             messages = None
-            version = await _run_query(socket, visitors.get_thread_version, conversation_id)
+            version = await run_transaction(socket, visitors.get_thread_version, conversation_id)
             if version != sent_version:
-                messages = await _run_query(socket, visitors.list_thread, conversation_id)
+                messages = await run_transaction(socket, visitors.list_thread, conversation_id)
                 sent_version = version
             if messages is not None or loop.time() >= heartbeat_deadline:
                 await socket.send_text(ThreadFrame(messages=messages).model_dump_json())
@@ -87,17 +82,3 @@ async def _send_frames(socket: WebSocket, org_id: UUID, conversation_id: UUID) -
             with suppress(TimeoutError):
                 async with asyncio.timeout_at(heartbeat_deadline):
                     await changed.wait()
-
-
-async def _run_query(
-    socket: WebSocket,
-    query: Callable[Concatenate[Session, ParametersT], ResultT],
-    *args: ParametersT.args,
-    **kwargs: ParametersT.kwargs,
-) -> ResultT:
-    def run_in_session() -> ResultT:
-        with socket.app.state.runtime.sessions() as session:
-            return query(session, *args, **kwargs)
-
-    async with socket.app.state.connection_semaphore:
-        return await asyncio.to_thread(run_in_session)

@@ -1,17 +1,13 @@
 from typing import Annotated, Literal
 
-from fastapi import APIRouter, Depends, Header, Query, Request
+from fastapi import APIRouter, Header, Query, Request
 from fastapi.responses import PlainTextResponse
 
-from trato.core.dependencies import CurrentRuntime, DatabaseSession
-from trato.core.routing import TransactionRoute
+from trato.core.dependencies import CurrentRuntime
+from trato.core.transactions import run_transaction
 from trato.webhooks import service
 
-router = APIRouter(prefix="/webhooks/meta", tags=["webhooks"], route_class=TransactionRoute)
-
-
-async def _read_raw_body(request: Request) -> bytes:
-    return await request.body()
+router = APIRouter(prefix="/webhooks/meta", tags=["webhooks"])
 
 
 @router.get("", response_class=PlainTextResponse)
@@ -26,11 +22,10 @@ def verify_webhook_subscription(
 
 
 @router.post("")
-def receive_webhook(
-    # The body is read first, so that a slow upload holds no database connection.
-    body: Annotated[bytes, Depends(_read_raw_body)],
-    session: DatabaseSession,
+async def receive_webhook(
+    request: Request,
     runtime: CurrentRuntime,
     signature: Annotated[str, Header(alias="X-Hub-Signature-256")] = "",
 ) -> None:
-    service.store_webhook(session, runtime.settings, body, signature)
+    body = await request.body()
+    await run_transaction(request, service.store_webhook, runtime.settings, body, signature)
