@@ -5,15 +5,19 @@ from trato.assistant.queries.results import QueryResult, ResultLine, cite_subjec
 from trato.assistant.queries.selection import Selection
 from trato.core.clock import get_current_time
 from trato.follow_ups.models import FollowUp
+from trato.follow_ups.overdue import build_overdue_filter
 from trato.follow_ups.schemas import FollowUpOut
 
 
 def list_follow_ups(context: Context, arguments: FollowUpArguments) -> QueryResult:
     follow_ups = Selection(context, FollowUp)
     is_done = arguments.status == "done"
-    follow_ups.add_filter(FollowUp.done_at.is_not(None) if is_done else FollowUp.done_at.is_(None))
-    if arguments.status == "overdue":
-        follow_ups.add_filter(FollowUp.due_at < get_current_time())
+    filters_by_status = {
+        "open": FollowUp.done_at.is_(None),
+        "overdue": build_overdue_filter(get_current_time()),
+        "done": FollowUp.done_at.is_not(None),
+    }
+    follow_ups.add_filter(filters_by_status[arguments.status])
     if arguments.period:
         column = FollowUp.done_at if is_done else FollowUp.due_at
         follow_ups.filter_by_period(column, arguments.period, is_future=arguments.status == "open")
