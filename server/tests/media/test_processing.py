@@ -3,7 +3,7 @@ from io import BytesIO
 
 import av
 import pytest
-from PIL import Image
+from PIL import ExifTags, Image
 from structlog.testing import capture_logs
 
 from tests.support.media_files import build_audio, build_image, post_file, upload_file
@@ -117,6 +117,32 @@ def test_image_follows_exif_orientation(agent, orientation, expected_size, expec
     thumbnail = Image.open(BytesIO(agent.get(media["thumbnail_url"]).content))
     assert (media["width"], media["height"]) == expected_size
     assert thumbnail.size == expected_thumbnail_size
+
+
+def upload_image(user, image, image_format, **options):
+    output = BytesIO()
+    image.save(output, image_format, **options)
+    return upload_file(user, output.getvalue())
+
+
+@pytest.mark.parametrize(("mode", "expected_mime"), [("RGB", "image/jpeg"), ("RGBA", "image/webp")])
+def test_thumbnail_format_keeps_the_alpha_channel(agent, mode, expected_mime):
+    media = upload_image(agent, Image.new(mode, (64, 64)), "PNG")
+
+    response = agent.get(media["thumbnail_url"])
+
+    thumbnail = Image.open(BytesIO(response.content))
+    assert thumbnail.mode == mode
+    assert response.headers["Content-Type"] == thumbnail.get_format_mimetype() == expected_mime
+
+
+def test_thumbnail_has_no_metadata_of_its_image(agent):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Artist] = "private"
+    metadata = {"exif": exif, "comment": b"private", "xmp": b"private"}
+    media = upload_image(agent, Image.new("RGB", (64, 64)), "JPEG", **metadata)
+
+    assert b"private" not in agent.get(media["thumbnail_url"]).content
 
 
 def test_image_mime_comes_from_its_content(agent):

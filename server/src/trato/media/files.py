@@ -13,7 +13,7 @@ from obstore import open_writer
 from trato.core.errors import ApiError
 from trato.core.settings import Settings
 from trato.media.images import inspect_image
-from trato.media.models import Media
+from trato.media.models import JPEG_KEY_EXTENSION, Media
 from trato.media.naming import normalize_file_name, normalize_mime, split_extension
 from trato.media.object_store import use_object_store
 from trato.media.recordings import M4A_MIME, process_recording
@@ -58,8 +58,9 @@ def store_file(
     with use_object_store(settings) as store, NamedTemporaryFile() as transcoded:
         if image:
             media.width, media.height = image.width, image.height
-            media.thumbnail_key = f"{media.object_key}.thumbnail"
-            store.put(media.thumbnail_key, image.thumbnail)
+            extension = JPEG_KEY_EXTENSION if image.thumbnail.is_jpeg else ""
+            media.thumbnail_key = f"{media.object_key}.thumbnail{extension}"
+            store.put(media.thumbnail_key, image.thumbnail.content)
         elif recording := process_recording(source, media.mime, transcoded.name):
             media.duration_s = recording.duration_s
             if recording.is_transcoded:

@@ -7,7 +7,6 @@ from typing import IO
 
 from PIL import ExifTags, Image, ImageOps
 
-THUMBNAIL_MIME = "image/webp"
 THUMBNAIL_SIDE_PIXELS = 640
 # Bounds the memory of one decoded image. A JPEG is counted at its reduced decoding size.
 MAX_DECODED_PIXELS = 25_000_000
@@ -24,11 +23,17 @@ _QUARTER_TURN_ORIENTATIONS = (5, 6, 7, 8)
 
 
 @dataclass(frozen=True)
+class Thumbnail:
+    content: bytes
+    is_jpeg: bool
+
+
+@dataclass(frozen=True)
 class ImageDetails:
     mime: str
     width: int
     height: int
-    thumbnail: bytes
+    thumbnail: Thumbnail
 
 
 def inspect_image(source: IO[bytes]) -> ImageDetails | None:
@@ -49,10 +54,17 @@ def inspect_image(source: IO[bytes]) -> ImageDetails | None:
         return None
 
 
-def _render_thumbnail(image: Image.Image) -> bytes:
-    thumbnail = image.convert("RGBA" if image.has_transparency_data else "RGB")
+def _render_thumbnail(image: Image.Image) -> Thumbnail:
+    is_opaque = not image.has_transparency_data
+    thumbnail = image.convert("RGB" if is_opaque else "RGBA")
     thumbnail.thumbnail((THUMBNAIL_SIDE_PIXELS, THUMBNAIL_SIDE_PIXELS), Image.Resampling.HAMMING)
     ImageOps.exif_transpose(thumbnail, in_place=True)
+    # The JPEG encoder would copy the source's comment.
+    thumbnail.info.clear()
     output = BytesIO()
-    thumbnail.save(output, "WEBP", quality=75, method=0)
-    return output.getvalue()
+    # JPEG encodes ten times faster than WebP, but has no alpha channel.
+    if is_opaque:
+        thumbnail.save(output, "JPEG", quality=70)
+    else:
+        thumbnail.save(output, "WEBP", quality=75, method=0)
+    return Thumbnail(output.getvalue(), is_jpeg=is_opaque)

@@ -7,6 +7,9 @@ from sqlalchemy.orm import Mapped, mapped_column
 from trato.core.clock import get_current_time
 from trato.core.orm import TenantModel, build_tenant_foreign_key, build_tenant_key
 
+# A thumbnail whose key lacks this extension is WebP.
+JPEG_KEY_EXTENSION = ".jpg"
+
 
 class Media(TenantModel):
     """A stored file, whose content never changes. It is kept while a foreign key refers to it."""

@@ -12,8 +12,7 @@ from starlette.types import Receive, Scope, Send
 from trato.core.errors import NotFoundError
 from trato.core.settings import Settings
 from trato.media.files import READ_CHUNK_BYTES
-from trato.media.images import THUMBNAIL_MIME
-from trato.media.models import Media
+from trato.media.models import JPEG_KEY_EXTENSION, Media
 from trato.media.naming import DEFAULT_MIME
 from trato.media.object_store import use_object_store
 
@@ -71,7 +70,8 @@ def build_file_response(settings: Settings, media: Media, range_header: str | No
 def build_thumbnail_response(settings: Settings, media: Media) -> Response:
     if media.thumbnail_key is None:
         raise NotFoundError("thumbnail of media", media.id)
-    return _ObjectResponse(settings, media.thumbnail_key, {"Content-Type": THUMBNAIL_MIME})
+    mime = "image/jpeg" if media.thumbnail_key.endswith(JPEG_KEY_EXTENSION) else "image/webp"
+    return _ObjectResponse(settings, media.thumbnail_key, {"Content-Type": mime})
 
 
 def _parse_range(range_header: str | None, size: int) -> range | None:
