@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.drafts import post_draft
 from tests.support.times import get_past_time
 
 
@@ -31,6 +32,20 @@ def test_inbound_message_reopens_with_the_history(whatsapp, agent, conversation,
         "Obrigada",
         "Voltei",
     ]
+
+
+@pytest.mark.parametrize(
+    ("status", "is_note", "expected_status"),
+    [("closed", False, "open"), ("closed", True, "closed"), ("pending", False, "pending")],
+)
+def test_only_a_reply_to_a_closed_conversation_reopens_it(
+    agent, conversation, status, is_note, expected_status
+):
+    set_status(agent, conversation, status)
+
+    post_draft(agent, conversation["id"], is_note=is_note).raise_for_status()
+
+    assert agent.get_conversation(conversation["id"])["status"] == expected_status
 
 
 def test_wait_restarts_after_a_resolution(whatsapp, agent, conversation):

@@ -1,10 +1,13 @@
 """Reads messages across conversations, for History and search."""
 
+from collections.abc import Mapping
+from typing import Any
+
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from trato.activities.schemas import ConversationMessage
-from trato.auth.actor import Actor
+from trato.auth.actor import Actor, ActorParameters
 from trato.contacts.models import Contact
 from trato.conversations.models import Conversation
 from trato.conversations.visibility import build_visibility_filter
@@ -24,11 +27,12 @@ _SELECT_MESSAGES = (
 )
 
 
-def select_visible_messages(actor: Actor) -> ColumnSelect:
+def select_visible_messages(actor: Actor | ActorParameters) -> ColumnSelect:
     return _SELECT_MESSAGES.where(build_visibility_filter(actor))
 
 
 def load_conversation_messages(
-    session: Session, statement: ColumnSelect
+    session: Session, statement: ColumnSelect, parameters: Mapping[str, Any] | None = None
 ) -> list[ConversationMessage]:
-    return serialize_message_rows(session, fetch_dicts(session, statement), ConversationMessage)
+    rows = fetch_dicts(session, statement, parameters)
+    return serialize_message_rows(session, rows, ConversationMessage)

@@ -2,7 +2,9 @@
 
 from collections.abc import Sequence
 from datetime import datetime
+from typing import Any
 
+from sqlalchemy import insert
 from sqlalchemy.orm import Session
 
 from trato.activities.events import publish_activity
@@ -16,6 +18,10 @@ from trato.leads.models import Lead
 from trato.pipelines.models import Pipeline, Stage
 from trato.subjects.models import get_subject_fields
 
+_INSERT_ACTIVITIES = (
+    insert(Activity).returning(*Activity.__table__.columns).execution_options(prepare=True)
+)
+
 
 def record_origin(
     session: Session, actor: Actor, lead: Lead, conversation: Conversation | None
@@ -25,13 +31,8 @@ def record_origin(
         conversation_id=conversation.id if conversation else None,
         channel_type=conversation.channel_type if conversation else None,
     )
-    activity = Activity(
-        **get_subject_fields(lead),
-        kind="origin",
-        at=lead.created_at,
-        payload=payload.model_dump(mode="json"),
-    )
-    _store_activities(session, [activity])
+    fields = {"kind": "origin", "at": lead.created_at, "payload": payload.model_dump(mode="json")}
+    _store_activities(session, [get_subject_fields(lead) | fields])
 
 
 def record_stage_moves(
@@ -44,13 +45,13 @@ def record_stage_moves(
     moved_at: datetime,
 ) -> None:
     activities = [
-        Activity(
-            org_id=card.org_id,
-            subject_type=card.subject_type,
-            subject_id=card.subject_id,
-            kind="stage_move",
-            at=moved_at,
-            payload=StageMovePayload(
+        {
+            "org_id": card.org_id,
+            "subject_type": card.subject_type,
+            "subject_id": card.subject_id,
+            "kind": "stage_move",
+            "at": moved_at,
+            "payload": StageMovePayload(
                 user_id=actor.id,
                 card_id=card.id,
                 pipeline_name=pipeline.name,
@@ -59,14 +60,14 @@ def record_stage_moves(
                 to_stage_kind=destination.kind,
                 lost_reason=card.lost_reason,
             ).model_dump(mode="json"),
-        )
+        }
         for card in cards
     ]
     _store_activities(session, activities)
 
 
-def _store_activities(session: Session, activities: list[Activity]) -> None:
-    session.add_all(activities)
-    session.flush()
-    for activity in activities:
+def _store_activities(session: Session, activities: list[dict[str, Any]]) -> None:
+    if not activities:
+        return
+    for activity in session.connection().execute(_INSERT_ACTIVITIES, activities):
         publish_activity(session, serialize_stored_activity(activity))

@@ -4,6 +4,7 @@ from typing import Any
 from uuid import uuid5
 
 from pydantic import TypeAdapter
+from sqlalchemy import Row
 
 from trato.activities.models import Activity
 from trato.activities.schemas import ActivityOut, ConversationMessage, MessageActivity
@@ -15,7 +16,7 @@ from trato.subjects.schemas import SubjectRecordOut
 _activity_adapter: TypeAdapter[ActivityOut] = TypeAdapter(ActivityOut)
 
 
-def serialize_stored_activity(activity: Activity) -> ActivityOut:
+def serialize_stored_activity(activity: Activity | Row[Any]) -> ActivityOut:
     return _activity_adapter.validate_python(activity)
 
 

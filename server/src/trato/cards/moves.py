@@ -20,6 +20,7 @@ _LOCK_PIPELINE = (
     select(Pipeline)
     .filter_by(org_id=bindparam("org_id"), id=bindparam("pipeline_id"))
     .with_for_update(read=True)
+    .execution_options(prepare=True)
 )
 
 

@@ -1,7 +1,8 @@
 from contextlib import suppress
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from trato.activities.recording import record_stage_moves
@@ -21,6 +22,16 @@ from trato.subjects.service import load_subject, lock_subject_record
 from trato.users.service import require_active_user
 
 _LAST_MOVED_FIRST = Keyset((Card.stage_entered_at, Card.id), is_descending=True)
+_INSERT_UNLESS_IN_PIPELINE = (
+    insert(Card)
+    .on_conflict_do_nothing(index_elements=["subject_id", "subject_type", "pipeline_id"])
+    .execution_options(prepare=True)
+)
+_SELECT_IN_PIPELINE = (
+    select(Card)
+    .where(Card.build_subject_filter(), Card.pipeline_id == bindparam("pipeline_id"))
+    .execution_options(prepare=True)
+)
 
 
 def list_cards(session: Session, actor: Actor, query: CardQuery) -> Page[CardOut]:
@@ -45,21 +56,20 @@ def add_card(session: Session, actor: Actor, subject: Subject, draft: CardDraft)
     if card := find_created_record(session, actor.org_id, Card, draft.id):
         return CardOut.model_validate(card)
     pipeline = lock_pipeline_stages(session, actor.org_id, draft.pipeline_id)
-    _require_no_card(session, subject, pipeline.id)
     stage = pipeline.find_stage(draft.stage_id)
     if not stage and draft.stage_id and find_record(session, actor.org_id, Stage, draft.stage_id):
         raise InvalidFieldError("stage_id", f"{draft.stage_id} belongs to another pipeline")
     stage = stage or pipeline.get_first_open_stage()
     if draft.owner_id:
         require_active_user(session, actor, draft.owner_id, "owner_id")
-    card = Card(
+    card = _insert_card(
+        session,
         **get_subject_fields(subject),
         **draft.model_dump(include={"id", "pipeline_id", "value_cents", "created_at"}),
         stage_id=stage.id,
         owner_id=draft.owner_id or actor.id,
         stage_entered_at=draft.created_at,
     )
-    session.add(card)
     publish_card(session, card)
     record_stage_moves(session, actor, [card], pipeline, None, stage, draft.created_at)
     return CardOut.model_validate(card)
@@ -80,13 +90,14 @@ def delete_card(session: Session, actor: Actor, card_id: UUID) -> None:
         publish_removal(session, actor.org_id, "card", card_id)
 
 
-def _require_no_card(session: Session, subject: Subject, pipeline_id: UUID) -> None:
-    existing = session.scalar(
-        select(Card).where(Card.build_subject_filter(subject), Card.pipeline_id == pipeline_id)
-    )
-    if existing:
+def _insert_card(session: Session, **fields: object) -> Card:
+    """Return the new card, or raise ConflictError with the one that the subject already has."""
+    session.connection().execute(_INSERT_UNLESS_IN_PIPELINE, fields)
+    card = session.scalars(_SELECT_IN_PIPELINE, fields).one()
+    if card.id != fields["id"]:
         raise ConflictError(
             "already_in_pipeline",
-            f"subject {subject.id} has a card in pipeline {pipeline_id}",
-            CardOut.model_validate(existing),
+            f"subject {card.subject_id} has a card in pipeline {card.pipeline_id}",
+            CardOut.model_validate(card),
         )
+    return card

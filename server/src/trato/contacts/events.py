@@ -21,10 +21,15 @@ class ContactUpdated(BaseEvent):
 EVENT_TYPES = [ContactUpdated]
 
 
-def publish_contact(session: Session, contact: Contact) -> None:
-    """Publish `contact` and its conversations, which embed it."""
+def publish_contact_record(session: Session, contact: Contact) -> None:
+    """Publish only `contact`, which suffices while it has no conversation."""
     session.flush()
     publish_event(session, contact.org_id, ContactUpdated(data=ContactOut.model_validate(contact)))
+
+
+def publish_contact(session: Session, contact: Contact) -> None:
+    """Publish `contact` and its conversations, which embed it."""
+    publish_contact_record(session, contact)
     conversation_ids = session.scalars(
         select(Conversation.id)
         .where(Conversation.contact_id == contact.id)

@@ -5,12 +5,13 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, select, tuple_
+from sqlalchemy import bindparam, delete, insert, select, tuple_
 from sqlalchemy.orm import Session
 
-from trato.contacts.events import publish_contact
+from trato.contacts.events import publish_contact, publish_contact_record
 from trato.contacts.models import Contact, ContactIdentity, IdentityKind
 from trato.core.clock import get_current_time
+from trato.core.records import insert_record
 
 MAX_PROFILE_NAME_LENGTH = 120
 
@@ -26,7 +27,14 @@ _SELECT_CONTACTS_BY_IDENTITY = (
         ContactIdentity.org_id == bindparam("org_id"),
         tuple_(ContactIdentity.kind, ContactIdentity.value).in_(bindparam("identities")),
     )
+    .execution_options(prepare=True)
 )
+_SELECT_CONTACT_BY_PHONE = (
+    select(Contact)
+    .filter_by(org_id=bindparam("org_id"), phone=bindparam("phone"))
+    .execution_options(prepare=True)
+)
+_INSERT_IDENTITY = insert(ContactIdentity).execution_options(prepare=True)
 
 
 @dataclass(frozen=True)
@@ -64,8 +72,8 @@ def resolve_contact(
         contact = _find_contact_by_phone(session, org_id, customer.phone)
     if contact is None:
         contact = Contact(org_id=org_id, name=customer.contact_name, phone=customer.phone)
-        session.add(contact)
-        publish_contact(session, contact)
+        insert_record(session, contact)
+        publish_contact_record(session, contact)
     else:
         complete_contact(session, contact, customer)
     _add_identities(session, contact, customer, contacts_by_kind, seen_at or get_current_time())
@@ -154,17 +162,10 @@ def _add_identities(
     stored_kinds: Mapping[IdentityKind, Contact],
     created_at: datetime,
 ) -> None:
-    session.add_all(
-        ContactIdentity(
-            org_id=contact.org_id,
-            contact_id=contact.id,
-            kind=kind,
-            value=value,
-            created_at=created_at,
-        )
-        for kind, value in customer.identities.items()
-        if kind not in stored_kinds
-    )
+    fields = {"org_id": contact.org_id, "contact_id": contact.id, "created_at": created_at}
+    for kind, value in customer.identities.items():
+        if kind not in stored_kinds:
+            session.connection().execute(_INSERT_IDENTITY, fields | {"kind": kind, "value": value})
 
 
 def _find_contacts_by_identity(
@@ -180,4 +181,4 @@ def _find_contacts_by_identity(
 def _find_contact_by_phone(session: Session, org_id: UUID, phone: str | None) -> Contact | None:
     if phone is None:
         return None
-    return session.scalar(select(Contact).where(Contact.org_id == org_id, Contact.phone == phone))
+    return session.scalar(_SELECT_CONTACT_BY_PHONE, {"org_id": org_id, "phone": phone})

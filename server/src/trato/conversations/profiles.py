@@ -32,7 +32,7 @@ def enqueue_profile_fetch(
 
 
 def fetch_profile(runtime: Runtime, channel_id: UUID, contact_id: UUID) -> None:
-    with runtime.sessions() as session:
+    with runtime.sessions.begin() as session:
         channel = session.get_one(Channel, channel_id)
         kind = IDENTITY_KINDS[channel.type]
         customer_id = get_current_identities(session, contact_id).get(kind)

@@ -4,11 +4,13 @@ from functools import cache
 from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, func, select
-from sqlalchemy.orm import Mapped, Session, mapped_column
+from sqlalchemy import Insert, Select, Update, bindparam, exists, func, insert, select
+from sqlalchemy.orm import Mapped, Session, make_transient_to_detached, mapped_column
+from sqlalchemy.orm.attributes import set_committed_value
 
 from trato.core.errors import ConflictError, InvalidFieldError, NotFoundError
 from trato.core.orm import TenantModel
+from trato.core.rows import ColumnSelect, fetch_rows
 from trato.core.schemas import OutputSchema, VersionedUpdate
 from trato.idempotency.models import Tombstone
 
@@ -16,10 +18,7 @@ RecordT = TypeVar("RecordT", bound=TenantModel)
 
 _ACQUIRE_ADVISORY_LOCK = select(
     func.pg_advisory_xact_lock(func.hashtextextended(bindparam("key"), 0))
-)
-_SELECT_TOMBSTONE = select(Tombstone.id).filter_by(
-    org_id=bindparam("org_id"), record_id=bindparam("record_id")
-)
+).execution_options(prepare=True)
 
 
 class Versioned:
@@ -63,7 +62,7 @@ def require_reference(
 
 def acquire_advisory_lock(session: Session, key: str) -> None:
     """Serialize the transactions that are about to insert a row with the unique value `key`."""
-    session.execute(_ACQUIRE_ADVISORY_LOCK, {"key": key})
+    fetch_rows(session, _ACQUIRE_ADVISORY_LOCK, {"key": key})
 
 
 def find_created_record(
@@ -71,18 +70,60 @@ def find_created_record(
 ) -> RecordT | None:
     """Return the record that an earlier or concurrent create with `record_id` stored, if any."""
     acquire_advisory_lock(session, str(record_id))
-    record = session.get(model, record_id)
-    if record is None:
-        require_no_tombstone(session, org_id, record_id)
-    elif record.org_id != org_id:
+    is_stored = check_create_id(session, org_id, record_id, model)
+    return load_record(session, org_id, model, record_id) if is_stored else None
+
+
+def check_create_id(
+    session: Session, org_id: UUID, record_id: UUID, *models: type[TenantModel]
+) -> bool:
+    """Return whether the organization has a record with `record_id` among `models`.
+
+    Raise ConflictError if that record was deleted, or belongs to another organization.
+    """
+    parameters = {"org_id": org_id, "record_id": record_id}
+    stored_org_id, has_tombstone = fetch_rows(session, _select_id_usage(models), parameters).one()
+    if stored_org_id not in (None, org_id):
         raise ConflictError("id_conflict", f"id {record_id} belongs to another record")
-    return record
-
-
-def require_no_tombstone(session: Session, org_id: UUID, record_id: UUID) -> None:
-    """Refuse a create that is replayed after its record was deleted."""
-    if session.scalar(_SELECT_TOMBSTONE, {"org_id": org_id, "record_id": record_id}):
+    if stored_org_id is None and has_tombstone:
         raise ConflictError("record_deleted", f"the record with id {record_id} was deleted")
+    return stored_org_id is not None
+
+
+@cache
+def _select_id_usage(models: tuple[type[TenantModel], ...]) -> ColumnSelect:
+    stored_org_ids = (
+        select(model.org_id).filter_by(id=bindparam("record_id")).scalar_subquery()
+        for model in models
+    )
+    has_tombstone = exists().where(
+        Tombstone.org_id == bindparam("org_id"), Tombstone.record_id == bindparam("record_id")
+    )
+    return select(func.coalesce(*stored_org_ids), has_tombstone).execution_options(prepare=True)
+
+
+def insert_record(session: Session, record: TenantModel) -> None:
+    """Insert `record` now and add it to `session`, in about two thirds of the time of a flush."""
+    columns = record.__table__.columns
+    fields = {name: value for name, value in vars(record).items() if name in columns}
+    write_record(session, record, _build_insert(type(record)), fields)
+    make_transient_to_detached(record)
+    session.add(record)
+
+
+@cache
+def _build_insert(model: type[TenantModel]) -> Insert:
+    loaded_columns = (column for column in model.__table__.columns if not column.computed)
+    return insert(model).returning(*loaded_columns).execution_options(prepare=True)
+
+
+def write_record(
+    session: Session, record: TenantModel, statement: Insert | Update, parameters: dict[str, Any]
+) -> None:
+    """Execute `statement` after the pending changes, and copy the returned columns to `record`."""
+    session.flush()
+    for name, value in session.connection().execute(statement, parameters).one()._asdict().items():
+        set_committed_value(record, name, value)
 
 
 def increment_version(

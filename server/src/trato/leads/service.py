@@ -13,7 +13,14 @@ from trato.conversations.models import Conversation
 from trato.conversations.visibility import build_visibility_filter
 from trato.core.errors import InvalidFieldError, NotFoundError
 from trato.core.pagination import Keyset, Page
-from trato.core.records import apply_update, find_created_record, load_record, require_reference
+from trato.core.records import (
+    acquire_advisory_lock,
+    apply_update,
+    check_create_id,
+    insert_record,
+    load_record,
+    require_reference,
+)
 from trato.events.publishing import publish_removal
 from trato.leads.events import publish_lead
 from trato.leads.lookup import load_lead
@@ -36,7 +43,8 @@ def get_lead(session: Session, actor: Actor, lead_id: UUID) -> LeadOut:
 
 def create_lead(session: Session, actor: Actor, draft: LeadCreate) -> LeadOut:
     org_id = actor.org_id
-    if any(find_created_record(session, org_id, model, draft.id) for model in (Lead, LeadAlias)):
+    acquire_advisory_lock(session, str(draft.id))
+    if check_create_id(session, org_id, draft.id, Lead, LeadAlias):
         return get_lead(session, actor, draft.id)
     require_reference(session, org_id, Contact, draft.contact_id, "contact_id")
     require_reference(session, org_id, Company, draft.company_id, "company_id")
@@ -50,7 +58,7 @@ def create_lead(session: Session, actor: Actor, draft: LeadCreate) -> LeadOut:
         lead = Lead(org_id=org_id, contact_id=contact_id, **fields)
         if draft.card:
             lead.created_at = draft.card.created_at
-        session.add(lead)
+        insert_record(session, lead)
         publish_lead(session, lead)
         record_origin(session, actor, lead, conversation)
     if draft.card:

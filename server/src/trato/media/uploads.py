@@ -3,13 +3,17 @@
 from typing import IO
 from uuid import UUID
 
+from sqlalchemy import bindparam, select
 from sqlalchemy.exc import IntegrityError
 
 from trato.auth.actor import Actor
 from trato.core.errors import ConflictError
+from trato.core.records import insert_record
 from trato.core.runtime import Runtime
 from trato.media.files import delete_objects, store_file
 from trato.media.models import Media
+
+_SELECT_MEDIA = select(Media).filter_by(id=bindparam("id")).execution_options(prepare=True)
 
 
 def store_upload(
@@ -29,7 +33,7 @@ def store_upload(
     media.id = media_id
     try:
         with runtime.sessions.begin() as session:
-            session.add(media)
+            insert_record(session, media)
     except IntegrityError:
         delete_objects(runtime.settings, media)
         if concurrent_upload := _find_upload(runtime, actor, media_id):
@@ -39,8 +43,8 @@ def store_upload(
 
 
 def _find_upload(runtime: Runtime, actor: Actor, media_id: UUID) -> Media | None:
-    with runtime.sessions() as session:
-        media = session.get(Media, media_id)
+    with runtime.sessions.begin() as session:
+        media = session.scalar(_SELECT_MEDIA, {"id": media_id})
     if media and media.uploader_id != actor.id:
         raise ConflictError("id_conflict", f"id {media_id} belongs to another record")
     return media

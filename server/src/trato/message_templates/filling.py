@@ -9,6 +9,7 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from trato.core.errors import ConflictError, InvalidFieldError
+from trato.core.records import find_record
 from trato.message_templates.models import MessageTemplate, TemplateStatus
 from trato.message_templates.parsing import PLACEHOLDER_PATTERN
 from trato.message_templates.schemas import TemplateDefinition, TemplateParameter
@@ -27,9 +28,9 @@ class FilledTemplate:
 
 
 def load_sendable_template(
-    session: Session, channel_id: UUID, template_id: UUID
+    session: Session, org_id: UUID, channel_id: UUID, template_id: UUID
 ) -> TemplateDefinition:
-    template = session.get(MessageTemplate, template_id)
+    template = find_record(session, org_id, MessageTemplate, template_id)
     if (
         template is None
         or template.channel_id != channel_id

@@ -22,8 +22,10 @@ from trato.providers.interface import InboundChange
 # Meta redelivers a webhook for up to 7 days.
 CHANGE_RETENTION = timedelta(days=8)
 
-_SELECT_CHANGES = select(MessageChange).filter_by(
-    org_id=bindparam("org_id"), provider_message_id=bindparam("provider_message_id")
+_SELECT_CHANGES = (
+    select(MessageChange)
+    .filter_by(org_id=bindparam("org_id"), provider_message_id=bindparam("provider_message_id"))
+    .execution_options(prepare=True)
 )
 
 

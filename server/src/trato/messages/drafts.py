@@ -40,7 +40,9 @@ def build_message(
     if draft.is_note:
         message.kind = MessageKind.NOTE
     elif draft.template:
-        template = load_sendable_template(session, conversation.channel_id, draft.template.id)
+        template = load_sendable_template(
+            session, actor.org_id, conversation.channel_id, draft.template.id
+        )
         header_kind = _check_attachment(limits, media, caption=None) if media else None
         filled = fill_template(template, draft.template.values, header_kind)
         message.kind, message.body = MessageKind.TEMPLATE, filled.body

@@ -19,12 +19,14 @@ class MessageEvent(BaseEvent):
 EVENT_TYPES = [MessageEvent]
 
 
-def publish_message(session: Session, message: Message, event_type: MessageEventType) -> None:
+def publish_message(session: Session, message: Message, event_type: MessageEventType) -> MessageOut:
     session.flush()
     session.expire(message, ["media", "reply_to"])
+    output = MessageOut.model_validate(message)
     publish_event(
         session,
         message.org_id,
-        MessageEvent(type=event_type, data=MessageOut.model_validate(message)),
+        MessageEvent(type=event_type, data=output),
         conversation_id=message.conversation_id,
     )
+    return output

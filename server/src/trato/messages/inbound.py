@@ -13,6 +13,8 @@ from trato.conversations.profiles import enqueue_profile_fetch
 from trato.conversations.service import lock_contact_conversation, lock_or_create_conversation
 from trato.conversations.summary import refresh_summary
 from trato.conversations.unread import increment_unread_counts
+from trato.core.records import insert_record
+from trato.core.rows import fetch_rows
 from trato.messages.changes import apply_earlier_changes
 from trato.messages.details import MessageDetails, NumberChange
 from trato.messages.downloads import schedule_download
@@ -22,10 +24,14 @@ from trato.messages.models import Direction, MediaStatus, Message, MessageKind, 
 from trato.notifications.service import notify_inbound_message
 from trato.providers.interface import IdentityChange, InboundMessage
 
-_SELECT_MESSAGE_ID = select(Message.id).filter_by(
-    org_id=bindparam("org_id"),
-    provider_message_id=bindparam("provider_message_id"),
-    part_index=bindparam("part_index"),
+_SELECT_MESSAGE_ID = (
+    select(Message.id)
+    .filter_by(
+        org_id=bindparam("org_id"),
+        provider_message_id=bindparam("provider_message_id"),
+        part_index=bindparam("part_index"),
+    )
+    .execution_options(prepare=True)
 )
 
 
@@ -41,9 +47,9 @@ def store_inbound_message(
     enqueue_profile_fetch(session, channel, contact, inbound.customer)
     conversation = lock_or_create_conversation(session, channel, contact.id, created_at)
     if not inbound.is_echo:
-        conversation.status = ConversationStatus.OPEN
         increment_unread_counts(session, conversation.id)
-        notify_inbound_message(session, _add_message(session, conversation, inbound, created_at))
+        message = _add_message(session, conversation, inbound, created_at, ConversationStatus.OPEN)
+        notify_inbound_message(session, message)
     elif not reconcile_echo(session, conversation, inbound):
         _add_message(session, conversation, inbound, created_at)
 
@@ -68,7 +74,11 @@ def apply_identity_change(
 
 
 def _add_message(
-    session: Session, conversation: Conversation, inbound: InboundMessage, created_at: datetime
+    session: Session,
+    conversation: Conversation,
+    inbound: InboundMessage,
+    created_at: datetime,
+    new_status: ConversationStatus | None = None,
 ) -> Message:
     org_id = conversation.org_id
     message = Message(
@@ -87,11 +97,11 @@ def _add_message(
         part_index=inbound.part_index,
     )
     apply_earlier_changes(session, message)
-    session.add(message)
+    insert_record(session, message)
     publish_message(session, message, "message.created")
     if inbound.remote_media and message.kind != MessageKind.DELETED:
         schedule_download(session, message, inbound.remote_media)
-    refresh_summary(session, conversation)
+    refresh_summary(session, conversation, new_status)
     return message
 
 
@@ -109,4 +119,4 @@ def _find_message_id(
     if provider_message_id is None:
         return None
     key = {"org_id": org_id, "provider_message_id": provider_message_id, "part_index": part_index}
-    return session.scalar(_SELECT_MESSAGE_ID, key)
+    return fetch_rows(session, _SELECT_MESSAGE_ID, key).scalar()

@@ -5,7 +5,16 @@ from operator import attrgetter
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Identity, Index, UniqueConstraint, text
+from sqlalchemy import (
+    BigInteger,
+    ColumnElement,
+    Identity,
+    Index,
+    UniqueConstraint,
+    and_,
+    literal_column,
+    text,
+)
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from trato.core.orm import TenantModel, build_tenant_foreign_key, build_tenant_key
@@ -162,7 +171,20 @@ class Message(MediaProperties, TenantModel):
     )
 
 
-IS_FROM_CUSTOMER = (Message.direction == Direction.IN) & (Message.kind != MessageKind.SYSTEM)
+def _build_constant(member: StrEnum) -> ColumnElement[str]:
+    # As a parameter, its unknown selectivity makes PostgreSQL plan a prepared statement anew.
+    return literal_column(f"'{member}'")
+
+
+IS_FROM_CUSTOMER = and_(
+    Message.direction == _build_constant(Direction.IN),
+    Message.kind != _build_constant(MessageKind.SYSTEM),
+)
+IS_REPLY = and_(
+    Message.direction == _build_constant(Direction.OUT),
+    Message.status != _build_constant(MessageStatus.FAILED),
+    Message.kind != _build_constant(MessageKind.NOTE),
+)
 
 
 class MediaDownload(TenantModel):

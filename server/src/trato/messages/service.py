@@ -17,13 +17,13 @@ from trato.conversations.window import is_sendable
 from trato.core.clock import get_current_time
 from trato.core.errors import ConflictError, NotFoundError
 from trato.core.pagination import Keyset, Page, PageQuery
-from trato.core.records import require_no_tombstone
+from trato.core.records import check_create_id, insert_record, load_record
 from trato.core.rows import ColumnSelect, fetch_dicts
 from trato.events.publishing import publish_removal
 from trato.messages.downloads import restart_download
 from trato.messages.drafts import build_message
 from trato.messages.events import publish_message
-from trato.messages.models import MediaStatus, Message, MessageError, MessageStatus
+from trato.messages.models import MediaStatus, Message, MessageError, MessageKind, MessageStatus
 from trato.messages.rows import MESSAGE_COLUMNS, serialize_message_rows
 from trato.messages.schemas import MessageCreate, MessageOut
 from trato.messages.statuses import enqueue_delivery
@@ -68,20 +68,21 @@ def send_message(
     session: Session, actor: Actor, conversation_id: UUID, draft: MessageCreate
 ) -> MessageOut:
     conversation = _lock_conversation_for_send(session, actor, conversation_id, draft.id)
-    if existing := session.get(Message, draft.id):
+    if check_create_id(session, actor.org_id, draft.id, Message):
+        existing = load_record(session, actor.org_id, Message, draft.id)
         if (existing.conversation_id, existing.sender_user_id) != (conversation_id, actor.id):
             raise ConflictError("id_conflict", f"id {draft.id} belongs to another record")
         return MessageOut.model_validate(existing)
-    require_no_tombstone(session, actor.org_id, draft.id)
     limits = _load_limits(session, conversation)
     message = build_message(session, actor, conversation, limits, draft)
     if draft.is_note:
-        _append_to_thread(session, conversation, message, MessageStatus.SENT)
+        _append_to_thread(conversation, message, MessageStatus.SENT)
     else:
         _queue_message(session, actor, conversation, limits, message)
-    publish_message(session, message, "message.created")
-    refresh_summary(session, conversation)
-    return MessageOut.model_validate(message)
+    insert_record(session, message)
+    output = publish_message(session, message, "message.created")
+    _refresh_after_send(session, conversation, message)
+    return output
 
 
 def retry_message(session: Session, actor: Actor, conversation_id: UUID, message_id: UUID) -> None:
@@ -100,7 +101,7 @@ def retry_message(session: Session, actor: Actor, conversation_id: UUID, message
     message.error = message.send_started_at = message.next_attempt_at = None
     message.send_attempt_count = 0
     publish_message(session, message, "message.status")
-    refresh_summary(session, conversation)
+    _refresh_after_send(session, conversation, message)
 
 
 def discard_message(
@@ -132,17 +133,15 @@ def _lock_conversation_for_send(
 
 
 def _load_limits(session: Session, conversation: Conversation) -> ChannelLimits:
-    return get_channel_limits(session.get_one(Channel, conversation.channel_id))
+    channel = load_record(session, conversation.org_id, Channel, conversation.channel_id)
+    return get_channel_limits(channel)
 
 
-def _append_to_thread(
-    session: Session, conversation: Conversation, message: Message, status: MessageStatus
-) -> None:
+def _append_to_thread(conversation: Conversation, message: Message, status: MessageStatus) -> None:
     # Whole seconds, like WhatsApp's timestamps, so that an answer in the same second sorts later.
     now = get_current_time().replace(microsecond=0)
     message.created_at = max(now, conversation.last_message_at)
     message.status = status
-    session.add(message)
 
 
 def _queue_message(
@@ -159,10 +158,14 @@ def _queue_message(
             MessageError.WINDOW_CLOSED,
             f"the reply window is closed: last_inbound_at is {conversation.last_inbound_at}",
         )
-    _append_to_thread(session, conversation, message, MessageStatus.QUEUED)
-    if conversation.status == ConversationStatus.CLOSED:
-        conversation.status = ConversationStatus.OPEN
+    _append_to_thread(conversation, message, MessageStatus.QUEUED)
     enqueue_delivery(session, conversation.id)
+
+
+def _refresh_after_send(session: Session, conversation: Conversation, message: Message) -> None:
+    is_closed = conversation.status == ConversationStatus.CLOSED
+    should_reopen = is_closed and message.kind != MessageKind.NOTE
+    refresh_summary(session, conversation, ConversationStatus.OPEN if should_reopen else None)
 
 
 def _load_message(session: Session, conversation: Conversation, message_id: UUID) -> Message:

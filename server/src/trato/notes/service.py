@@ -8,7 +8,7 @@ from trato.auth.actor import Actor
 from trato.core.clock import get_current_time
 from trato.core.errors import ForbiddenError, NotFoundError
 from trato.core.pagination import Keyset, Page
-from trato.core.records import apply_update, find_created_record, load_record
+from trato.core.records import apply_update, find_created_record, insert_record, load_record
 from trato.events.publishing import publish_removal
 from trato.notes.events import publish_note
 from trato.notes.models import Note
@@ -35,7 +35,7 @@ def create_note(session: Session, actor: Actor, draft: NoteCreate) -> NoteOut:
     if note is None:
         fields = draft.model_dump() | get_subject_fields(subject)
         note = Note(**fields, author_id=actor.id, updated_at=draft.created_at)
-        session.add(note)
+        insert_record(session, note)
         publish_note(session, note)
     return NoteOut.model_validate(note)
 

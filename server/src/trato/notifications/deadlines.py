@@ -17,7 +17,7 @@ from trato.notifications.models import Notification, NotificationKind
 from trato.notifications.service import (
     IS_MESSAGE_RECIPIENT,
     create_notifications,
-    list_message_recipient_ids,
+    notify_message_recipients,
 )
 from trato.users.models import User
 
@@ -48,12 +48,11 @@ def notify_closing_windows(runtime: Runtime) -> None:
         for conversation_id, closes_at in session.execute(_select_closing_windows()).all():
             conversation = session.get_one(Conversation, conversation_id)
             publish_conversation(session, conversation)
-            create_notifications(
+            notify_message_recipients(
                 session,
                 conversation.org_id,
-                list_message_recipient_ids(session, conversation_id),
+                conversation_id,
                 NotificationKind.WINDOW_CLOSING,
-                conversation_id=conversation_id,
                 due_at=closes_at,
             )
 

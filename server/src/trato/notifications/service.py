@@ -2,9 +2,10 @@
 
 from collections.abc import Sequence
 from datetime import datetime
+from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, and_, any_, bindparam, func, or_, select
+from sqlalchemy import ColumnElement, Insert, and_, any_, bindparam, func, or_, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -40,12 +41,6 @@ IS_MESSAGE_RECIPIENT: ColumnElement[bool] = and_(
     ),
 )
 
-_SELECT_RECIPIENT_IDS = (
-    select(User.id)
-    .join(Conversation, IS_MESSAGE_RECIPIENT)
-    .where(Conversation.id == bindparam("conversation_id"))
-    .execution_options(prepare=True)
-)
 _OPTIONAL_COLUMNS = ["conversation_id", "message_id", "follow_up_id", "due_at"]
 _SELECT_NEW_ROWS = select(
     func.gen_random_uuid().label("id"),
@@ -55,23 +50,35 @@ _SELECT_NEW_ROWS = select(
         bindparam(name, type_=Notification.__table__.columns[name].type).label(name)
         for name in ["kind", *_OPTIONAL_COLUMNS]
     ),
-).where(User.id == any_(bindparam("user_ids")))
-_INSERT_NOTIFICATIONS = (
-    insert(Notification)
-    .from_select(_SELECT_NEW_ROWS.selected_columns.keys(), _SELECT_NEW_ROWS)
-    .on_conflict_do_nothing()
-    .returning(*Notification.__table__.columns)
+)
+
+
+def _build_insert(*recipient_conditions: ColumnElement[bool]) -> Insert:
+    select_rows = _SELECT_NEW_ROWS.where(*recipient_conditions)
+    return (
+        insert(Notification)
+        .from_select(select_rows.selected_columns.keys(), select_rows)
+        .on_conflict_do_nothing()
+        .returning(*Notification.__table__.columns)
+        .execution_options(prepare=True)
+    )
+
+
+_INSERT_FOR_USERS = _build_insert(User.id == any_(bindparam("user_ids")))
+_INSERT_FOR_MESSAGE_RECIPIENTS = _build_insert(
+    Conversation.id == bindparam("conversation_id"), IS_MESSAGE_RECIPIENT
 )
 _SELECT_IPHONE_REGISTRATIONS = (
     select(PushRegistration.id, DeviceSession.user_id)
     .join(DeviceSession, DeviceSession.id == PushRegistration.id)
     .where(
-        DeviceSession.user_id.in_(bindparam("user_ids")),
+        DeviceSession.user_id == any_(bindparam("user_ids")),
         DeviceSession.expires_at > func.now(),
         PushRegistration.platform == PushPlatform.IOS,
     )
     # A concurrent sign-out would otherwise fail the caller's write on the foreign key.
     .with_for_update(of=PushRegistration, read=True, key_share=True, skip_locked=True)
+    .execution_options(prepare=True)
 )
 
 
@@ -79,12 +86,11 @@ def notify_inbound_message(session: Session, message: Message) -> None:
     # The attachments of one provider message are one notification.
     if message.kind == MessageKind.DELETED or message.part_index > 0:
         return
-    create_notifications(
+    notify_message_recipients(
         session,
         message.org_id,
-        list_message_recipient_ids(session, message.conversation_id),
+        message.conversation_id,
         NotificationKind.MESSAGE,
-        conversation_id=message.conversation_id,
         message_id=message.id,
     )
 
@@ -106,8 +112,16 @@ def send_test_notification(session: Session, actor: Actor) -> None:
     create_notifications(session, actor.org_id, [actor.id], NotificationKind.TEST)
 
 
-def list_message_recipient_ids(session: Session, conversation_id: UUID) -> Sequence[UUID]:
-    return session.scalars(_SELECT_RECIPIENT_IDS, {"conversation_id": conversation_id}).all()
+def notify_message_recipients(
+    session: Session,
+    org_id: UUID,
+    conversation_id: UUID,
+    kind: NotificationKind,
+    **columns: UUID | datetime | None,
+) -> None:
+    """Notify the users who are notified of the conversation's messages."""
+    parameters = columns | {"kind": kind, "conversation_id": conversation_id}
+    _store_notifications(session, org_id, _INSERT_FOR_MESSAGE_RECIPIENTS, parameters)
 
 
 def create_notifications(
@@ -117,12 +131,18 @@ def create_notifications(
     kind: NotificationKind,
     **columns: UUID | datetime | None,
 ) -> None:
-    """Notify `user_ids`, except those who were notified of the same `due_at` before."""
-    if not user_ids:
-        return
-    parameters = dict.fromkeys(_OPTIONAL_COLUMNS) | columns | {"kind": kind, "user_ids": user_ids}
+    if user_ids:
+        parameters = columns | {"kind": kind, "user_ids": user_ids}
+        _store_notifications(session, org_id, _INSERT_FOR_USERS, parameters)
+
+
+def _store_notifications(
+    session: Session, org_id: UUID, statement: Insert, parameters: dict[str, Any]
+) -> None:
+    """A user who was notified of the same `due_at` before is skipped."""
     session.flush()
-    notifications = session.connection().execute(_INSERT_NOTIFICATIONS, parameters).all()
+    parameters = dict.fromkeys(_OPTIONAL_COLUMNS) | parameters
+    notifications = session.connection().execute(statement, parameters).all()
     for notification in notifications:
         publish_event(
             session,
@@ -131,7 +151,7 @@ def create_notifications(
             conversation_id=notification.conversation_id,
             user_id=notification.user_id,
         )
-    if get_session_runtime(session).settings.push_gateway_url:
+    if notifications and get_session_runtime(session).settings.push_gateway_url:
         _schedule_deliveries(session, org_id, {item.user_id: item.id for item in notifications})
 
 

@@ -2,7 +2,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Computed, ForeignKeyConstraint, and_, case, select
+from sqlalchemy import ColumnElement, Computed, ForeignKeyConstraint, and_, bindparam, case, select
 from sqlalchemy.orm import Mapped, column_property, declared_attr, mapped_column
 
 from trato.companies.models import Company
@@ -34,9 +34,13 @@ class SubjectRecord(TenantModel):
     company_id: Mapped[UUID | None] = _build_foreign_key_column(SubjectType.COMPANY)
 
     @classmethod
-    def build_subject_filter(cls, subject: Subject) -> ColumnElement[bool]:
-        fields = get_subject_fields(subject)
-        return and_(*(getattr(cls, name) == value for name, value in fields.items()))
+    def build_subject_filter(cls) -> ColumnElement[bool]:
+        """Return a condition whose parameters are the result of `get_subject_fields`."""
+        return and_(
+            cls.org_id == bindparam("org_id"),
+            cls.subject_type == bindparam("subject_type"),
+            cls.subject_id == bindparam("subject_id"),
+        )
 
 
 class NamedSubjectRecord(SubjectRecord):

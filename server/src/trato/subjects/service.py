@@ -10,7 +10,7 @@ from trato.core.records import load_record
 from trato.follow_ups.events import publish_follow_up
 from trato.follow_ups.models import FollowUp
 from trato.leads.lookup import load_lead
-from trato.subjects.models import Subject, SubjectRecord, SubjectType
+from trato.subjects.models import Subject, SubjectRecord, SubjectType, get_subject_fields
 
 SubjectRecordT = TypeVar("SubjectRecordT", bound=SubjectRecord)
 
@@ -40,7 +40,6 @@ def lock_subject_record(
 def publish_subject_name(session: Session, subject: Subject) -> None:
     """Republish the cards and follow-ups of the locked `subject`, which embed its name."""
     publish_subject_cards(session, subject)
-    for follow_up in session.scalars(
-        select(FollowUp).where(FollowUp.build_subject_filter(subject))
-    ):
+    statement = select(FollowUp).where(FollowUp.build_subject_filter())
+    for follow_up in session.scalars(statement, get_subject_fields(subject)):
         publish_follow_up(session, follow_up)

@@ -4,8 +4,8 @@ import secrets
 from html import escape
 from uuid import UUID
 
-from sqlalchemy import select
-from sqlalchemy.orm import Session
+from sqlalchemy import bindparam, select
+from sqlalchemy.orm import Session, contains_eager
 
 from trato.auth.actor import Actor
 from trato.channels.events import publish_channel
@@ -15,6 +15,14 @@ from trato.core.errors import NotFoundError
 from trato.core.settings import Settings
 from trato.webchat.models import WebChat
 from trato.webchat.origins import parse_origins
+
+_SELECT_BY_WIDGET_KEY = (
+    select(WebChat)
+    .join(WebChat.channel)
+    .options(contains_eager(WebChat.channel))
+    .where(Channel.external_id == bindparam("widget_key"), Channel.is_connected)
+    .execution_options(prepare=True)
+)
 
 
 def connect_web_chat(
@@ -57,11 +65,7 @@ def build_script_tag(settings: Settings, channel: Channel) -> str:
 
 
 def load_web_chat(session: Session, widget_key: str) -> WebChat:
-    web_chat = session.scalar(
-        select(WebChat)
-        .join(WebChat.channel)
-        .where(Channel.external_id == widget_key, Channel.is_connected)
-    )
+    web_chat = session.scalar(_SELECT_BY_WIDGET_KEY, {"widget_key": widget_key})
     if web_chat is None:
         raise NotFoundError("web chat", widget_key)
     return web_chat

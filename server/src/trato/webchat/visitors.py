@@ -5,7 +5,7 @@ import re
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, bindparam, select
 from sqlalchemy.orm import Session
 
 from trato.channels.models import Channel
@@ -17,6 +17,7 @@ from trato.core.clock import get_current_time
 from trato.core.errors import UnauthorizedError
 from trato.core.rate_limits import enforce_rate_limit
 from trato.core.records import acquire_advisory_lock
+from trato.core.rows import fetch_rows
 from trato.core.runtime import get_session_runtime
 from trato.core.settings import Settings
 from trato.media.urls import build_signed_path
@@ -47,6 +48,17 @@ _VISIBLE_KINDS = (
     MessageKind.FILE,
 )
 _VISIBLE_STATUSES = (MessageStatus.SENT, MessageStatus.DELIVERED, MessageStatus.READ)
+_SELECT_CONVERSATION_ID = (
+    select(Conversation.id)
+    .join(ContactIdentity, ContactIdentity.contact_id == Conversation.contact_id)
+    .where(
+        Conversation.channel_id == bindparam("channel_id"),
+        ContactIdentity.org_id == bindparam("org_id"),
+        ContactIdentity.kind == IdentityKind.VISITOR_ID,
+        ContactIdentity.value == bindparam("visitor_id"),
+    )
+    .execution_options(prepare=True)
+)
 
 ThreadVersion = list[tuple[UUID, MessageStatus]]
 
@@ -70,16 +82,9 @@ def authenticate_visitor(session: Session, widget_key: str, token: str, address:
 
 
 def find_conversation_id(session: Session, visitor: Visitor) -> UUID | None:
-    return session.scalar(
-        select(Conversation.id)
-        .join(ContactIdentity, ContactIdentity.contact_id == Conversation.contact_id)
-        .where(
-            Conversation.channel_id == visitor.channel.id,
-            ContactIdentity.org_id == visitor.channel.org_id,
-            ContactIdentity.kind == IdentityKind.VISITOR_ID,
-            ContactIdentity.value == visitor.id,
-        )
-    )
+    channel = visitor.channel
+    parameters = {"channel_id": channel.id, "org_id": channel.org_id, "visitor_id": visitor.id}
+    return fetch_rows(session, _SELECT_CONVERSATION_ID, parameters).scalar()
 
 
 def send_visitor_message(session: Session, visitor: Visitor, draft: VisitorMessageCreate) -> None:

@@ -4,7 +4,7 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 import structlog
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import bindparam, func, literal_column, select
 from sqlalchemy.orm import Session
 
 from trato.channels.models import Channel
@@ -36,13 +36,18 @@ _IS_PENDING = (Webhook.channel_id == bindparam("channel_id")) & (
     Webhook.next_attempt_at <= func.now()
 )
 _SELECT_OLDEST_ID = (
-    select(Webhook.id).where(_IS_PENDING).order_by(Webhook.sequence).limit(1).correlate()
+    select(Webhook.id)
+    .where(_IS_PENDING)
+    .order_by(Webhook.sequence)
+    .limit(literal_column("1"))
+    .correlate()
 )
 _LOCK_OLDEST = (
     select(Webhook, Channel)
     .join(Channel, Channel.id == Webhook.channel_id)
     .where(Webhook.id == _SELECT_OLDEST_ID.scalar_subquery(), _IS_PENDING)
     .with_for_update(of=Webhook, skip_locked=True)
+    .execution_options(prepare=True)
 )
 
 logger = structlog.get_logger()

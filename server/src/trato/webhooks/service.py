@@ -2,7 +2,7 @@
 
 import hmac
 
-from sqlalchemy import Text, any_, bindparam, or_, select
+from sqlalchemy import Text, any_, bindparam, insert, or_, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
 
@@ -19,6 +19,7 @@ _SELECT_ADDRESSED_CHANNELS = select(Channel).where(
     Channel.encrypted_credentials.is_not(None),
     or_(Channel.external_id == _ANY_ID, Channel.business_account_id == _ANY_ID),
 )
+_INSERT_WEBHOOK = insert(Webhook).execution_options(prepare=True)
 
 
 def get_verify_token(settings: Settings) -> str:
@@ -50,7 +51,8 @@ def store_webhook(session: Session, settings: Settings, body: bytes, signature: 
             "invalid_signature", "X-Hub-Signature-256 matches no channel that the body addresses"
         )
     for channel in verified_channels:
-        session.add(Webhook(org_id=channel.org_id, channel_id=channel.id, body=body))
+        fields = {"org_id": channel.org_id, "channel_id": channel.id, "body": body}
+        session.connection().execute(_INSERT_WEBHOOK, fields)
         enqueue_processing(session, channel.id)
 
 
