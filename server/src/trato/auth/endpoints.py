@@ -27,6 +27,9 @@ def run_as_member(
 
     async def handle_request(request: Request, claims: BearerClaims, **arguments: Any) -> ResultT:
         def call_endpoint(session: Session) -> ResultT:
+            if request.method == "GET":
+                # A read needs no BEGIN and COMMIT: each statement has its own snapshot anyway.
+                session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
             return endpoint(session, load_member(session, claims.sid), **arguments)
 
         return await run_transaction(request, call_endpoint)
