@@ -160,4 +160,7 @@ def _generate_unread_counters(
                     "conversation_id": conversation["id"],
                     "org_id": conversation["org_id"],
                     "unread_count": random.randint(1, 3),
+                    "assignee_id": conversation["assignee_id"],
+                    "status": conversation["status"],
+                    "last_message_at": conversation["last_message_at"],
                 }

@@ -11,7 +11,7 @@ def ids(whatsapp, agent, second_agent):
     """Three conversations, newest first: unassigned, the agent's own, and a colleague's."""
     unassigned, own, colleagues = (
         whatsapp.receive_text(wa_id=f"551198765000{index}", sent_at=get_past_time(minutes=index))
-        for index in range(3)
+        for index in (1, 2, 3)
     )
     agent.claim_conversation(own)
     second_agent.claim_conversation(colleagues)
@@ -49,15 +49,33 @@ def test_unread_filter_omits_read_conversations(agent, ids):
     assert agent.list_ids("/conversations", filter="unread") == [ids.own]
 
 
+def test_unread_filter_sorts_by_the_newest_message(manager, second_agent, ids):
+    second_agent.send_text(ids.colleagues)
+
+    unread_ids = manager.list_ids("/conversations", filter="unread")
+
+    assert unread_ids == [ids.colleagues, ids.unassigned, ids.own]
+
+
+def test_unread_filter_lists_a_conversation_that_a_colleague_released(agent, second_agent, ids):
+    release = {"assignee_id": None, "expected_assignee_id": second_agent.id}
+    second_agent.post(f"/conversations/{ids.colleagues}/assign", json=release)
+
+    assert ids.colleagues in agent.list_ids("/conversations", filter="unread")
+
+
 def test_channel_filter_lists_only_that_channel(manager, tenant, ids):
     assert len(manager.list_ids("/conversations", channel_id=str(tenant.whatsapp.id))) == 3
     assert manager.list_ids("/conversations", channel_id=str(uuid4())) == []
 
 
-def test_next_page_starts_after_the_cursor(manager, ids):
-    cursor = manager.get_json("/conversations", limit=2)["next_cursor"]
+@pytest.mark.parametrize("inbox_filter", ["all", "unread"])
+def test_next_page_starts_after_the_cursor(manager, ids, inbox_filter):
+    cursor = manager.get_json("/conversations", filter=inbox_filter, limit=2)["next_cursor"]
 
-    assert manager.list_ids("/conversations", cursor=cursor) == [ids.colleagues]
+    next_ids = manager.list_ids("/conversations", filter=inbox_filter, cursor=cursor)
+
+    assert next_ids == [ids.colleagues]
 
 
 def test_unanswered_pages_start_with_the_longest_wait(whatsapp, agent):

@@ -21,6 +21,20 @@ def test_resolved_conversation_moves_to_the_closed_list(agent, conversation):
     assert agent.list_ids("/conversations", status="closed") == [conversation["id"]]
 
 
+def test_resolved_conversation_moves_to_the_closed_unread_list(agent, manager, conversation):
+    set_status(agent, conversation, "closed")
+
+    closed_ids = manager.list_ids("/conversations", filter="unread", status="closed")
+    assert closed_ids == [conversation["id"]]
+    assert manager.list_ids("/conversations", filter="unread") == []
+
+
+def test_resolved_conversation_leaves_the_badge(agent, manager, conversation):
+    set_status(agent, conversation, "closed")
+
+    assert manager.get_json("/notifications/badge") == {"unread_conversation_count": 0}
+
+
 @pytest.mark.parametrize("status", ["closed", "pending"])
 def test_inbound_message_reopens_with_the_history(whatsapp, agent, conversation, status):
     assert set_status(agent, conversation, status)["status"] == status

@@ -9,11 +9,15 @@ from trato.auth.actor import Actor, ActorParameters
 from trato.conversations.models import Conversation, ConversationStatus, UnreadCounter
 from trato.conversations.rows import load_conversation_rows, select_conversation_rows
 from trato.conversations.schemas import ConversationOut, InboxFilter, InboxQuery
+from trato.conversations.visibility import build_unread_filter
 from trato.core.pagination import Keyset, Page
 from trato.core.rows import ColumnSelect
 from trato.users.models import Role
 
 NEWEST_FIRST = Keyset((Conversation.last_message_at, Conversation.id), is_descending=True)
+_NEWEST_UNREAD_FIRST = Keyset(
+    (UnreadCounter.last_message_at, UnreadCounter.conversation_id.label("id")), is_descending=True
+)
 _LONGEST_WAIT_FIRST = Keyset((Conversation.unanswered_since, Conversation.id))
 
 
@@ -34,7 +38,13 @@ def list_conversations(session: Session, actor: Actor, query: InboxQuery) -> Pag
 
 
 def _get_keyset(inbox_filter: InboxFilter) -> Keyset:
-    return _LONGEST_WAIT_FIRST if inbox_filter == InboxFilter.UNANSWERED else NEWEST_FIRST
+    match inbox_filter:
+        case InboxFilter.UNREAD:
+            return _NEWEST_UNREAD_FIRST
+        case InboxFilter.UNANSWERED:
+            return _LONGEST_WAIT_FIRST
+        case _:
+            return NEWEST_FIRST
 
 
 @cache
@@ -46,17 +56,21 @@ def _select_page(
     has_channel: bool,
     has_cursor: bool,
 ) -> ColumnSelect:
-    statement = select_conversation_rows(role).where(_build_inbox_filter(inbox_filter))
+    statement = select_conversation_rows(role).where(_build_inbox_filter(role, inbox_filter))
+    status_column = Conversation.status
+    if inbox_filter == InboxFilter.UNREAD:
+        statement = statement.join(UnreadCounter, UnreadCounter.conversation_id == Conversation.id)
+        status_column = UnreadCounter.status
     if status:
-        statement = statement.where(Conversation.status == status)
+        statement = statement.where(status_column == status)
     else:
-        statement = statement.where(Conversation.status != ConversationStatus.CLOSED)
+        statement = statement.where(status_column != ConversationStatus.CLOSED)
     if has_channel:
         statement = statement.where(Conversation.channel_id == bindparam("channel_id"))
     return _get_keyset(inbox_filter).add_page_clauses(statement, has_cursor=has_cursor)
 
 
-def _build_inbox_filter(inbox_filter: InboxFilter) -> ColumnElement[bool]:
+def _build_inbox_filter(role: Role, inbox_filter: InboxFilter) -> ColumnElement[bool]:
     match inbox_filter:
         case InboxFilter.ALL:
             return true()
@@ -65,6 +79,6 @@ def _build_inbox_filter(inbox_filter: InboxFilter) -> ColumnElement[bool]:
         case InboxFilter.UNASSIGNED:
             return Conversation.assignee_id.is_(None)
         case InboxFilter.UNREAD:
-            return UnreadCounter.unread_count > 0
+            return build_unread_filter(ActorParameters(role))
         case InboxFilter.UNANSWERED:
             return Conversation.unanswered_since.is_not(None)

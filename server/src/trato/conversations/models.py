@@ -25,8 +25,6 @@ def _build_inbox_index(name: str, predicate: str, *filter_columns: str) -> Index
         "last_message_at",
         "id",
         postgresql_where=text(predicate),
-        # The indicators and the badge are counted from the index alone.
-        postgresql_include=["assignee_id", "unanswered_since"],
     )
 
 
@@ -57,6 +55,13 @@ class Conversation(TenantModel):
             "id",
             postgresql_where=text("unanswered_since IS NOT NULL"),
         ),
+        Index(
+            "ix_conversations_indicators",
+            "org_id",
+            "assignee_id",
+            "unanswered_since",
+            postgresql_where=text("status <> 'closed'"),
+        ),
     )
 
     channel_id: Mapped[UUID]
@@ -78,6 +83,17 @@ class Conversation(TenantModel):
     contact: Mapped[Contact] = relationship(lazy="joined", innerjoin=True, viewonly=True)
 
 
+def _build_unread_index(name: str, predicate: str) -> Index:
+    return Index(
+        f"ix_unread_counters_{name}",
+        "user_id",
+        "last_message_at",
+        "conversation_id",
+        postgresql_where=text(predicate),
+        postgresql_include=["org_id", "assignee_id"],
+    )
+
+
 class UnreadCounter(Base):
     """Exists only while the user has unread inbound messages in the conversation."""
 
@@ -85,9 +101,18 @@ class UnreadCounter(Base):
     __table_args__ = (
         build_tenant_foreign_key("user_id", "users", "CASCADE"),
         build_tenant_foreign_key("conversation_id", "conversations", "CASCADE"),
+        _build_unread_index("active", "status <> 'closed'"),
+        _build_unread_index("closed", "status = 'closed'"),
     )
 
     user_id: Mapped[UUID] = mapped_column(primary_key=True)
     conversation_id: Mapped[UUID] = mapped_column(primary_key=True, index=True)
     org_id: Mapped[UUID]
     unread_count: Mapped[int]
+
+    # Copies of the conversation's columns, which the trigger `copy_to_unread_counters` updates.
+    # A user accumulates the counters of conversations that colleagues claimed or resolved; the
+    # copies let a list or a count skip those without a join.
+    assignee_id: Mapped[UUID | None]
+    status: Mapped[ConversationStatus]
+    last_message_at: Mapped[datetime]

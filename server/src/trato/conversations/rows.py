@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from sqlalchemy import func, select
+from sqlalchemy import func, literal_column, select, true
 from sqlalchemy.orm import Session
 
 from trato.auth.actor import ActorParameters
@@ -11,26 +11,33 @@ from trato.contacts.schemas import ContactOut
 from trato.conversations.models import Conversation, UnreadCounter
 from trato.conversations.schemas import ConversationOut
 from trato.conversations.visibility import build_visibility_filter
-from trato.core.rows import ColumnSelect, fetch_rows, list_schema_columns
+from trato.core.rows import ColumnSelect, fetch_rows, list_schema_columns, validate_rows
 from trato.users.models import Role
 
 _CONVERSATION_COLUMNS = list_schema_columns(Conversation, ConversationOut)
-_CONTACT_COLUMNS = list_schema_columns(Contact, ContactOut)
-_CONVERSATION_KEYS = ["unread_count", *(column.key for column in _CONVERSATION_COLUMNS)]
-_CONTACT_KEYS = [column.key for column in _CONTACT_COLUMNS]
-
-IS_ACTOR_COUNTER = (UnreadCounter.user_id == ActorParameters.id) & (
-    UnreadCounter.conversation_id == Conversation.id
+# As subqueries instead of joins, these two halve PostgreSQL's planning time. Without its LIMIT,
+# PostgreSQL would turn the contact's into a join.
+_UNREAD_COUNT = (
+    select(UnreadCounter.unread_count)
+    .filter_by(user_id=ActorParameters.id, conversation_id=Conversation.id)
+    .correlate(Conversation)
+    .scalar_subquery()
 )
+_CONTACT = (
+    select(*list_schema_columns(Contact, ContactOut))
+    .where(Contact.id == Conversation.contact_id)
+    .limit(literal_column("1"))
+    .lateral()
+)
+_CONVERSATION_KEYS = ["unread_count", *(column.key for column in _CONVERSATION_COLUMNS)]
+_CONTACT_KEYS = _CONTACT.columns.keys()
 
 
 def select_conversation_rows(role: Role) -> ColumnSelect:
     """Select the conversations that an actor of `role` sees."""
-    unread_count = func.coalesce(UnreadCounter.unread_count, 0)
     return (
-        select(unread_count, *_CONVERSATION_COLUMNS, *_CONTACT_COLUMNS)
-        .join_from(Conversation, Contact, Contact.id == Conversation.contact_id)
-        .outerjoin(UnreadCounter, IS_ACTOR_COUNTER)
+        select(func.coalesce(_UNREAD_COUNT, 0), *_CONVERSATION_COLUMNS, _CONTACT)
+        .join_from(Conversation, _CONTACT, true())
         .where(build_visibility_filter(ActorParameters(role)))
     )
 
@@ -43,5 +50,5 @@ def load_conversation_rows(
     for row in fetch_rows(session, statement, parameters).all():
         fields = dict(zip(_CONVERSATION_KEYS, row[:contact_index], strict=True))
         fields["contact"] = dict(zip(_CONTACT_KEYS, row[contact_index:], strict=True))
-        conversations.append(ConversationOut.model_validate(fields))
-    return conversations
+        conversations.append(fields)
+    return validate_rows(ConversationOut, conversations)

@@ -131,9 +131,9 @@ def assign_conversation(
         raise ConflictError("already_assigned", "expected_assignee_id is stale", current)
     if update.assignee_id:
         require_active_user(session, actor, update.assignee_id, "assignee_id")
-        if update.assignee_id != actor.id:
-            mark_unanswered_as_unread(session, update.assignee_id, conversation)
     set_assignee(session, conversation, update.assignee_id)
+    if update.assignee_id not in (None, actor.id):
+        mark_unanswered_as_unread(session, conversation)
     notify_assignment(session, actor, conversation)
 
 

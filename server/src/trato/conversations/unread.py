@@ -2,8 +2,8 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, literal, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import Select, func, literal, select
+from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.orm import Session
 
 from trato.conversations.events import publish_conversation
@@ -11,18 +11,29 @@ from trato.conversations.models import Conversation, UnreadCounter
 from trato.conversations.visibility import SELECT_VIEWER_IDS
 from trato.core.task_queue import enqueue_task
 from trato.messages.models import IS_FROM_CUSTOMER, Message
+from trato.users.models import User
 
 READ_RECEIPT_TASK = "conversations.send_read_receipt"
 
-_INCREMENT_COUNTERS = (
-    insert(UnreadCounter)
-    .from_select(
-        ["user_id", "conversation_id", "org_id", "unread_count"],
-        SELECT_VIEWER_IDS.add_columns(Conversation.id, Conversation.org_id, literal(1)),
+
+def _build_counter_insert(viewer_ids: Select[UUID], unread_count: int) -> Insert:
+    """Build the insert of a counter for each row of `viewer_ids`, which joins the conversation."""
+    rows = viewer_ids.with_only_columns(
+        User.id.label("user_id"),
+        Conversation.id.label("conversation_id"),
+        Conversation.org_id,
+        Conversation.assignee_id,
+        Conversation.status,
+        Conversation.last_message_at,
+        literal(unread_count).label("unread_count"),
     )
+    return insert(UnreadCounter).from_select(rows.selected_columns.keys(), rows)
+
+
+_INCREMENT_COUNTERS = (
+    _build_counter_insert(SELECT_VIEWER_IDS, 1)
     .on_conflict_do_update(
-        index_elements=["user_id", "conversation_id"],
-        set_={"unread_count": UnreadCounter.unread_count + 1},
+        constraint="pk_unread_counters", set_={"unread_count": UnreadCounter.unread_count + 1}
     )
     .execution_options(prepare=True)
 )
@@ -32,7 +43,8 @@ def increment_unread_counts(session: Session, conversation_id: UUID) -> None:
     session.connection().execute(_INCREMENT_COUNTERS, {"viewed_id": conversation_id})
 
 
-def mark_unanswered_as_unread(session: Session, user_id: UUID, conversation: Conversation) -> None:
+def mark_unanswered_as_unread(session: Session, conversation: Conversation) -> None:
+    """Set the assignee's unread count to the number of messages that await a reply."""
     if conversation.unanswered_since is None:
         return
     unanswered_count = session.execute(
@@ -42,14 +54,13 @@ def mark_unanswered_as_unread(session: Session, user_id: UUID, conversation: Con
             Message.created_at >= conversation.unanswered_since,
         )
     ).scalar_one()
-    session.merge(
-        UnreadCounter(
-            user_id=user_id,
-            conversation_id=conversation.id,
-            org_id=conversation.org_id,
-            unread_count=unanswered_count,
-        )
+    statement = _build_counter_insert(
+        SELECT_VIEWER_IDS.where(User.id == conversation.assignee_id), unanswered_count
+    ).on_conflict_do_update(
+        constraint="pk_unread_counters", set_={"unread_count": unanswered_count}
     )
+    session.flush()
+    session.connection().execute(statement, {"viewed_id": conversation.id})
 
 
 def get_unread_count(session: Session, user_id: UUID, conversation_id: UUID) -> int:

@@ -4,24 +4,33 @@ from sqlalchemy import ColumnElement, and_, bindparam, or_, select
 from sqlalchemy.orm import Session
 
 from trato.auth.actor import Actor, ActorParameters
-from trato.conversations.models import Conversation
+from trato.conversations.models import Conversation, UnreadCounter
 from trato.users.models import Role, User
 
+# The `User` class stands for each user row that the statement joins.
+Viewer = Actor | ActorParameters | type[User]
 
-def build_visibility_filter(viewer: Actor | ActorParameters | type[User]) -> ColumnElement[bool]:
-    """Return the condition under which `viewer` sees a row of `conversations`.
 
-    A manager sees every conversation; an agent sees their own and the unassigned ones. Pass the
-    `User` class to evaluate the rule for each user row that the statement joins.
+def build_visibility_filter(
+    viewer: Viewer, model: type[Conversation | UnreadCounter] = Conversation
+) -> ColumnElement[bool]:
+    """Return the condition under which `viewer` sees the conversation of a row of `model`.
+
+    A manager sees every conversation; an agent sees their own and the unassigned ones.
     """
     return and_(
-        Conversation.org_id == viewer.org_id,
+        model.org_id == viewer.org_id,
         or_(
             viewer.role == Role.MANAGER,  # type: ignore[arg-type]  # or_ coerces a bool.
-            Conversation.assignee_id == viewer.id,
-            Conversation.assignee_id.is_(None),
+            model.assignee_id == viewer.id,
+            model.assignee_id.is_(None),
         ),
     )
+
+
+def build_unread_filter(viewer: Viewer) -> ColumnElement[bool]:
+    """Return the condition on `unread_counters` of the unread conversations that `viewer` sees."""
+    return and_(UnreadCounter.user_id == viewer.id, build_visibility_filter(viewer, UnreadCounter))
 
 
 # Selects the active users who see the conversation.

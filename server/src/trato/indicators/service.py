@@ -20,16 +20,16 @@ from trato.cards.won import build_won_filter, get_month_start
 from trato.conversations.inbox import NEWEST_FIRST
 from trato.conversations.models import Conversation, ConversationStatus, UnreadCounter
 from trato.conversations.rows import (
-    IS_ACTOR_COUNTER,
     load_conversation_rows,
     select_conversation_rows,
 )
 from trato.conversations.schemas import ConversationOut
-from trato.conversations.visibility import build_visibility_filter
+from trato.conversations.visibility import build_unread_filter, build_visibility_filter
 from trato.core.clock import get_current_time
 from trato.core.pagination import Page
 from trato.core.rows import ColumnSelect, fetch_rows
 from trato.follow_ups.models import FollowUp
+from trato.follow_ups.overdue import build_overdue_filter
 from trato.indicators.schemas import (
     ConversationIndicator,
     IndicatorConversationQuery,
@@ -40,12 +40,7 @@ from trato.users.models import Role
 
 UNANSWERED_THRESHOLD = timedelta(hours=1)
 
-# Each is a condition on an open conversation, outer-joined to the actor's unread counter.
-_CONVERSATION_FILTERS = {
-    ConversationIndicator.OPEN: true(),
-    ConversationIndicator.UNREAD: UnreadCounter.conversation_id.is_not(None),
-    ConversationIndicator.UNANSWERED: Conversation.unanswered_since < bindparam("threshold_time"),
-}
+_IS_UNANSWERED = Conversation.unanswered_since < bindparam("threshold_time")
 
 
 def get_indicators(session: Session, actor: Actor, scope: IndicatorScope) -> IndicatorsOut:
@@ -58,9 +53,14 @@ def list_indicator_conversations(
     session: Session, actor: Actor, query: IndicatorConversationQuery
 ) -> Page[ConversationOut]:
     _require_scope_access(actor, query.scope)
-    statement = select_conversation_rows(actor.role).where(
-        _build_open_filter(query.scope), _CONVERSATION_FILTERS[query.indicator]
-    )
+    statement = select_conversation_rows(actor.role).where(_build_open_filter(query.scope))
+    if query.indicator == ConversationIndicator.UNANSWERED:
+        statement = statement.where(_IS_UNANSWERED)
+    if query.indicator == ConversationIndicator.UNREAD:
+        unread_ids = select(UnreadCounter.conversation_id).where(
+            _build_open_unread_filter(actor.role, query.scope)
+        )
+        statement = statement.where(Conversation.id.in_(unread_ids))
     page_statement = NEWEST_FIRST.restrict_to_page(statement, query)
     items = load_conversation_rows(session, page_statement, _get_parameters(actor))
     return NEWEST_FIRST.build_page(items, query)
@@ -82,34 +82,39 @@ def _get_parameters(actor: Actor) -> dict[str, Any]:
 
 @cache
 def _select_counts(role: Role, scope: IndicatorScope) -> ColumnSelect:
+    open_count = select(func.count()).where(
+        build_visibility_filter(ActorParameters(role)), _build_open_filter(scope)
+    )
+    unread_count = select(func.count()).where(_build_open_unread_filter(role, scope))
     overdue_count = select(func.count()).where(
         FollowUp.org_id == ActorParameters.org_id,
         _build_scope_filter(scope, FollowUp.owner_id),
-        FollowUp.done_at.is_(None),
-        FollowUp.due_at < bindparam("now"),
+        build_overdue_filter(bindparam("now")),
     )
     won_count = select(func.count()).where(
         build_won_filter(ActorParameters.org_id, bindparam("month_start")),
         _build_scope_filter(scope, Card.owner_id),
     )
-    return (
-        select(
-            *(
-                func.count().filter(condition).label(indicator.value)
-                for indicator, condition in _CONVERSATION_FILTERS.items()
-            ),
-            overdue_count.label("overdue_follow_ups"),
-            won_count.label("won_this_month"),
-        )
-        .outerjoin_from(Conversation, UnreadCounter, IS_ACTOR_COUNTER)
-        .where(build_visibility_filter(ActorParameters(role)), _build_open_filter(scope))
+    return select(
+        open_count.label(ConversationIndicator.OPEN),
+        unread_count.label(ConversationIndicator.UNREAD),
+        open_count.where(_IS_UNANSWERED).label(ConversationIndicator.UNANSWERED),
+        overdue_count.label("overdue_follow_ups"),
+        won_count.label("won_this_month"),
     )
 
 
-def _build_open_filter(scope: IndicatorScope) -> ColumnElement[bool]:
+def _build_open_filter(
+    scope: IndicatorScope, model: type[Conversation | UnreadCounter] = Conversation
+) -> ColumnElement[bool]:
     return and_(
-        _build_scope_filter(scope, Conversation.assignee_id),
-        Conversation.status != ConversationStatus.CLOSED,
+        _build_scope_filter(scope, model.assignee_id), model.status != ConversationStatus.CLOSED
+    )
+
+
+def _build_open_unread_filter(role: Role, scope: IndicatorScope) -> ColumnElement[bool]:
+    return and_(
+        build_unread_filter(ActorParameters(role)), _build_open_filter(scope, UnreadCounter)
     )
 
 

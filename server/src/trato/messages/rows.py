@@ -8,7 +8,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session, lazyload
 
 from trato.core.records import RecordT
-from trato.core.rows import list_schema_columns
+from trato.core.rows import list_schema_columns, validate_rows
 from trato.media.models import Media
 from trato.messages.models import MediaProperties, Message
 from trato.messages.schemas import MessageOut
@@ -31,7 +31,7 @@ def serialize_message_rows(
     for row in rows:
         row["media"] = media_by_id.get(row["media_id"])
         row["reply_to"] = quotes_by_id.get(row["reply_to_message_id"])
-    return [schema.model_validate(_MessageRow(**row)) for row in rows]
+    return validate_rows(schema, [_MessageRow(**row) if row["media"] else row for row in rows])
 
 
 def _load_by_id(

@@ -34,14 +34,14 @@ class MessageOut(OutputSchema):
     error: MessageError | None
     media_status: MediaStatus | None = Field(description="Null when the message has no media.")
     media_id: UUID | None
-    media_url: str | None = Field(description="A path relative to the API's address.")
-    media_thumbnail_url: str | None
-    media_file_name: str | None
-    media_mime: str | None
-    media_size: int | None
-    media_width: int | None
-    media_height: int | None
-    duration_s: int | None
+    media_url: str | None = Field(default=None, description="A path relative to the API's address.")
+    media_thumbnail_url: str | None = None
+    media_file_name: str | None = None
+    media_mime: str | None = None
+    media_size: int | None = None
+    media_width: int | None = None
+    media_height: int | None = None
+    duration_s: int | None = None
     details: MessageDetails | None
     reply_to: QuotedMessage | None
     customer_reaction: str | None = Field(description="An emoji.")

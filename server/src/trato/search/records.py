@@ -11,7 +11,7 @@ from trato.companies.models import Company
 from trato.companies.schemas import CompanyOut
 from trato.contacts.models import Contact
 from trato.contacts.schemas import ContactOut
-from trato.core.rows import ColumnSelect, fetch_dicts, list_schema_columns
+from trato.core.rows import ColumnSelect, fetch_dicts, list_schema_columns, validate_rows
 from trato.leads.models import Lead
 from trato.leads.schemas import LeadOut
 from trato.search.columns import build_sort_key
@@ -53,7 +53,7 @@ def search_serialized_records(
     """Return the matches of `search_records` as `schema`, without loading entities."""
     statement = _select_rows(model, schema, count_terms(alternatives))
     rows = fetch_dicts(session, statement, _get_parameters(actor, alternatives, limit))
-    return _sort_matches(map(schema.model_validate, rows), alternatives)
+    return _sort_matches(validate_rows(schema, rows), alternatives)
 
 
 @lru_cache(maxsize=64)
