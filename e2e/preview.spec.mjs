@@ -24,12 +24,13 @@ const test = baseTest.extend({
     { scope: "worker", timeout: STARTUP_TIMEOUT_MS }
   ],
 
-  /** Is signed in as the seeded agent, and fails the test on a page error or a console error. */
+  /** Is signed in as the seeded agent, and fails the test on a page error, console error or warning. */
   page: async ({ page, preview }, provide) => {
     const errors = [];
     page.on("pageerror", error => errors.push(error.stack));
     page.on("console", message => {
-      if (message.type() === "error") errors.push(message.text());
+      if (["error", "warning"].includes(message.type()))
+        errors.push(message.text());
     });
     await page.goto(preview.url);
     await signIn(page);
@@ -108,5 +109,17 @@ test("keeps a sheet's title in view when its field takes the focus", async ({
   await expect(page.locator("input:focus")).toBeInViewport();
   await expect(
     page.getByRole("heading", { name: "Nova conversa" })
+  ).toBeInViewport({ ratio: 1 });
+});
+
+test("asks before a sheet discards what was typed", async ({ page }) => {
+  await page.getByRole("button", { name: "Ajustes" }).click();
+  await page.getByRole("button", { name: "Editar nome" }).click();
+  await page.getByLabel("Seu nome").fill("Bruno");
+
+  await page.getByRole("button", { name: "Fechar" }).click();
+
+  await expect(
+    page.getByRole("alertdialog", { name: "Sair sem salvar?" })
   ).toBeInViewport({ ratio: 1 });
 });

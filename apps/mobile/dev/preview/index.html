@@ -24,6 +24,12 @@
       height: 100dvh;
       margin: 0 auto;
     }
+    /* A phone's layout defaults for Text, which react-native-web renders with a dir attribute. */
+    :where([dir]) {
+      flex-shrink: 0;
+      min-width: 0;
+      max-width: 100%;
+    }
     /* A phone's inputs have no focus ring, and a multiline one grows with its text. */
     input,
     textarea {

@@ -1,11 +1,36 @@
 import type { ReactElement } from "react";
-import { Appearance, AppRegistry, BackHandler, TextInput } from "react-native";
+import {
+  Animated,
+  Appearance,
+  AppRegistry,
+  BackHandler,
+  TextInput
+} from "react-native";
 import { App } from "../../src/app/App";
 import { createPreviewAdapters } from "./previewAdapters";
 
+const INPUT_CLASSES = [HTMLInputElement, HTMLTextAreaElement];
+
 // The bottom sheet calls currentlyFocusedInput, which react-native-web lacks.
 Object.assign(TextInput.State, {
-  currentlyFocusedInput: () => document.activeElement
+  currentlyFocusedInput: () =>
+    document.querySelector("input:focus, textarea:focus")
+});
+
+// react-native-web's findNodeHandle throws, so the bottom sheet gets an input's node from this method.
+for (const { prototype } of INPUT_CLASSES) {
+  Object.assign(prototype, {
+    getNativeScrollRef(this: HTMLElement): HTMLElement {
+      return this;
+    }
+  });
+}
+
+// Paper requests the native animation driver, which a browser lacks.
+const createTimingAnimation = Animated.timing;
+Object.assign(Animated, {
+  timing: (value: Animated.Value, config: Animated.TimingAnimationConfig) =>
+    createTimingAnimation(value, { ...config, useNativeDriver: false })
 });
 
 // react-native-web lacks it, and the preview has no system views to recolor.
@@ -15,7 +40,7 @@ BackHandler.addEventListener = () => ({ remove: () => undefined });
 
 // A sheet's field takes the focus before the sheet has its height. Unlike a phone, a browser then
 // scrolls the field into view, and the title out of it.
-for (const { prototype } of [HTMLInputElement, HTMLTextAreaElement]) {
+for (const { prototype } of INPUT_CLASSES) {
   prototype.focus = function focusWithoutScroll(): void {
     HTMLElement.prototype.focus.call(this, { preventScroll: true });
   };
