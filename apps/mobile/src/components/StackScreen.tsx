@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { MIN_TARGET_SIZE } from "../styles/theme";
+import { MAX_COMPACT_FONT_SCALE, MIN_TARGET_SIZE } from "../styles/theme";
 import { createThemedStyles } from "../styles/useTheme";
 import { OfflineBanner } from "./SyncBanners";
 import { IconButton } from "./ui/IconButton";
@@ -33,7 +33,8 @@ export function StackScreen({ title, actions, children }: Props): ReactElement {
           <Text
             role="heading"
             variant="heading"
-            numberOfLines={1}
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             style={styles.title}
           >
             {title}

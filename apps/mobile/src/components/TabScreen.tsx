@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useCurrentUser } from "../hooks/useWorkspace";
 import { GUTTER } from "../styles/theme";
 import { StatusAvatar } from "./StatusDot";
@@ -9,6 +9,8 @@ import { FailedWritesBanner, OfflineBanner } from "./SyncBanners";
 import { Screen } from "./ui/Screen";
 import { Text } from "./ui/Text";
 import { Touchable } from "./ui/Touchable";
+
+const MIN_REGULAR_WIDTH = 360;
 
 interface Props {
   title: string;
@@ -22,6 +24,7 @@ export function TabScreen({ title, actions, children }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useCurrentUser();
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
   return (
     <Screen hasTabBar>
       <View style={styles.header}>
@@ -29,9 +32,9 @@ export function TabScreen({ title, actions, children }: Props): ReactElement {
           role="heading"
           variant="display"
           numberOfLines={1}
-          adjustsFontSizeToFit
-          maxFontSizeMultiplier={1.2}
-          style={styles.title}
+          // The title is already large, and must fit beside three buttons.
+          allowFontScaling={false}
+          style={[styles.title, isNarrow && styles.narrowTitle]}
         >
           {title}
         </Text>
@@ -62,5 +65,6 @@ const styles = StyleSheet.create({
     paddingBottom: 4
   },
   title: { flex: 1 },
+  narrowTitle: { fontSize: 24 },
   avatar: { alignItems: "flex-end", justifyContent: "center" }
 });

@@ -77,3 +77,5 @@ export const CHANNEL_COLORS = {
 
 export const GUTTER = 16;
 export const MIN_TARGET_SIZE = 44;
+/** Limits the system's font scale for a short text that shares its line or has a fixed width. */
+export const MAX_COMPACT_FONT_SCALE = 1.2;

@@ -36,7 +36,7 @@ export function Avatar({ name, size = 48 }: Props): ReactElement {
 }
 
 /** Returns the first letters of the first and last words; none for a phone number or emoji. */
-function getInitials(name: string): string {
+export function getInitials(name: string): string {
   const letters = name
     .toUpperCase()
     .split(/[\s@]+/)

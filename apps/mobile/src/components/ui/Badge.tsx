@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import type { ColorName } from "../../styles/theme";
+import { MAX_COMPACT_FONT_SCALE, type ColorName } from "../../styles/theme";
 import { useTheme } from "../../styles/useTheme";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
@@ -29,7 +29,12 @@ export function Badge({ text, tone, icon, label }: Props): ReactElement {
       style={[styles.pill, { backgroundColor: colors[TONES[tone].fill] }]}
     >
       {icon && <Icon name={icon} size={12} color={TONES[tone].text} />}
-      <Text variant="label" color={TONES[tone].text} numberOfLines={1}>
+      <Text
+        variant="label"
+        color={TONES[tone].text}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
         {text}
       </Text>
     </View>

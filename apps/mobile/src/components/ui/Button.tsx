@@ -4,6 +4,9 @@ import { Button as PaperButton } from "react-native-paper";
 import { MIN_TARGET_SIZE, type ColorName } from "../../styles/theme";
 import { useTheme } from "../../styles/useTheme";
 
+// Paper truncates a label to one line.
+const MAX_FONT_SCALE = 1.5;
+
 const VARIANTS = {
   primary: { fill: "accent", text: "onAccent" },
   secondary: { fill: "accentTint", text: "accent" },
@@ -35,6 +38,7 @@ export function Button({
       onPress={onPress}
       disabled={isDisabled || isLoading}
       loading={isLoading}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       buttonColor={colors[VARIANTS[variant].fill]}
       textColor={colors[VARIANTS[variant].text]}
       contentStyle={isCompact ? styles.compactContent : styles.content}

@@ -1,9 +1,19 @@
-import type { ReactElement, ReactNode } from "react";
+import {
+  Children,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode
+} from "react";
 import { ScrollView, View } from "react-native";
 import { GUTTER } from "../../styles/theme";
 import { createThemedStyles } from "../../styles/useTheme";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+
+// The chip before the selected one stays partly visible, so that it can be tapped.
+const PREVIOUS_CHIP_VISIBLE_WIDTH = 88;
 
 interface Props {
   label: string;
@@ -32,18 +42,48 @@ export function Chip({
   );
 }
 
+interface RowProps {
+  /** The index of the child that the row scrolls into view. */
+  selectedIndex?: number;
+  children: ReactNode;
+}
+
 /** A horizontally scrolling row of chips. */
-export function ChipRow({ children }: { children: ReactNode }): ReactElement {
+export function ChipRow({
+  selectedIndex = 0,
+  children
+}: RowProps): ReactElement {
   const styles = useStyles();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [offsetsByIndex, setOffsetsByIndex] = useState<Record<number, number>>(
+    {}
+  );
+  const selectedOffset = offsetsByIndex[selectedIndex] ?? 0;
+
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({
+      x: Math.max(0, selectedOffset - PREVIOUS_CHIP_VISIBLE_WIDTH)
+    });
+  }, [selectedOffset]);
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.row}
       contentContainerStyle={styles.rowContent}
     >
-      {children}
+      {Children.map(children, (chip, index) => (
+        <View
+          onLayout={({ nativeEvent: { layout } }) =>
+            setOffsetsByIndex(offsets => ({ ...offsets, [index]: layout.x }))
+          }
+        >
+          {chip}
+        </View>
+      ))}
     </ScrollView>
   );
 }

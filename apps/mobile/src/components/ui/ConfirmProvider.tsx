@@ -5,7 +5,7 @@ import {
   type ReactNode
 } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { Dialog, Portal } from "react-native-paper";
 import { useRequiredContext } from "../../hooks/useRequiredContext";
 import { Button } from "./Button";
@@ -42,18 +42,20 @@ export function ConfirmProvider({
       {children}
       {confirmation && (
         <Portal>
-          <Dialog visible onDismiss={closeDialog}>
+          <Dialog visible onDismiss={closeDialog} style={styles.dialog}>
             <View
               role="alertdialog"
               aria-label={confirmation.title}
               style={styles.content}
             >
-              <Text role="heading" variant="heading">
-                {confirmation.title}
-              </Text>
-              <Text color="textSecondary" style={styles.message}>
-                {confirmation.message}
-              </Text>
+              <ScrollView style={styles.texts}>
+                <Text role="heading" variant="heading">
+                  {confirmation.title}
+                </Text>
+                <Text color="textSecondary" style={styles.message}>
+                  {confirmation.message}
+                </Text>
+              </ScrollView>
               <Button
                 isCompact
                 variant={confirmation.isDestructive ? "danger" : "primary"}
@@ -78,6 +80,8 @@ export function ConfirmProvider({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 8, paddingHorizontal: 24, paddingBottom: 24 },
-  message: { marginBottom: 12 }
+  dialog: { maxHeight: "90%" },
+  content: { flexShrink: 1, gap: 8, paddingHorizontal: 24, paddingBottom: 24 },
+  texts: { marginBottom: 12 },
+  message: { marginTop: 8 }
 });

@@ -155,5 +155,5 @@ const useStyles = createThemedStyles(colors => ({
     paddingLeft: MIN_TARGET_SIZE + 4,
     paddingRight: 4
   },
-  title: { flex: 1, paddingVertical: 8, textAlign: "center" }
+  title: { flex: 1, marginVertical: 8, textAlign: "center" }
 }));

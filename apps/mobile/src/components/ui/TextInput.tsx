@@ -1,6 +1,7 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 import { useContext, type ReactElement, type Ref } from "react";
 import {
+  Platform,
   TextInput as NativeTextInput,
   type TextInputProps
 } from "react-native";
@@ -19,6 +20,8 @@ export function TextInput({ ref, style, ...inputProps }: Props): ReactElement {
   const themedProps: TextInputProps = {
     placeholderTextColor: colors.textTertiary,
     cursorColor: colors.accent,
+    // iOS ignores cursorColor. On Android, selectionColor would be an opaque highlight.
+    selectionColor: Platform.select({ ios: colors.accent }),
     ...inputProps,
     style: [useStyles().input, style]
   };

@@ -9,7 +9,7 @@ import { AccessibilityInfo, View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { Portal } from "react-native-paper";
 import { useRequiredContext } from "../../hooks/useRequiredContext";
-import { DARK_THEME, GUTTER } from "../../styles/theme";
+import { DARK_THEME, GUTTER, MAX_COMPACT_FONT_SCALE } from "../../styles/theme";
 import { createThemedStyles, ThemeContext } from "../../styles/useTheme";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -75,12 +75,16 @@ function ToastBar({
   return (
     <KeyboardStickyView style={styles.position}>
       <View style={styles.toast}>
-        <Text variant="detail" style={styles.text}>
+        <Text variant="detail" numberOfLines={6} style={styles.text}>
           {text}
         </Text>
         {action && (
           <Touchable onPress={handleActionPress} style={styles.action}>
-            <Text variant="title" color="accent">
+            <Text
+              variant="title"
+              color="accent"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
               {action.label}
             </Text>
           </Touchable>
@@ -101,6 +105,6 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.muted,
     boxShadow: "0 4px 16px rgba(0, 0, 0, 0.2)"
   },
-  text: { flex: 1, paddingHorizontal: GUTTER, paddingVertical: 12 },
-  action: { justifyContent: "center", paddingHorizontal: GUTTER }
+  text: { flex: 1, marginHorizontal: GUTTER, marginVertical: 12 },
+  action: { justifyContent: "center", paddingRight: GUTTER }
 }));

@@ -22,7 +22,8 @@ export const common = defineStrings({
     ],
     datePattern: "dd/MM/yy",
     offlineBanner: "Sem conexão. Enviaremos tudo quando ela voltar.",
-    offlineEmpty: "Sem conexão. Isto aparece aqui assim que a internet voltar.",
+    offlineEmpty:
+      "Isto ainda não está salvo neste aparelho. Aparece aqui quando a internet voltar.",
     crash: "Algo deu errado. O que você ainda não enviou continua salvo.",
     save: "Salvar",
     edit: "Editar",
@@ -55,7 +56,8 @@ export const common = defineStrings({
     ],
     datePattern: "MM/dd/yy",
     offlineBanner: "You're offline. We'll send everything when you're back.",
-    offlineEmpty: "You're offline. This will appear once you're connected.",
+    offlineEmpty:
+      "This isn't saved on this phone yet. It will appear once you're connected.",
     crash: "Something went wrong. What you haven't sent yet is still saved.",
     save: "Save",
     edit: "Edit",
