@@ -1,9 +1,14 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { getInitials } from "../../components/ui/Avatar";
 import { Icon } from "../../components/ui/Icon";
 import { Text } from "../../components/ui/Text";
 import { useRecord } from "../../hooks/useRecords";
+import { MAX_COMPACT_FONT_SCALE } from "../../styles/theme";
+
+// Below this window width, times the font scale, initials leave room for the customer's name.
+const MIN_WIDTH_FOR_FIRST_NAME = 360;
 
 interface Props {
   assigneeId: string | null;
@@ -12,6 +17,7 @@ interface Props {
 export function AssigneeName({ assigneeId }: Props): ReactElement | null {
   const { t } = useTranslation();
   const assignee = useRecord("user", assigneeId);
+  const { width, fontScale } = useWindowDimensions();
   if (!assignee) return null;
   const [firstName] = assignee.name.split(" ");
   return (
@@ -25,9 +31,12 @@ export function AssigneeName({ assigneeId }: Props): ReactElement | null {
         variant="caption"
         color="textTertiary"
         numberOfLines={1}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         style={styles.name}
       >
-        {firstName}
+        {width < MIN_WIDTH_FOR_FIRST_NAME * fontScale
+          ? getInitials(assignee.name)
+          : firstName}
       </Text>
     </View>
   );
@@ -38,7 +47,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: 2,
-    maxWidth: "30%"
+    maxWidth: "25%"
   },
   name: { flexShrink: 1 }
 });

@@ -11,7 +11,7 @@ import { Touchable } from "../../components/ui/Touchable";
 import { WindowBadge } from "../../components/WindowBadge";
 import { useCurrentUser } from "../../hooks/useWorkspace";
 import { formatTimeOrDay } from "../../i18n/dates";
-import { GUTTER } from "../../styles/theme";
+import { GUTTER, MAX_COMPACT_FONT_SCALE } from "../../styles/theme";
 import {
   buildAccessibilityProps,
   type RowAction
@@ -77,6 +77,7 @@ export const ConversationRow = memo(function ConversationRow({
             <Text
               variant={count > 0 ? "notice" : "caption"}
               color={count > 0 ? "accent" : "textTertiary"}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             >
               {formatTimeOrDay(t, conversation.last_message_at, now)}
             </Text>

@@ -61,7 +61,7 @@ export function InboxScreen({
         </>
       }
     >
-      <ChipRow>
+      <ChipRow selectedIndex={FILTERS.indexOf(filter)}>
         {FILTERS.map(item => (
           <Chip
             key={item}

@@ -11,6 +11,7 @@ import { scheduleOnRN } from "react-native-worklets";
 import { Icon } from "../../components/ui/Icon";
 import { Text } from "../../components/ui/Text";
 import { Touchable } from "../../components/ui/Touchable";
+import { MAX_COMPACT_FONT_SCALE } from "../../styles/theme";
 import { createThemedStyles } from "../../styles/useTheme";
 import type { RowAction } from "../conversation/rowActions";
 
@@ -78,7 +79,7 @@ export function SwipeableRow({
           variant="micro"
           color={color}
           numberOfLines={1}
-          adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         >
           {action.label}
         </Text>

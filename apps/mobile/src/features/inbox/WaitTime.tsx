@@ -3,6 +3,7 @@ import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Text } from "../../components/ui/Text";
+import { MAX_COMPACT_FONT_SCALE } from "../../styles/theme";
 
 interface Props {
   since: string;
@@ -30,6 +31,7 @@ export function WaitTime({ since, now }: Props): ReactElement {
     <Text
       variant="notice"
       color={minutes < minutesInHour ? "textSecondary" : "danger"}
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
     >
       {formatWait()}
     </Text>

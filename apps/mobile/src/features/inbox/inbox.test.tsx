@@ -1,5 +1,6 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { subMinutes } from "date-fns/subMinutes";
+import { Dimensions } from "react-native";
 import {
   fireGestureHandler,
   getByGestureTestId
@@ -112,18 +113,30 @@ it.each([
   }
 );
 
-it("shows the assignee to a manager", async () => {
-  server.records.updateRecord("user", server.userId, { role: "manager" });
-  const assignee = server.records.saveRecord(
-    "user",
-    buildUser({ id: crypto.randomUUID(), name: "Carla Dias" })
-  );
-  addConversation("Ana Souza", { assignee_id: assignee.id });
+it.each([
+  ["Carla", 390, 1],
+  ["CD", 320, 1],
+  ["CD", 390, 1.5]
+])(
+  "shows a manager the assignee as %s at width %i and font scale %d",
+  async (expected, width, fontScale) => {
+    Dimensions.set({
+      window: { ...Dimensions.get("window"), width, fontScale }
+    });
+    server.records.updateRecord("user", server.userId, { role: "manager" });
+    const assignee = server.records.saveRecord(
+      "user",
+      buildUser({ id: crypto.randomUUID(), name: "Carla Dias" })
+    );
+    addConversation("Ana Souza", { assignee_id: assignee.id });
 
-  await openInbox();
+    await openInbox();
 
-  expect(await screen.findByLabelText(/Carla Dias/)).toBeOnTheScreen();
-});
+    expect(
+      within(await screen.findByLabelText(/Carla Dias/)).getByText(expected)
+    ).toBeOnTheScreen();
+  }
+);
 
 it("omits the assignee for an agent", async () => {
   server.records.updateRecord("user", server.userId, { name: "Carla Dias" });
