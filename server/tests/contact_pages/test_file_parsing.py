@@ -35,6 +35,13 @@ def test_encoding_does_not_change_the_contacts(encoding):
     assert read_names_and_phones(CLEAN_TEXT.encode(encoding)) == EXPECTED_CONTACTS
 
 
+@pytest.mark.parametrize("encoding", ["cp850", "mac_roman"])
+@pytest.mark.parametrize("name", ["João", "José", "Antônio"])
+def test_unsupported_encoding_is_refused_with_its_cause(name, encoding):
+    with pytest.raises(UnreadableFileError, match="MS-DOS ou Macintosh"):
+        read_drafts(f"nome;telefone\r\n{name};21988887777\r\n".encode(encoding))
+
+
 def test_short_file_with_many_accents_is_decoded():
     content = "Nº;Nome\n1º;AÇÃO É ÓTIMA\n2º;“Zé” – Açaí\n".encode("cp1252")
 

@@ -35,6 +35,8 @@ MAX_COLUMN_COUNT = 300
 
 _SAMPLE_ROW_COUNT = 50
 _CSV_ENCODINGS = ["utf_8", "utf_16", "cp1252"]
+# Inside a word, these are the accented letters of Excel's MS-DOS and Macintosh CSV, read as cp1252.
+_MOJIBAKE = re.compile("[A-Za-z][‡‚ˆƒ¡¢£€µ¶‹‰›Æ]|[a-z]Ž|[a-z][“™][a-z]")
 _CSV_DELIMITERS = ";,\t|"
 # Excel reads this first line as the delimiter, and does not number it.
 _DELIMITER_DECLARATION = re.compile(rb'\A"?sep=."?\r?\n', re.IGNORECASE)
@@ -121,6 +123,10 @@ def _convert_to_utf8(content: bytes) -> bytes:
     ).best()
     if match is None:
         raise UnreadableFileError(f"O conteúdo do arquivo não é texto legível. {_SAVE_ADVICE}")
+    if match.encoding == "cp1252" and _MOJIBAKE.search(str(match)):
+        raise UnreadableFileError(
+            f"Os acentos estão ilegíveis, como em um CSV de MS-DOS ou Macintosh. {_SAVE_ADVICE}"
+        )
     return match.output()
 
 
