@@ -109,7 +109,7 @@ def test_playlist_does_not_open_the_file_that_it_names(agent, tmp_path, monkeypa
 
 @pytest.mark.parametrize(
     ("orientation", "expected_size", "expected_thumbnail_size"),
-    [(1, (1600, 1200), (640, 480)), (6, (1200, 1600), (480, 640))],
+    [(1, (1600, 1200), (800, 600)), (6, (1200, 1600), (600, 800))],
 )
 def test_image_follows_exif_orientation(agent, orientation, expected_size, expected_thumbnail_size):
     media = upload_file(agent, build_image(orientation=orientation), "foto.jpg", "image/jpeg")
@@ -117,6 +117,21 @@ def test_image_follows_exif_orientation(agent, orientation, expected_size, expec
     thumbnail = Image.open(BytesIO(agent.get(media["thumbnail_url"]).content))
     assert (media["width"], media["height"]) == expected_size
     assert thumbnail.size == expected_thumbnail_size
+
+
+@pytest.mark.parametrize(
+    ("size", "image_format", "expected_size"),
+    [
+        ((4032, 3024), "JPEG", (800, 600)),
+        ((1280, 960), "JPEG", (640, 480)),
+        ((1280, 960), "PNG", (800, 600)),
+        ((320, 240), "JPEG", (320, 240)),
+    ],
+)
+def test_thumbnail_has_at_most_800_pixels_a_side(agent, size, image_format, expected_size):
+    media = upload_file(agent, build_image(size, image_format))
+
+    assert Image.open(BytesIO(agent.get(media["thumbnail_url"]).content)).size == expected_size
 
 
 def upload_image(user, image, image_format, **options):

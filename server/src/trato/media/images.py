@@ -7,7 +7,10 @@ from typing import IO
 
 from PIL import ExifTags, Image, ImageOps
 
-THUMBNAIL_SIDE_PIXELS = 640
+# The JPEG decoder halves an image up to three times, while its longer side keeps this length.
+MIN_DECODED_SIDE_PIXELS = 640
+# Half of the 1,600 pixels to which the app scales a photo, which then needs no resampling.
+MAX_THUMBNAIL_SIZE = (800, 800)
 # Bounds the memory of one decoded image. A JPEG is counted at its reduced decoding size.
 MAX_DECODED_PIXELS = 25_000_000
 
@@ -41,7 +44,7 @@ def inspect_image(source: IO[bytes]) -> ImageDetails | None:
     try:
         with Image.open(source, formats=("JPEG", "PNG", "WEBP", "GIF")) as image:
             width, height = image.size
-            scale = THUMBNAIL_SIDE_PIXELS / max(width, height)
+            scale = MIN_DECODED_SIDE_PIXELS / max(width, height)
             image.draft("RGB", (math.ceil(width * scale), math.ceil(height * scale)))
             if image.width * image.height > MAX_DECODED_PIXELS:
                 return None
@@ -56,15 +59,16 @@ def inspect_image(source: IO[bytes]) -> ImageDetails | None:
 
 def _render_thumbnail(image: Image.Image) -> Thumbnail:
     is_opaque = not image.has_transparency_data
-    thumbnail = image.convert("RGB" if is_opaque else "RGBA")
-    thumbnail.thumbnail((THUMBNAIL_SIDE_PIXELS, THUMBNAIL_SIDE_PIXELS), Image.Resampling.HAMMING)
+    mode = "RGB" if is_opaque else "RGBA"
+    thumbnail = image if image.mode == mode else image.convert(mode)
+    thumbnail.thumbnail(MAX_THUMBNAIL_SIZE, Image.Resampling.HAMMING)
     ImageOps.exif_transpose(thumbnail, in_place=True)
     # The JPEG encoder would copy the source's comment.
     thumbnail.info.clear()
     output = BytesIO()
     # JPEG encodes ten times faster than WebP, but has no alpha channel.
     if is_opaque:
-        thumbnail.save(output, "JPEG", quality=70)
+        thumbnail.save(output, "JPEG", quality=50)
     else:
         thumbnail.save(output, "WEBP", quality=75, method=0)
     return Thumbnail(output.getvalue(), is_jpeg=is_opaque)
