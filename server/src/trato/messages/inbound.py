@@ -47,8 +47,8 @@ def store_inbound_message(
     enqueue_profile_fetch(session, channel, contact, inbound.customer)
     conversation = lock_or_create_conversation(session, channel, contact.id, created_at)
     if not inbound.is_echo:
-        increment_unread_counts(session, conversation.id)
         message = _add_message(session, conversation, inbound, created_at, ConversationStatus.OPEN)
+        increment_unread_counts(session, conversation.id)
         notify_inbound_message(session, message)
     elif not reconcile_echo(session, conversation, inbound):
         _add_message(session, conversation, inbound, created_at)
