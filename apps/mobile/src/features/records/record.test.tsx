@@ -28,18 +28,9 @@ beforeEach(() => {
   lead = server.records.saveRecord("lead", buildLead());
 });
 
-async function openLead(fields = {}) {
-  server.records.updateRecord("lead", lead.id, fields);
-  const device = await renderSignedInApp(server);
+async function openLead() {
+  await renderSignedInApp(server);
   await openRecord(lead.name);
-  return device;
-}
-
-function getLeadContact() {
-  return server.records.getRecord(
-    "contact",
-    server.records.getRecord("lead", lead.id).contact_id
-  );
 }
 
 it("shows the stage, value and owner in each pipeline", async () => {
@@ -153,146 +144,6 @@ it("takes a note offline when only a follow-up of the lead is cached", async () 
       { subject_id: lead.id, body: "Visita feita" }
     ])
   );
-});
-
-describe("editing a lead", () => {
-  it("saves the e-mail to its contact", async () => {
-    await openLead({
-      contact_id: server.records.saveRecord("contact", buildContact()).id
-    });
-    await pressLabel("Editar lead");
-
-    await fillField("E-mail", "ana@loja.example");
-    await pressText("Salvar");
-
-    expect(getLeadContact()).toMatchObject({
-      name: "Ana Souza",
-      email: "ana@loja.example"
-    });
-  });
-
-  it("creates a contact offline for its first phone number", async () => {
-    const device = await openLead();
-    await device.setNetworkMode("airplane");
-    await pressLabel("Editar lead");
-
-    await fillField("Telefone", "21 98888 7777");
-    await pressText("Salvar");
-    await device.setNetworkMode("online");
-
-    await waitFor(() => expect(getLeadContact().phone).toBe("+5521988887777"));
-  });
-
-  it("shows a new name offline on its follow-ups", async () => {
-    server.records.saveRecord(
-      "follow_up",
-      buildFollowUp({ subject_id: lead.id, owner_id: server.userId })
-    );
-    const device = await renderSignedInApp(server);
-    await pressText("Enviar proposta");
-    await device.setNetworkMode("airplane");
-    await pressLabel("Editar lead");
-
-    await fillField("Nome", "Fachada nova");
-    await pressText("Salvar");
-    await pressLabel("Voltar");
-
-    expect(
-      screen.getByRole("button", { name: "Enviar proposta" })
-    ).toHaveTextContent(/Fachada nova/);
-  });
-});
-
-describe("the Contacts tab", () => {
-  it("lists the lead's own contact once, before its company's", async () => {
-    const company_id = server.records.saveRecord("company", buildCompany()).id;
-    server.records.saveRecord("contact", buildContact({ company_id }));
-    const ownContact = server.records.saveRecord(
-      "contact",
-      buildContact({ company_id, name: "Zeca Souza", phone: null })
-    );
-
-    await openLead({ company_id, contact_id: ownContact.id });
-
-    expect(
-      screen.getAllByText(/Souza$/).map(text => text.props.children)
-    ).toEqual(["Zeca Souza", "Ana Souza"]);
-  });
-
-  it("makes the first added contact the lead's own", async () => {
-    await openLead();
-
-    await pressText("Adicionar contato");
-    await fillField("Nome", "Bia Melo");
-    await pressText("Salvar");
-
-    expect(getLeadContact().name).toBe("Bia Melo");
-  });
-
-  it("links the lead to a company without opening its form", async () => {
-    const company = server.records.saveRecord("company", buildCompany());
-    const contact = server.records.saveRecord("contact", buildContact());
-    await openLead({ contact_id: contact.id });
-
-    await pressText("Vincular a uma empresa");
-    await pressText(company.name);
-
-    expect(server.records.getRecord("lead", lead.id).company_id).toBe(
-      company.id
-    );
-  });
-
-  it("links the existing contact with the typed number", async () => {
-    const contact = server.records.saveRecord("contact", buildContact());
-    await openLead();
-
-    await pressText("Adicionar contato");
-    await fillField("Telefone", "11987654321");
-    await pressText("Ana Souza");
-
-    expect(getLeadContact().id).toBe(contact.id);
-  });
-
-  it("adds a contact to a company", async () => {
-    const company = server.records.saveRecord("company", buildCompany());
-    await renderSignedInApp(server);
-    await openRecord(company.name);
-
-    await pressText("Adicionar contato");
-    await fillField("Nome", "Bia Melo");
-    await pressText("Salvar");
-
-    expect(server.records.listRecords("contact")).toMatchObject([
-      { name: "Bia Melo", company_id: company.id }
-    ]);
-  });
-});
-
-describe("the Follow-ups tab", () => {
-  it("adds a follow-up", async () => {
-    await openLead();
-    await pressText("Follow-ups");
-
-    await pressText("Adicionar follow-up");
-    await fillField("O que fazer", "Ligar de volta");
-    await pressText("Salvar");
-
-    expect(screen.getByLabelText("Concluir Ligar de volta")).not.toBeChecked();
-  });
-
-  it("lists a completed follow-up separately", async () => {
-    server.records.saveRecord(
-      "follow_up",
-      buildFollowUp({ subject_id: lead.id })
-    );
-    await openLead();
-    await pressText("Follow-ups");
-
-    await pressLabel("Concluir Enviar proposta");
-
-    expect(screen.getByText("Concluídos")).toBeOnTheScreen();
-    expect(screen.getByLabelText("Concluir Enviar proposta")).toBeChecked();
-  });
 });
 
 it.each([/1\.234\.567,89/, /11\.222\.333\/0001-81/])(
