@@ -15,7 +15,7 @@ it("removes a ticked follow-up from Overdue, and restores it on undo", async () 
     due_at: subHours(new Date(), 2).toISOString()
   });
   await launchApp(crm.tenant, crm.tenant.agent);
-  await screen.findByLabelText("1, Follow-ups atrasados");
+  await screen.findByLabelText("1, Follow-up atrasado");
 
   await pressLabel("Concluir Enviar proposta");
 

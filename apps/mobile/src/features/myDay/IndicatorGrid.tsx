@@ -30,9 +30,11 @@ const TILES: Tile[] = [
   { indicator: "overdue_follow_ups", icon: "alarm-clock", color: "danger" },
   { indicator: "won_this_month", icon: "trophy", color: "success" }
 ];
-const MAX_COUNT_BESIDE_ICON = 999;
 // Fits the longest word of an indicator's name at a font scale of 1.
 const MIN_TILE_WIDTH = 88;
+const MAX_SHORT_COUNT = 999;
+// Fits a five-digit count beside the icon.
+const LONG_COUNT_TILE_WIDTH = 136;
 
 interface Props {
   indicators: Indicators;
@@ -40,36 +42,42 @@ interface Props {
 }
 
 export function IndicatorGrid({ indicators, scope }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
   const isOffline = useIsOffline();
   const { width, fontScale } = useWindowDimensions();
+  const hasLongCount = Object.values(indicators.counts ?? {}).some(
+    count => count > MAX_SHORT_COUNT
+  );
   // With the gutters, a quarter of the window gives three tiles a row. Large text gives fewer.
-  const flexBasis = Math.max(width / 4, MIN_TILE_WIDTH * fontScale);
+  const flexBasis = Math.max(
+    hasLongCount ? LONG_COUNT_TILE_WIDTH : width / 4,
+    MIN_TILE_WIDTH * fontScale
+  );
 
   function renderTile({ indicator, icon, color }: Tile): ReactElement {
     const count = indicators.counts?.[indicator];
-    const name = t(`myDay.indicators.${indicator}`);
+    const countText = count?.toLocaleString(i18n.language);
+    // i18next's plural rule for Portuguese would also select the singular for zero.
+    const name =
+      count === 1
+        ? t(`myDay.singularIndicators.${indicator}`)
+        : t(`myDay.indicators.${indicator}`);
     const countColor = count ? color : "textTertiary";
-    const isLong = (count ?? 0) > MAX_COUNT_BESIDE_ICON;
     return (
       <Touchable
         key={indicator}
         feedback="fill"
-        aria-label={`${count ?? t("common.loading")}, ${name}`}
+        aria-label={countText ? `${countText}, ${name}` : name}
         onPress={() => navigation.navigate("Indicator", { indicator, scope })}
         style={[styles.tile, { flexBasis }]}
       >
         <View style={styles.countLine}>
-          <Text
-            variant={isLong ? "heading" : "display"}
-            color={countColor}
-            maxFontSizeMultiplier={1.2}
-          >
-            {count ?? "–"}
+          <Text variant="display" color={countColor} allowFontScaling={false}>
+            {countText ?? "–"}
           </Text>
-          {!isLong && <Icon name={icon} size={18} color={countColor} />}
+          <Icon name={icon} size={18} color={countColor} />
         </View>
         <Text variant="caption" color="textSecondary">
           {name}

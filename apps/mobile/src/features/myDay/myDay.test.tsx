@@ -111,6 +111,18 @@ it("switches a manager's indicators and follow-ups to the team", async () => {
   expect(screen.getByText("Visita da colega")).toBeOnTheScreen();
 });
 
+it.each([
+  [0, "0, Conversas abertas"],
+  [1, "1, Conversa aberta"],
+  [12345, "12.345, Conversas abertas"]
+])("labels an indicator of %i as %j", async (count, expectedLabel) => {
+  setIndicators({ open_conversations: count });
+
+  await renderSignedInApp(server);
+
+  expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
+});
+
 it("shows the cached indicators after an offline restart", async () => {
   setIndicators({ unread_conversations: 7 });
   const device = await renderSignedInApp(server);

@@ -11,6 +11,13 @@ export const myDay = defineStrings({
       overdue_follow_ups: "Follow-ups atrasados",
       won_this_month: "Leads ganhos no mês"
     },
+    singularIndicators: {
+      open_conversations: "Conversa aberta",
+      unread_conversations: "Conversa não lida",
+      unanswered_conversations: "Sem resposta há mais de 1\u00a0h",
+      overdue_follow_ups: "Follow-up atrasado",
+      won_this_month: "Lead ganho no mês"
+    },
     emptyIndicators: {
       open_conversations: "Nenhuma conversa aberta.",
       unread_conversations: "Tudo lido por aqui.",
@@ -34,6 +41,13 @@ export const myDay = defineStrings({
       unanswered_conversations: "Unanswered over 1\u00a0h",
       overdue_follow_ups: "Overdue follow-ups",
       won_this_month: "Leads won this month"
+    },
+    singularIndicators: {
+      open_conversations: "Open conversation",
+      unread_conversations: "Unread",
+      unanswered_conversations: "Unanswered over 1\u00a0h",
+      overdue_follow_ups: "Overdue follow-up",
+      won_this_month: "Lead won this month"
     },
     emptyIndicators: {
       open_conversations: "No open conversations.",
