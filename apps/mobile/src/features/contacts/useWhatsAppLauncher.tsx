@@ -22,6 +22,7 @@ export type Recipient =
   Contact | Pick<ContactFields, "name" | "phone" | "company_id">;
 
 interface WhatsAppLauncher {
+  hasConnectedChannel: boolean;
   /** Opens the recipient's conversation on a connected WhatsApp channel, or starts one. */
   openWhatsApp: (recipient: Recipient) => void;
   /** The caller renders it. It asks for the channel when more than one could be meant. */
@@ -77,6 +78,7 @@ export function useWhatsAppLauncher(): WhatsAppLauncher {
   }
 
   return {
+    hasConnectedChannel: channels.length > 0,
     openWhatsApp,
     channelSheet: pendingRecipient && (
       <Sheet

@@ -146,6 +146,18 @@ it("moves to the server's thread when a conversation started offline already exi
   expect(device.workspace.outbox.entries.getState()).toEqual([]);
 });
 
+it("opens no New conversation form when every channel is disconnected", async () => {
+  const [channel] = server.records.listRecords("channel");
+  server.records.updateRecord("channel", channel.id, { is_connected: false });
+  await renderSignedInApp(server);
+  await pressLabel(/^Conversas(,|$)/);
+
+  await pressLabel("Nova conversa");
+
+  expect(screen.getByText(/^Nenhum WhatsApp conectado/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText("Telefone")).toBeNull();
+});
+
 describe("the inbox's New conversation form", () => {
   beforeEach(async () => {
     await renderSignedInApp(server);

@@ -4,7 +4,7 @@ export const pipeline = defineStrings({
   "pt-BR": {
     title: "Funil",
     switchPipeline: "Trocar de funil",
-    noPipelines: "Ainda não há funis. Peça ao gerente para criar um no painel.",
+    noPipelines: "Ainda não há funis. Um gerente pode criar um no painel.",
     empty: "Nenhum cartão ainda. Toque em + para adicionar.",
     emptyStage: "Nenhum cartão nesta etapa.",
     boardLabel: "Etapas do funil",
@@ -57,8 +57,7 @@ export const pipeline = defineStrings({
   en: {
     title: "Pipeline",
     switchPipeline: "Switch pipeline",
-    noPipelines:
-      "No pipelines yet. Ask your manager to create one in the console.",
+    noPipelines: "No pipelines yet. A manager can create one in the console.",
     empty: "No cards yet. Tap + to add.",
     emptyStage: "No cards in this stage.",
     boardLabel: "Pipeline stages",

@@ -66,7 +66,8 @@ export const records = defineStrings({
       templateHint:
         "No WhatsApp, a primeira mensagem precisa ser um modelo aprovado.",
       chooseChannel: "Conversar por qual número?",
-      noChannel: "Nenhum WhatsApp conectado. Peça ao gerente para conectar um."
+      noChannel:
+        "Nenhum WhatsApp conectado. Um gerente pode conectar um número no painel."
     },
     card: {
       add: "Adicionar a um funil",
@@ -178,7 +179,8 @@ export const records = defineStrings({
       templateHint:
         "On WhatsApp, the first message must be an approved template.",
       chooseChannel: "Message from which number?",
-      noChannel: "No WhatsApp is connected. Ask your manager to connect one."
+      noChannel:
+        "No WhatsApp is connected. A manager can connect a number in the console."
     },
     card: {
       add: "Add to a pipeline",
