@@ -16,11 +16,11 @@ import { usePullToRefresh } from "../../hooks/usePullToRefresh";
 import { useCurrentUser } from "../../hooks/useWorkspace";
 import { FollowUpDivider, FollowUpRow } from "../followUps/FollowUpRow";
 import { useBoardPrefetch } from "../pipeline/useBoardPrefetch";
+import { useSubjectPrefetch } from "../records/useSubjectPrefetch";
 import { IndicatorGrid } from "./IndicatorGrid";
 import { useIndicators } from "./useIndicators";
 import { useOpenFollowUps } from "./useOpenFollowUps";
 import type { Scope } from "./useScopeOwnerId";
-import { useSubjectPrefetch } from "./useSubjectPrefetch";
 
 const SCOPES: Scope[] = ["mine", "team"];
 const UPCOMING_DAY_COUNT = 7;

@@ -10,6 +10,7 @@ import { usePullToRefresh } from "../../hooks/usePullToRefresh";
 import { useSyncedList } from "../../hooks/useSyncedList";
 import { useTheme } from "../../styles/useTheme";
 import { joinDetails } from "../records/formatFields";
+import { useSubjectPrefetch } from "../records/useSubjectPrefetch";
 import {
   buildStageCardsRequest,
   CARD_ORDER,
@@ -51,6 +52,7 @@ export function StageColumn({
     },
     buildStageCardsRequest(stage.id)
   );
+  useSubjectPrefetch(cards.items);
   const refreshProps = usePullToRefresh(() =>
     Promise.all([cards.reload(), onRefresh()])
   );

@@ -5,12 +5,9 @@ import { useWorkspace } from "../../hooks/useWorkspace";
 import { AggregateLoader } from "../../services/sync/aggregateLoader";
 import type { Workspace } from "../../services/workspace";
 import { cacheSubjects } from "../records/cacheSubjects";
-import { getSubject } from "../records/subject";
 import { buildStageCardsRequest, buildTotalsRequest } from "./boardRequests";
 import { useSelectedPipeline } from "./usePipelines";
 import { TOTALS_RECORD_TYPES } from "./useStageTotals";
-
-const MAX_PREFETCHED_SUBJECTS = 30;
 
 /** Caches the selected pipeline's board, so that it works offline before it was ever opened. */
 export function useBoardPrefetch(): void {
@@ -23,7 +20,7 @@ export function useBoardPrefetch(): void {
   );
 }
 
-/** Fetches the totals, the first page of each stage, and the subjects of the user's own cards. */
+/** Fetches the totals, the first page of each stage, and their subjects, the user's own first. */
 async function fetchBoard(
   workspace: Workspace,
   pipeline: Records["pipeline"]
@@ -42,10 +39,10 @@ async function fetchBoard(
       )
     )
   ]);
-  const ownSubjects = pages
-    .flatMap(page => page.items)
-    .filter(card => card.owner_id === workspace.getUser().id)
-    .slice(0, MAX_PREFETCHED_SUBJECTS)
-    .map(getSubject);
-  await cacheSubjects(workspace, ownSubjects);
+  const cards = pages.flatMap(page => page.items);
+  const userId = workspace.getUser().id;
+  await cacheSubjects(workspace, [
+    ...cards.filter(card => card.owner_id === userId),
+    ...cards.filter(card => card.owner_id !== userId)
+  ]);
 }

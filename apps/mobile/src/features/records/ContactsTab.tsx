@@ -13,6 +13,7 @@ import { updateContact } from "../contacts/contactMutations";
 import { DetailsGroup } from "./DetailsGroup";
 import { updateLead } from "./leadMutations";
 import { LeadsSection } from "./LeadsSection";
+import { LoadFailureNotice } from "./LoadFailureNotice";
 import { RecordRow } from "./RecordRow";
 import { PAGE_SIZE, ShowMoreButton } from "./ShowMoreButton";
 
@@ -147,6 +148,7 @@ function CompanyContacts({
             isCompanyOmitted
           />
         ))}
+      <LoadFailureNotice source={contacts} />
       <ShowMoreButton list={contacts} />
     </>
   );

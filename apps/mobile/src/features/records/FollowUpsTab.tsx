@@ -11,6 +11,7 @@ import { buildRequest } from "../../services/api/requests";
 import { FollowUpFormSheet } from "../followUps/FollowUpFormSheet";
 import { createFollowUp } from "../followUps/followUpMutations";
 import { FollowUpRow } from "../followUps/FollowUpRow";
+import { LoadFailureNotice } from "./LoadFailureNotice";
 import { PAGE_SIZE, ShowMoreButton } from "./ShowMoreButton";
 import { getSubjectKeys, type Subject } from "./subject";
 
@@ -36,18 +37,20 @@ export function FollowUpsTab({ subject }: { subject: Subject }): ReactElement {
       />
       {open.items.map(renderRow)}
       <ShowMoreButton list={open} />
-      {open.items.length + completed.items.length === 0 && (
+      {completed.items.length > 0 && (
+        <SectionHeading title={t("records.followUp.completed")} />
+      )}
+      {completed.items.map(renderRow)}
+      <ShowMoreButton list={completed} />
+      {open.items.length + completed.items.length > 0 ? (
+        <LoadFailureNotice source={open} />
+      ) : (
         <LoadPlaceholder
           source={open}
           emptyIcon="calendar-check"
           emptyText={t("records.followUp.empty")}
         />
       )}
-      {completed.items.length > 0 && (
-        <SectionHeading title={t("records.followUp.completed")} />
-      )}
-      {completed.items.map(renderRow)}
-      <ShowMoreButton list={completed} />
       {isAdding && (
         <FollowUpFormSheet
           onSave={fields => createFollowUp(workspace, subject, fields)}

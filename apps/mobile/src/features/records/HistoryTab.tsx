@@ -6,6 +6,7 @@ import { SectionHeading } from "../../components/ui/Group";
 import { useCurrentTime } from "../../hooks/useCurrentTime";
 import { formatDay } from "../../i18n/dates";
 import { ActivityRow } from "./ActivityRow";
+import { LoadFailureNotice } from "./LoadFailureNotice";
 import { ShowMoreButton } from "./ShowMoreButton";
 import type { Subject } from "./subject";
 import { useHistory } from "./useHistory";
@@ -37,6 +38,7 @@ export function HistoryTab({ subject }: { subject: Subject }): ReactElement {
           </Fragment>
         );
       })}
+      <LoadFailureNotice source={history} />
       <ShowMoreButton list={history} />
     </>
   );

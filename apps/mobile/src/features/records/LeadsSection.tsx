@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Group, GroupRow, SectionHeading } from "../../components/ui/Group";
 import { useChildList } from "../../hooks/useChildList";
 import { buildRequest } from "../../services/api/requests";
+import { LoadFailureNotice } from "./LoadFailureNotice";
 import { RecordRow } from "./RecordRow";
 import { PAGE_SIZE, ShowMoreButton } from "./ShowMoreButton";
 
@@ -54,6 +55,7 @@ export function LeadsSection({
           />
         )}
       </Group>
+      <LoadFailureNotice source={leads} />
       <ShowMoreButton list={leads} />
     </>
   );

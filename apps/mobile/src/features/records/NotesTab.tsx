@@ -5,6 +5,7 @@ import { GroupRow } from "../../components/ui/Group";
 import { useChildList } from "../../hooks/useChildList";
 import { useCurrentTime } from "../../hooks/useCurrentTime";
 import { buildRequest } from "../../services/api/requests";
+import { LoadFailureNotice } from "./LoadFailureNotice";
 import { NoteRow } from "./NoteRow";
 import { NoteSheet } from "./NoteSheet";
 import { PAGE_SIZE, ShowMoreButton } from "./ShowMoreButton";
@@ -37,7 +38,9 @@ export function NotesTab({ subject }: { subject: Subject }): ReactElement {
       {notes.items.map(note => (
         <NoteRow key={note.id} subject={subject} note={note} now={now} />
       ))}
-      {notes.items.length === 0 && (
+      {notes.items.length > 0 ? (
+        <LoadFailureNotice source={notes} />
+      ) : (
         <LoadPlaceholder
           source={notes}
           emptyIcon="sticky-note"

@@ -14,6 +14,7 @@ import { FailedEditBanner } from "./FailedEditBanner";
 import { FollowUpsTab } from "./FollowUpsTab";
 import { HistoryTab } from "./HistoryTab";
 import { LeadFormSheet } from "./LeadFormSheet";
+import { LoadFailureNotice } from "./LoadFailureNotice";
 import { NotesTab } from "./NotesTab";
 import { PipelineCards } from "./PipelineCards";
 import { ProfileHeader } from "./ProfileHeader";
@@ -32,14 +33,24 @@ export function RecordScreen({
   const [tab, setTab] = useState<(typeof TABS)[number]>("contacts");
   const [isEditing, setIsEditing] = useState(false);
   const { isNameHidden, scrollProps } = useNameVisibility();
-  const { source, subject, lead, company, contact } = useSubjectProfile(
-    subjectType,
-    subjectId
-  );
+  const { source, subject, lead, company, contact, phoneSource } =
+    useSubjectProfile(subjectType, subjectId);
   useTrackRecentRecord(subjectType, source.record?.id);
   const title = t(`records.types.${subjectType}`);
   const openForm = (): void => setIsEditing(true);
   const closeForm = (): void => setIsEditing(false);
+
+  function renderActions(): ReactElement {
+    if (contact) return <ContactActions contact={contact} />;
+    if (!phoneSource.record && phoneSource.errorCode)
+      return (
+        <LoadFailureNotice
+          source={phoneSource}
+          text={t("records.phoneNotCached")}
+        />
+      );
+    return <CompanyActions company={lead?.contact_id ? undefined : company} />;
+  }
 
   if (!subject) return <ProfilePlaceholder title={title} source={source} />;
   return (
@@ -65,11 +76,7 @@ export function RecordScreen({
             subtitle={lead && company?.name}
             tags={source.record?.tags}
           />
-          {contact ? (
-            <ContactActions contact={contact} />
-          ) : (
-            <CompanyActions company={lead?.contact_id ? undefined : company} />
-          )}
+          {renderActions()}
           <PipelineCards subject={subject} />
         </View>
         <TabStrip

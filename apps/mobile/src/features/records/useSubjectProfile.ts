@@ -18,6 +18,8 @@ interface SubjectProfile {
   company: Records["company"] | undefined;
   /** The lead's own contact. */
   contact: Records["contact"] | undefined;
+  /** The record that holds the subject's phone and e-mail. */
+  phoneSource: SyncedRecord<unknown>;
 }
 
 export function useSubjectProfile(
@@ -32,8 +34,13 @@ export function useSubjectProfile(
   );
   const lead = leadSource.record;
   const companySource = useCompany(isLead ? lead?.company_id : id);
-  const contact = useContact(lead?.contact_id).record;
+  const contactSource = useContact(lead?.contact_id);
   const source = isLead ? leadSource : companySource;
+
+  function getPhoneSource(): SyncedRecord<unknown> {
+    if (lead?.contact_id) return contactSource;
+    return lead?.company_id ? companySource : source;
+  }
 
   const fallbackQuery = {
     ...buildSubjectFilter(id),
@@ -52,6 +59,7 @@ export function useSubjectProfile(
         : { type, id: source.record?.id ?? id, name },
     lead,
     company: companySource.record,
-    contact
+    contact: contactSource.record,
+    phoneSource: getPhoneSource()
   };
 }

@@ -112,6 +112,10 @@ export const records = defineStrings({
     copy: "Copiar",
     copied: "Copiado",
     showMore: "Mostrar mais",
+    partialList:
+      "Pode haver mais. Por enquanto, só aparece o que está salvo neste aparelho.",
+    phoneNotCached:
+      "O telefone e o e-mail ainda não estão salvos neste aparelho.",
     reviewFailedEdit: "Toque para rever o que você digitou."
   },
   en: {
@@ -225,6 +229,9 @@ export const records = defineStrings({
     copy: "Copy",
     copied: "Copied",
     showMore: "Show more",
+    partialList:
+      "There may be more. For now, this shows only what is saved on this phone.",
+    phoneNotCached: "The number and e-mail aren't saved on this phone yet.",
     reviewFailedEdit: "Tap to review what you typed."
   }
 });

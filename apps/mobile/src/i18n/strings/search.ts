@@ -37,8 +37,8 @@ export const search = defineStrings({
     saveNumber: "Save as a contact",
     empty: "Nothing found. Try another word or part of the phone number.",
     offlineResults:
-      "You're offline: these are only the results saved on this device.",
+      "You're offline: these are only the results saved on this phone.",
     offlineEmpty:
-      "Nothing found on this device. The search continues once you're connected."
+      "Nothing found on this phone. The search continues once you're connected."
   }
 });
