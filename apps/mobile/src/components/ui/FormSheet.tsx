@@ -10,6 +10,8 @@ interface Props {
   hasUnsavedInput: boolean;
   onSubmit: () => void;
   onClose: () => void;
+  /** Shown below the submit button. */
+  secondaryAction?: ReactNode;
   children: ReactNode;
 }
 
@@ -17,6 +19,7 @@ interface Props {
 export function FormSheet({
   submitLabel,
   onSubmit,
+  secondaryAction,
   children,
   ...sheetProps
 }: Props): ReactElement {
@@ -25,6 +28,7 @@ export function FormSheet({
       <View style={styles.form}>
         {children}
         <Button label={submitLabel} onPress={onSubmit} />
+        {secondaryAction}
       </View>
     </Sheet>
   );

@@ -130,7 +130,7 @@ const useStyles = createThemedStyles(colors => ({
     gap: 12,
     minHeight: 62,
     paddingHorizontal: GUTTER,
-    paddingVertical: 8
+    paddingVertical: 10
   },
   texts: { flex: 1 },
   tile: {

@@ -43,11 +43,15 @@ export function OptionRow({
         leading
       )}
       <View style={styles.texts}>
-        <Text variant="title" color={isDisabled ? "textTertiary" : labelColor}>
+        <Text
+          variant="title"
+          color={isDisabled ? "textTertiary" : labelColor}
+          numberOfLines={3}
+        >
           {label}
         </Text>
         {!!description && (
-          <Text variant="detail" color="textSecondary" numberOfLines={2}>
+          <Text variant="detail" color="textSecondary" numberOfLines={3}>
             {description}
           </Text>
         )}
@@ -64,7 +68,7 @@ const styles = StyleSheet.create({
     gap: 14,
     minHeight: 52,
     paddingHorizontal: GUTTER,
-    paddingVertical: 8
+    paddingVertical: 10
   },
   // The description of a disabled row gives the reason, so it must not fade.
   opaque: { opacity: 1 },

@@ -19,6 +19,7 @@ interface Props {
 export function SearchField({ label, ...inputProps }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isEmpty = inputProps.value === "";
   return (
     <View style={styles.field}>
       <Icon name="search" size={18} />
@@ -30,10 +31,10 @@ export function SearchField({ label, ...inputProps }: Props): ReactElement {
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={MAX_QUERY_LENGTH}
-        style={styles.input}
+        style={[styles.input, isEmpty && styles.emptyInput]}
         {...inputProps}
       />
-      {inputProps.value !== "" && (
+      {!isEmpty && (
         <IconButton
           icon="x"
           label={t("common.clearSearch")}
@@ -55,5 +56,6 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: 18,
     backgroundColor: colors.muted
   },
-  input: { flex: 1, minWidth: 0, fontSize: 15 }
+  input: { flex: 1, minWidth: 0, fontSize: 15 },
+  emptyInput: { marginRight: 14 }
 }));

@@ -54,7 +54,7 @@ const useStyles = createThemedStyles(colors => ({
     borderBottomColor: colors.divider,
     backgroundColor: colors.background
   },
-  content: { flexGrow: 1, paddingHorizontal: 8 },
+  content: { flexGrow: 1 },
   tab: {
     flexGrow: 1,
     alignItems: "center",

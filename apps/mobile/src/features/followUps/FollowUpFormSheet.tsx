@@ -56,6 +56,7 @@ export function FollowUpFormSheet({
         name="title"
         label={t("followUps.titleField")}
         maxLength={MAX_TITLE_LENGTH}
+        isWrapped
         selectTextOnFocus={!followUp}
       />
       <DueFields form={form} now={now} />

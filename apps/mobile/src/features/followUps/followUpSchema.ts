@@ -45,7 +45,8 @@ export function buildFollowUpSchema(
       )
     }),
     z.transform(({ title, date, time }) => ({
-      title,
+      // The field wraps, so a pasted text can contain line breaks.
+      title: title.replace(/\s+/g, " "),
       due_at: set(date, time).toISOString()
     }))
   );

@@ -59,15 +59,17 @@ export function CardEditSheet({ card, onClose }: Props): ReactElement {
       hasUnsavedInput={formState.isDirty}
       onSubmit={() => void submitForm()}
       onClose={onClose}
+      secondaryAction={
+        <Button
+          isCompact
+          variant="danger"
+          label={t("pipeline.remove")}
+          onPress={confirmRemoval}
+        />
+      }
     >
       <ValueField control={control} name="value_cents" />
       <OwnerField control={control} name="owner_id" />
-      <Button
-        isCompact
-        variant="danger"
-        label={t("pipeline.remove")}
-        onPress={confirmRemoval}
-      />
     </FormSheet>
   );
 }

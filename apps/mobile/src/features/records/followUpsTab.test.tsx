@@ -29,6 +29,18 @@ it("adds a follow-up", async () => {
   expect(screen.getByLabelText("Concluir Ligar de volta")).not.toBeChecked();
 });
 
+it("saves a pasted title without its line breaks", async () => {
+  await openFollowUps();
+
+  await pressText("Adicionar follow-up");
+  await fillField("O que fazer", "Ligar\nde volta");
+  await pressText("Salvar");
+
+  expect(server.records.listRecords("follow_up")).toMatchObject([
+    { title: "Ligar de volta" }
+  ]);
+});
+
 it("lists a completed follow-up separately", async () => {
   server.records.saveRecord(
     "follow_up",

@@ -61,7 +61,7 @@ it("saves one note when Save is tapped twice", async () => {
 
 it.each([
   ["a blank note", "  ", "Escreva a nota."],
-  ["a note over the limit", "x".repeat(5001), "Use no máximo 5000 caracteres."]
+  ["a note over the limit", "x".repeat(5001), "Use no máximo 5.000 caracteres."]
 ])("refuses %s", async (_name, body, expectedMessage) => {
   await openNotes();
 
