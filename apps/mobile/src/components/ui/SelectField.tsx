@@ -8,8 +8,6 @@ import {
 import { PickerField } from "./PickerField";
 import { SelectSheet, type SelectOption } from "./SelectSheet";
 
-export type { SelectOption };
-
 interface Props<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;

@@ -7,11 +7,11 @@ import { Icon, type IconName } from "../../components/ui/Icon";
 import { Text } from "../../components/ui/Text";
 import { Touchable } from "../../components/ui/Touchable";
 import { createThemedStyles } from "../../styles/useTheme";
+import { RECORD_ICONS } from "../records/recordIcons";
+import { useOpenProfile } from "../records/useOpenProfile";
 
 const ICONS: Record<Schemas["CitationType"], IconName> = {
-  lead: "user-round",
-  company: "building-2",
-  contact: "contact-round",
+  ...RECORD_ICONS,
   conversation: "message-circle"
 };
 
@@ -23,15 +23,13 @@ export function CitationChip({
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  const openProfile = useOpenProfile();
   const { record_type: recordType, id, label } = citation;
 
   function openRecord(): void {
     if (recordType === "conversation")
       navigation.navigate("Conversation", { conversationId: id });
-    else if (recordType === "contact")
-      navigation.navigate("Contact", { contactId: id });
-    else
-      navigation.navigate("Record", { subjectType: recordType, subjectId: id });
+    else openProfile({ type: recordType, id });
   }
 
   return (

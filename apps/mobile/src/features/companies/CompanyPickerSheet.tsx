@@ -2,12 +2,14 @@ import { isSearchableQuery } from "@trato/shared/search";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { LoadPlaceholder } from "../../components/LoadPlaceholder";
-import { OptionRow } from "../../components/ui/OptionRow";
-import { SearchField } from "../../components/ui/SearchField";
-import { Sheet } from "../../components/ui/Sheet";
+import { Avatar } from "../../components/ui/Avatar";
+import { GroupRow } from "../../components/ui/Group";
+import { Icon } from "../../components/ui/Icon";
 import { useSyncedList } from "../../hooks/useSyncedList";
 import { buildRequest } from "../../services/api/requests";
+import { CreateRecordRow } from "../records/CreateRecordRow";
 import { formatFields } from "../records/formatFields";
+import { SearchSheet } from "../search/SearchSheet";
 import { useRecordSearch } from "../search/useRecordSearch";
 import { CompanyFormSheet } from "./CompanyFormSheet";
 
@@ -49,31 +51,31 @@ export function CompanyPickerSheet({
     );
   }
   return (
-    <Sheet title={t("records.types.company")} onClose={onClose}>
-      <SearchField
-        label={t("records.company.search")}
-        value={text}
-        onChangeText={setText}
-      />
-      <OptionRow
-        icon="plus"
-        label={t("records.company.create")}
-        onPress={() => setIsCreating(true)}
-      />
+    <SearchSheet
+      title={t("records.types.company")}
+      label={t("records.company.search")}
+      value={text}
+      onChangeText={setText}
+      onClose={onClose}
+    >
+      <CreateRecordRow type="company" onPress={() => setIsCreating(true)} />
       {!!selectedId && (
-        <OptionRow
+        <GroupRow
           icon="x"
-          label={t("records.company.none")}
+          title={t("records.company.none")}
           onPress={() => onSelect(null)}
         />
       )}
       {companies.map(company => (
-        <OptionRow
+        <GroupRow
           key={company.id}
-          icon="building-2"
-          label={company.name}
-          description={formatFields(company).tax_id}
-          isSelected={company.id === selectedId}
+          leading={<Avatar name={company.name} size={40} />}
+          title={company.name}
+          detail={formatFields(company).tax_id}
+          trailing={
+            company.id === selectedId && <Icon name="check" color="accent" />
+          }
+          aria-selected={company.id === selectedId}
           onPress={() => onSelect(company.id)}
         />
       ))}
@@ -84,6 +86,6 @@ export function CompanyPickerSheet({
           emptyText={t("records.company.notFound")}
         />
       )}
-    </Sheet>
+    </SearchSheet>
   );
 }

@@ -3,16 +3,17 @@ import { isSearchableQuery } from "@trato/shared/search";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { LoadPlaceholder } from "../../components/LoadPlaceholder";
-import { OptionRow } from "../../components/ui/OptionRow";
-import { SearchField } from "../../components/ui/SearchField";
-import { Sheet } from "../../components/ui/Sheet";
+import { Avatar } from "../../components/ui/Avatar";
+import { GroupRow } from "../../components/ui/Group";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { CompanyFormSheet } from "../companies/CompanyFormSheet";
 import { buildContactLeadsQuery } from "../contacts/contactQueries";
+import { CreateRecordRow } from "../records/CreateRecordRow";
 import { formatFields, joinDetails } from "../records/formatFields";
 import { findOrCreateContactLead } from "../records/leadMutations";
 import { getSubject, type Subject } from "../records/subject";
 import { useProfileToast } from "../records/useProfileToast";
+import { SearchSheet } from "../search/SearchSheet";
 import { useRecordSearch } from "../search/useRecordSearch";
 import { CreateLeadSheet } from "./CreateLeadSheet";
 import { useAddCard } from "./useAddCard";
@@ -85,12 +86,21 @@ export function AddCardSheet({
     );
   }
 
-  function describeMatch(
-    type: "contact" | "company",
-    record: Records[typeof type]
-  ): string {
+  function renderMatch(
+    type: "contact" | "company" | "lead",
+    record: Records[typeof type],
+    onPress: () => void
+  ): ReactElement {
     const { phone, email } = formatFields(record);
-    return joinDetails([t(`records.types.${type}`), phone || email]);
+    return (
+      <GroupRow
+        key={record.id}
+        leading={<Avatar name={record.name} size={40} />}
+        title={record.name}
+        detail={joinDetails([t(`records.types.${type}`), phone || email])}
+        onPress={onPress}
+      />
+    );
   }
 
   if (typeToCreate === "lead") {
@@ -106,58 +116,36 @@ export function AddCardSheet({
     );
   }
   return (
-    <Sheet title={t("pipeline.addTitle")} onClose={onClose}>
-      <SearchField
-        label={t("pipeline.addSearch")}
-        value={text}
-        onChangeText={setText}
-        autoFocus
-      />
-      {contacts.map(contact => (
-        <OptionRow
-          key={contact.id}
-          icon="user"
-          label={contact.name}
-          description={describeMatch("contact", contact)}
-          onPress={() => addContact(contact)}
-        />
-      ))}
-      {companies.map(company => (
-        <OptionRow
-          key={company.id}
-          icon="building-2"
-          label={company.name}
-          description={describeMatch("company", company)}
-          onPress={() => addSubject("company", company)}
-        />
-      ))}
-      {leads.map(lead => (
-        <OptionRow
-          key={lead.id}
-          icon="handshake"
-          label={lead.name}
-          description={t("records.types.lead")}
-          onPress={() => addSubject("lead", lead)}
-        />
-      ))}
+    <SearchSheet
+      title={t("pipeline.addTitle")}
+      label={t("pipeline.addSearch")}
+      value={text}
+      onChangeText={setText}
+      onClose={onClose}
+      autoFocus
+    >
+      {contacts.map(contact =>
+        renderMatch("contact", contact, () => addContact(contact))
+      )}
+      {companies.map(company =>
+        renderMatch("company", company, () => addSubject("company", company))
+      )}
+      {leads.map(lead =>
+        renderMatch("lead", lead, () => addSubject("lead", lead))
+      )}
       {isSearchableQuery(text) &&
         contacts.length + companies.length + leads.length === 0 && (
           <LoadPlaceholder
             source={search}
-            emptyIcon="search"
+            emptyIcon="search-x"
             emptyText={t("pipeline.noMatches")}
           />
         )}
-      <OptionRow
-        icon="plus"
-        label={t("pipeline.newLead")}
-        onPress={() => setTypeToCreate("lead")}
-      />
-      <OptionRow
-        icon="plus"
-        label={t("records.company.create")}
+      <CreateRecordRow type="lead" onPress={() => setTypeToCreate("lead")} />
+      <CreateRecordRow
+        type="company"
         onPress={() => setTypeToCreate("company")}
       />
-    </Sheet>
+    </SearchSheet>
   );
 }

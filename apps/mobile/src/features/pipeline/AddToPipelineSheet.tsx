@@ -34,14 +34,14 @@ export function AddToPipelineSheet({ subject, onClose }: Props): ReactElement {
   return (
     <Sheet title={t("pipeline.addTitle")} onClose={onClose}>
       {pipelines.length === 0 && (
-        <EmptyState icon="kanban" text={t("pipeline.noPipelines")} />
+        <EmptyState icon="square-kanban" text={t("pipeline.noPipelines")} />
       )}
       {pipelines.map(pipeline => {
         const card = cards.find(item => item.pipeline_id === pipeline.id);
         return (
           <OptionRow
             key={pipeline.id}
-            icon={card ? "kanban" : "plus"}
+            icon={card ? "square-kanban" : "plus"}
             label={pipeline.name}
             description={card && t("errors.already_in_pipeline")}
             onPress={() => {

@@ -6,10 +6,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import * as z from "zod/mini";
 import { FormSheet } from "../../components/ui/FormSheet";
-import {
-  SelectField,
-  type SelectOption
-} from "../../components/ui/SelectField";
+import { SelectField } from "../../components/ui/SelectField";
 import { TextField } from "../../components/ui/TextField";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { CompanyField } from "../companies/CompanyField";
@@ -19,6 +16,7 @@ import { createLead } from "../records/leadMutations";
 import { useProfileToast } from "../records/useProfileToast";
 import { buildValueSchema, OwnerField, ValueField } from "./cardFields";
 import { ExistingLeadBanner } from "./ExistingLeadBanner";
+import { StageIcon } from "./StageIcon";
 import {
   getFirstStage,
   usePipelines,
@@ -111,7 +109,10 @@ export function CreateLeadSheet({
                 control={control}
                 name="pipeline_id"
                 label={t("pipeline.title")}
-                options={pipelines.map(buildOption)}
+                options={pipelines.map(({ id, name }) => ({
+                  value: id,
+                  label: name
+                }))}
                 onChange={selectFirstStage}
               />
             </View>
@@ -120,7 +121,11 @@ export function CreateLeadSheet({
                 control={control}
                 name="stage_id"
                 label={t("pipeline.stage")}
-                options={pipeline.stages.map(buildOption)}
+                options={pipeline.stages.map(({ id, name, kind }) => ({
+                  value: id,
+                  label: name,
+                  leading: <StageIcon kind={kind} />
+                }))}
               />
             </View>
           </View>
@@ -131,10 +136,6 @@ export function CreateLeadSheet({
       {pipeline && <OwnerField control={control} name="owner_id" />}
     </FormSheet>
   );
-}
-
-function buildOption({ id, name }: { id: string; name: string }): SelectOption {
-  return { value: id, label: name };
 }
 
 const styles = StyleSheet.create({

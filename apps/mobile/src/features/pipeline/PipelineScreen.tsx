@@ -32,7 +32,7 @@ export function PipelineScreen({
       <TabScreen title={t("pipeline.title")}>
         <LoadPlaceholder
           source={pipelines}
-          emptyIcon="kanban"
+          emptyIcon="square-kanban"
           emptyText={t("pipeline.noPipelines")}
         />
       </TabScreen>

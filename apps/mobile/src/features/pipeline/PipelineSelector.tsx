@@ -4,8 +4,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "../../components/ui/Icon";
-import { OptionRow } from "../../components/ui/OptionRow";
-import { Sheet } from "../../components/ui/Sheet";
+import { SelectSheet } from "../../components/ui/SelectSheet";
 import { Text } from "../../components/ui/Text";
 import { Touchable } from "../../components/ui/Touchable";
 import { GUTTER } from "../../styles/theme";
@@ -53,23 +52,16 @@ export function PipelineSelector({
         </Text>
       )}
       {isOpen && (
-        <Sheet
+        <SelectSheet
           title={t("pipeline.switchPipeline")}
+          options={pipelines.map(({ id, name }) => ({
+            value: id,
+            label: name
+          }))}
+          value={pipeline.id}
+          onChange={onSelect}
           onClose={() => setIsOpen(false)}
-        >
-          {pipelines.map(({ id, name }) => (
-            <OptionRow
-              key={id}
-              icon="kanban"
-              label={name}
-              isSelected={id === pipeline.id}
-              onPress={() => {
-                setIsOpen(false);
-                onSelect(id);
-              }}
-            />
-          ))}
-        </Sheet>
+        />
       )}
     </View>
   );

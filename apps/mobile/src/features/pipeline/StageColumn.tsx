@@ -103,7 +103,7 @@ export function StageColumn({
                 ? { ...cards, isLoading: false, errorCode: null }
                 : cards
             }
-            emptyIcon="kanban"
+            emptyIcon="square-kanban"
             emptyText={emptyText}
           />
         }

@@ -1,5 +1,5 @@
 import type { Records } from "@trato/shared/api";
-import { useState, type ReactElement } from "react";
+import { Fragment, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { LoadPlaceholder } from "../../components/LoadPlaceholder";
 import { GroupRow, SectionHeading } from "../../components/ui/Group";
@@ -10,7 +10,7 @@ import { useWorkspace } from "../../hooks/useWorkspace";
 import { buildRequest } from "../../services/api/requests";
 import { FollowUpFormSheet } from "../followUps/FollowUpFormSheet";
 import { createFollowUp } from "../followUps/followUpMutations";
-import { FollowUpRow } from "../followUps/FollowUpRow";
+import { FollowUpDivider, FollowUpRow } from "../followUps/FollowUpRow";
 import { LoadFailureNotice } from "./LoadFailureNotice";
 import { PAGE_SIZE, ShowMoreButton } from "./ShowMoreButton";
 import { getSubjectKeys, type Subject } from "./subject";
@@ -23,8 +23,16 @@ export function FollowUpsTab({ subject }: { subject: Subject }): ReactElement {
   const open = useFollowUps(subject, true);
   const completed = useFollowUps(subject, false);
 
-  function renderRow(followUp: Records["follow_up"]): ReactElement {
-    return <FollowUpRow key={followUp.id} followUp={followUp} now={now} />;
+  function renderRow(
+    followUp: Records["follow_up"],
+    index: number
+  ): ReactElement {
+    return (
+      <Fragment key={followUp.id}>
+        {index > 0 && <FollowUpDivider />}
+        <FollowUpRow followUp={followUp} now={now} />
+      </Fragment>
+    );
   }
 
   return (

@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Group, GroupRow, SectionHeading } from "../../components/ui/Group";
+import { Group, SectionHeading } from "../../components/ui/Group";
 import { useChildList } from "../../hooks/useChildList";
 import { buildRequest } from "../../services/api/requests";
+import { CreateRecordRow } from "./CreateRecordRow";
 import { LoadFailureNotice } from "./LoadFailureNotice";
 import { RecordRow } from "./RecordRow";
 import { PAGE_SIZE, ShowMoreButton } from "./ShowMoreButton";
@@ -46,14 +47,7 @@ export function LeadsSection({
             isCompanyOmitted={parentField === "company_id"}
           />
         ))}
-        {onCreate && (
-          <GroupRow
-            isAction
-            icon="plus"
-            title={t("pipeline.newLead")}
-            onPress={onCreate}
-          />
-        )}
+        {onCreate && <CreateRecordRow type="lead" onPress={onCreate} />}
       </Group>
       <LoadFailureNotice source={leads} />
       <ShowMoreButton list={leads} />

@@ -1,17 +1,12 @@
 import { useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
-import { GroupRow } from "../../components/ui/Group";
 import type { ProfileReference } from "../../data/recentRecordRepository";
 import { CompanyFormSheet } from "../companies/CompanyFormSheet";
 import { ContactFormSheet } from "../contacts/ContactFormSheet";
 import { CreateLeadSheet } from "../pipeline/CreateLeadSheet";
+import { CreateRecordRow } from "../records/CreateRecordRow";
 import { useOpenProfile } from "../records/useOpenProfile";
 
-const ACTIONS = [
-  { type: "contact", icon: "user-plus", titleKey: "records.contact.create" },
-  { type: "company", icon: "building-2", titleKey: "records.company.create" },
-  { type: "lead", icon: "handshake", titleKey: "pipeline.newLead" }
-] as const;
+const RECORD_TYPES = ["contact", "company", "lead"] as const;
 
 interface Props {
   /** False hides the rows. An open form stays, so that a late search result cannot discard it. */
@@ -20,7 +15,6 @@ interface Props {
 }
 
 export function CreateActions({ isVisible, initialName }: Props): ReactElement {
-  const { t } = useTranslation();
   const openProfile = useOpenProfile();
   const [openSheet, setOpenSheet] = useState<ProfileReference["type"] | null>(
     null
@@ -29,12 +23,10 @@ export function CreateActions({ isVisible, initialName }: Props): ReactElement {
   return (
     <>
       {isVisible &&
-        ACTIONS.map(({ type, icon, titleKey }) => (
-          <GroupRow
+        RECORD_TYPES.map(type => (
+          <CreateRecordRow
             key={type}
-            isAction
-            icon={icon}
-            title={t(titleKey)}
+            type={type}
             onPress={() => setOpenSheet(type)}
           />
         ))}

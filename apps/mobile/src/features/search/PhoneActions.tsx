@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { GroupRow } from "../../components/ui/Group";
 import { ContactFormSheet } from "../contacts/ContactFormSheet";
 import { useWhatsAppLauncher } from "../contacts/useWhatsAppLauncher";
+import { RECORD_ICONS } from "../records/recordIcons";
 import { useOpenProfile } from "../records/useOpenProfile";
 
 interface Props {
@@ -33,7 +34,7 @@ export function PhoneActions({ phone, hasContact }: Props): ReactElement {
       {!hasContact && (
         <GroupRow
           isAction
-          icon="user-plus"
+          icon={RECORD_ICONS.contact}
           title={t("search.saveNumber")}
           onPress={() => setIsCreating(true)}
         />
