@@ -108,6 +108,18 @@ it("creates a lead for the contact", async () => {
   ]);
 });
 
+it("keeps a new lead's typed values while its existing lead is open", async () => {
+  server.records.saveRecord("lead", buildLead({ contact_id: contact.id }));
+  await openContact();
+  await pressText("Novo lead");
+  await fillField("Nome", "Segunda loja");
+
+  await pressText(/^Este contato já tem o lead/);
+  await pressLabel("Voltar");
+
+  expect(screen.getByLabelText("Nome")).toHaveDisplayValue("Segunda loja");
+});
+
 it("shows a name edited offline on the contact and its conversation", async () => {
   server.records.saveRecord("conversation", buildConversation({ contact }));
   const device = await openContact();

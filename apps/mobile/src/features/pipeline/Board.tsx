@@ -116,5 +116,5 @@ export function Board({
 }
 
 const styles = StyleSheet.create({
-  columns: { gap: COLUMN_GAP, paddingHorizontal: GUTTER, paddingBottom: 8 }
+  columns: { gap: COLUMN_GAP, paddingHorizontal: GUTTER, paddingVertical: 8 }
 });

@@ -9,6 +9,7 @@ import { Button } from "../../components/ui/Button";
 import { useConfirm } from "../../components/ui/ConfirmProvider";
 import { FormSheet } from "../../components/ui/FormSheet";
 import { useWorkspace } from "../../hooks/useWorkspace";
+import { truncateName } from "../records/formatFields";
 import { useEditSession } from "../records/useEditSession";
 import { buildValueSchema, OwnerField, ValueField } from "./cardFields";
 import { deleteCard, updateCard } from "./cardMutations";
@@ -42,7 +43,9 @@ export function CardEditSheet({ card, onClose }: Props): ReactElement {
   function confirmRemoval(): void {
     confirmAction({
       title: t("pipeline.removeTitle"),
-      message: t("pipeline.removeMessage", { name: card.subject_name }),
+      message: t("pipeline.removeMessage", {
+        name: truncateName(card.subject_name)
+      }),
       confirmLabel: t("pipeline.removeConfirm"),
       isDestructive: true,
       onConfirm() {

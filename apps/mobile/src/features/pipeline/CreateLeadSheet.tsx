@@ -3,7 +3,7 @@ import type { Records } from "@trato/shared/api";
 import type { ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import * as z from "zod/mini";
 import { FormSheet } from "../../components/ui/FormSheet";
 import { SelectField } from "../../components/ui/SelectField";
@@ -22,6 +22,9 @@ import {
   usePipelines,
   useSelectedPipeline
 } from "./usePipelines";
+
+// At a font scale of 1. In less width, the pipeline and the stage each take a row.
+const MIN_COLUMN_WIDTH = 150;
 
 interface Props {
   conversation?: Records["conversation"];
@@ -64,10 +67,20 @@ export function CreateLeadSheet({
   });
   const pipelineId = useWatch({ control, name: "pipeline_id" });
   const pipeline = pipelines.find(({ id }) => id === pipelineId);
+  const { fontScale } = useWindowDimensions();
+  const columnStyle = [
+    styles.column,
+    { flexBasis: MIN_COLUMN_WIDTH * fontScale }
+  ];
 
   function selectFirstStage(newPipelineId: string): void {
     const newPipeline = pipelines.find(({ id }) => id === newPipelineId);
     if (newPipeline) setValue("stage_id", getFirstStage(newPipeline).id);
+  }
+
+  /** An edited form stays mounted, and shows again when the user comes back. */
+  function closeUneditedForm(): void {
+    if (!formState.isDirty) onClose();
   }
 
   const submitForm = handleSubmit(({ name, company_id, ...cardFields }) => {
@@ -94,7 +107,7 @@ export function CreateLeadSheet({
       onClose={onClose}
     >
       {contact && (
-        <ExistingLeadBanner contactId={contact.id} onOpen={onClose} />
+        <ExistingLeadBanner contactId={contact.id} onOpen={closeUneditedForm} />
       )}
       <TextField
         control={control}
@@ -104,7 +117,7 @@ export function CreateLeadSheet({
       {pipeline && (
         <>
           <View style={styles.row}>
-            <View style={styles.column}>
+            <View style={columnStyle}>
               <SelectField
                 control={control}
                 name="pipeline_id"
@@ -116,7 +129,7 @@ export function CreateLeadSheet({
                 onChange={selectFirstStage}
               />
             </View>
-            <View style={styles.column}>
+            <View style={columnStyle}>
               <SelectField
                 control={control}
                 name="stage_id"
@@ -140,5 +153,5 @@ export function CreateLeadSheet({
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: 16 },
-  column: { flexGrow: 1, flexShrink: 1, flexBasis: 150 }
+  column: { flexGrow: 1, flexShrink: 1 }
 });

@@ -4,6 +4,7 @@ import { Banner } from "../../components/ui/Banner";
 import { useChildList } from "../../hooks/useChildList";
 import { buildRequest } from "../../services/api/requests";
 import { buildContactLeadsQuery } from "../contacts/contactQueries";
+import { truncateName } from "../records/formatFields";
 import { useOpenProfile } from "../records/useOpenProfile";
 
 interface Props {
@@ -29,7 +30,7 @@ export function ExistingLeadBanner({
     <Banner
       tone="warning"
       icon="info"
-      text={t("pipeline.contactHasLead", { name: lead.name })}
+      text={t("pipeline.contactHasLead", { name: truncateName(lead.name) })}
       onPress={() => {
         onOpen();
         openProfile({ type: "lead", id: lead.id });

@@ -8,6 +8,7 @@ import { useToast } from "../../components/ui/ToastProvider";
 import { useRecord } from "../../hooks/useRecords";
 import { useServices } from "../../hooks/useServices";
 import { useWorkspace } from "../../hooks/useWorkspace";
+import { truncateName } from "../records/formatFields";
 import { moveCard } from "./cardMutations";
 import { LostReasonSheet } from "./LostReasonSheet";
 import { StageIcon } from "./StageIcon";
@@ -32,8 +33,17 @@ export function MoveCardSheet({ card, onClose }: Props): ReactElement {
   function commitMove(stage: Stage, lostReason?: string | null): void {
     moveCard(workspace, card, stage.id, lostReason);
     haptics.triggerImpact("light");
-    showToast({ text: t("pipeline.moved", { stage: stage.name }) });
+    showToast({
+      text: t("pipeline.moved", { stage: truncateName(stage.name) })
+    });
     onClose();
+  }
+
+  function describeMove(stage: Stage): string {
+    return t("pipeline.closingMessage", {
+      name: truncateName(card.subject_name),
+      stage: truncateName(stage.name)
+    });
   }
 
   function selectStage(stage: Stage): void {
@@ -42,10 +52,7 @@ export function MoveCardSheet({ card, onClose }: Props): ReactElement {
     if (stage.kind === "lost") return setLostStage(stage);
     confirmAction({
       title: t("pipeline.wonTitle"),
-      message: t("pipeline.closingMessage", {
-        name: card.subject_name,
-        stage: stage.name
-      }),
+      message: describeMove(stage),
       confirmLabel: t("pipeline.wonConfirm"),
       onConfirm: () => commitMove(stage)
     });
@@ -54,10 +61,7 @@ export function MoveCardSheet({ card, onClose }: Props): ReactElement {
   if (lostStage) {
     return (
       <LostReasonSheet
-        message={t("pipeline.closingMessage", {
-          name: card.subject_name,
-          stage: lostStage.name
-        })}
+        message={describeMove(lostStage)}
         onConfirm={lostReason => commitMove(lostStage, lostReason)}
         onClose={onClose}
       />

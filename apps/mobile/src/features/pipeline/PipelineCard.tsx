@@ -76,7 +76,7 @@ export const PipelineCard = memo(function PipelineCard({
         )}
       </Touchable>
       <View style={styles.side}>
-        <View>
+        <View style={styles.owner}>
           <OwnerAvatar ownerId={card.owner_id} />
         </View>
         <Touchable
@@ -125,10 +125,7 @@ const useStyles = createThemedStyles(colors => ({
     columnGap: 10
   },
   days: { flexDirection: "row", alignItems: "center", gap: 3 },
-  side: {
-    alignItems: "center",
-    justifyContent: "space-between",
-    paddingTop: 10
-  },
+  side: { alignItems: "flex-end", justifyContent: "space-between" },
+  owner: { paddingTop: 10, paddingRight: 12 },
   moveButton: { justifyContent: "center", paddingHorizontal: 12 }
 }));

@@ -7,7 +7,7 @@ import { Icon } from "../../components/ui/Icon";
 import { SelectSheet } from "../../components/ui/SelectSheet";
 import { Text } from "../../components/ui/Text";
 import { Touchable } from "../../components/ui/Touchable";
-import { GUTTER } from "../../styles/theme";
+import { GUTTER, MAX_COMPACT_FONT_SCALE } from "../../styles/theme";
 import { usePipelines } from "./usePipelines";
 
 interface Props {
@@ -45,7 +45,12 @@ export function PipelineSelector({
         <Icon name="chevron-down" size={18} color="accent" />
       </Touchable>
       {!!openValueCents && (
-        <Text variant="caption" color="textSecondary">
+        <Text
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          style={styles.total}
+        >
           {t("pipeline.openTotal", {
             value: formatCompactBrlAmount(openValueCents)
           })}
@@ -76,5 +81,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER
   },
   button: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: 4 },
-  name: { flexShrink: 1 }
+  name: { flexShrink: 1 },
+  total: { flexShrink: 0 }
 });

@@ -118,7 +118,7 @@ export function StageColumn({
 
 const styles = StyleSheet.create({
   column: { overflow: "hidden", borderRadius: 20 },
-  header: { gap: 2, paddingHorizontal: 16, paddingTop: 12, paddingBottom: 10 },
+  header: { gap: 2, paddingHorizontal: 20, paddingTop: 12, paddingBottom: 10 },
   nameLine: { flexDirection: "row", alignItems: "center", gap: 6 },
   name: { flex: 1 }
 });

@@ -1,12 +1,11 @@
 import type { Schemas } from "@trato/shared/api";
-import { useEffect, useRef, useState, type ReactElement } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
-import { Chip } from "../../components/ui/Chip";
-import { GUTTER } from "../../styles/theme";
-import { joinDetails } from "../records/formatFields";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Chip, ChipRow } from "../../components/ui/Chip";
+import { joinDetails, truncateName } from "../records/formatFields";
 
-// The previous stage's chip stays partly visible, so that it can be tapped.
-const PREVIOUS_CHIP_VISIBLE_WIDTH = 72;
+// The column's header shows more of a longer name.
+const MAX_NAME_LENGTH = 22;
 
 interface Props {
   stages: Schemas["StageOut"][];
@@ -22,48 +21,20 @@ export function StageStrip({
   selectedIndex,
   onSelect
 }: Props): ReactElement {
-  const scrollViewRef = useRef<ScrollView>(null);
-  const [offsetsByIndex, setOffsetsByIndex] = useState<Record<number, number>>(
-    {}
-  );
-  const selectedOffset = offsetsByIndex[selectedIndex] ?? 0;
-
-  useEffect(() => {
-    scrollViewRef.current?.scrollTo({
-      x: Math.max(0, selectedOffset - PREVIOUS_CHIP_VISIBLE_WIDTH)
-    });
-  }, [selectedOffset]);
-
+  const { language } = useTranslation().i18n;
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={styles.content}
-    >
+    <ChipRow selectedIndex={selectedIndex}>
       {stages.map((stage, index) => (
-        <View
+        <Chip
           key={stage.id}
-          onLayout={({ nativeEvent: { layout } }) =>
-            setOffsetsByIndex(offsets => ({ ...offsets, [index]: layout.x }))
-          }
-        >
-          <Chip
-            label={joinDetails([
-              stage.name,
-              totals?.[index]?.card_count.toString()
-            ])}
-            isSelected={index === selectedIndex}
-            onPress={() => onSelect(index)}
-          />
-        </View>
+          label={joinDetails([
+            truncateName(stage.name, MAX_NAME_LENGTH),
+            totals?.[index]?.card_count.toLocaleString(language)
+          ])}
+          isSelected={index === selectedIndex}
+          onPress={() => onSelect(index)}
+        />
       ))}
-    </ScrollView>
+    </ChipRow>
   );
 }
-
-const styles = StyleSheet.create({
-  strip: { flexGrow: 0, flexShrink: 0 },
-  content: { gap: 8, paddingHorizontal: GUTTER, paddingBottom: 6 }
-});

@@ -100,6 +100,16 @@ it("scrolls to the stage whose chip is tapped", async () => {
   });
 });
 
+it("keeps the count on the chip of a stage with a long name", async () => {
+  server.records.updateRecord("pipeline", card.pipeline_id, {
+    stages: [{ ...stages[0], name: "Aguardando aprovação da diretoria" }]
+  });
+
+  await renderBoard();
+
+  expect(screen.getByText("Aguardando aprovação… · 1")).toBeOnTheScreen();
+});
+
 it("shows a board that is first opened offline", async () => {
   const device = await renderSignedInApp(server);
   await device.setNetworkMode("airplane");

@@ -2,6 +2,7 @@ import type { Records } from "@trato/shared/api";
 import { useTranslation } from "react-i18next";
 import { useToast } from "../../components/ui/ToastProvider";
 import { useWorkspace } from "../../hooks/useWorkspace";
+import { truncateName } from "../records/formatFields";
 import { buildQueuedCard, createCard } from "./cardMutations";
 import type { Subject } from "../records/subject";
 import { getFirstStage } from "./usePipelines";
@@ -18,6 +19,8 @@ export function useAddCard(): (
     const stage = getFirstStage(pipeline);
     const fields = { pipeline_id: pipeline.id, stage_id: stage.id };
     createCard(workspace, buildQueuedCard(workspace, subject, fields));
-    showToast({ text: t("pipeline.added", { stage: stage.name }) });
+    showToast({
+      text: t("pipeline.added", { stage: truncateName(stage.name) })
+    });
   };
 }

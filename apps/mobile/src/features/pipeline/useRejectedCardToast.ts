@@ -3,6 +3,7 @@ import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { useWorkspace } from "../../hooks/useWorkspace";
+import { truncateName } from "../records/formatFields";
 import { getSubject } from "../records/subject";
 import { useProfileToast } from "../records/useProfileToast";
 import { useCardStage } from "./usePipelines";
@@ -28,7 +29,10 @@ export function useRejectedCardToast(): void {
       showProfileToast(t("errors.already_in_pipeline"), subject);
     if (errorCode === "version_conflict" && stage)
       showProfileToast(
-        t("pipeline.conflict", { name: subject.name, stage: stage.name }),
+        t("pipeline.conflict", {
+          name: truncateName(subject.name),
+          stage: truncateName(stage.name)
+        }),
         subject
       );
   }, [revertedWrite, card, stage, showProfileToast, t]);

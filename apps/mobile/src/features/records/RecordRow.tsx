@@ -8,7 +8,7 @@ import { useCachedContact } from "../contacts/useContact";
 import { CARD_ORDER } from "../pipeline/boardRequests";
 import { formatCardValue } from "../pipeline/formatCardValue";
 import { useCardStage } from "../pipeline/usePipelines";
-import { formatFields, joinDetails } from "./formatFields";
+import { formatFields, joinDetails, truncateName } from "./formatFields";
 import { buildSubjectFilter } from "./subject";
 import { useOpenProfile } from "./useOpenProfile";
 
@@ -62,5 +62,8 @@ function useCardSummary(subjectId: string): string | undefined {
     orderBy: CARD_ORDER
   });
   const stage = useCardStage(card);
-  return card && joinDetails([stage?.name, formatCardValue(t, card)]);
+  return (
+    card &&
+    joinDetails([stage && truncateName(stage.name), formatCardValue(t, card)])
+  );
 }

@@ -3,7 +3,7 @@ import type { TFunction } from "i18next";
 import type { IconName } from "../../components/ui/Icon";
 import type { StackParams } from "../../navigation/routes";
 import { buildSnippet } from "../conversation/buildSnippet";
-import { joinDetails } from "./formatFields";
+import { joinDetails, truncateName } from "./formatFields";
 import { STAGE_ICONS } from "../pipeline/StageIcon";
 
 interface ActivityDescription {
@@ -40,11 +40,16 @@ export function describeActivity(
         icon: STAGE_ICONS[payload.to_stage_kind],
         text: payload.from_stage_name
           ? t("records.history.moved", {
-              from: payload.from_stage_name,
-              to: payload.to_stage_name
+              from: truncateName(payload.from_stage_name),
+              to: truncateName(payload.to_stage_name)
             })
-          : t("records.history.entered", { to: payload.to_stage_name }),
-        context: joinDetails([payload.pipeline_name, payload.lost_reason]),
+          : t("records.history.entered", {
+              to: truncateName(payload.to_stage_name)
+            }),
+        context: joinDetails([
+          truncateName(payload.pipeline_name),
+          payload.lost_reason
+        ]),
         userId: payload.user_id
       };
     case "note":
@@ -85,6 +90,6 @@ function describeMessage(
   return {
     ...description,
     icon: "message-circle",
-    context: joinDetails([message.contact_name, channelName])
+    context: joinDetails([truncateName(message.contact_name), channelName])
   };
 }

@@ -21,6 +21,14 @@ export function summarizeFields(fields: Fields): string {
   return joinDetails(Object.values(formatFields(fields)));
 }
 
+/** Shortens a `name` that shares its text with other details, so that they stay visible. */
+export function truncateName(name: string, maxLength = 40): string {
+  const characters = [...name];
+  if (characters.length <= maxLength) return name;
+  const prefix = characters.slice(0, maxLength - 1).join("");
+  return `${prefix.trimEnd()}…`;
+}
+
 export function joinDetails(
   details: (string | null | undefined | false)[]
 ): string {
