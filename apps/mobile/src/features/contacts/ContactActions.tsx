@@ -6,7 +6,7 @@ import { Icon, type IconName } from "../../components/ui/Icon";
 import { Text } from "../../components/ui/Text";
 import { Touchable } from "../../components/ui/Touchable";
 import { useOpenUrl } from "../../components/useOpenUrl";
-import { GUTTER } from "../../styles/theme";
+import { GUTTER, MAX_COMPACT_FONT_SCALE } from "../../styles/theme";
 import { createThemedStyles } from "../../styles/useTheme";
 import { buildMailtoUrl, buildTelUrl } from "./contactUrls";
 import { useContactConversations } from "./useContact";
@@ -106,7 +106,11 @@ function ActionButton({
       <View style={[styles.circle, !onPress && styles.disabledCircle]}>
         <Icon name={icon} size={22} color={color} />
       </View>
-      <Text variant="label" color={color}>
+      <Text
+        variant="label"
+        color={color}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
         {label}
       </Text>
     </Touchable>
@@ -114,14 +118,8 @@ function ActionButton({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  bar: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "center",
-    gap: 16,
-    padding: GUTTER
-  },
-  button: { alignItems: "center", gap: 6, minWidth: 72 },
+  bar: { flexDirection: "row", justifyContent: "center", padding: GUTTER },
+  button: { alignItems: "center", gap: 6, width: 92 },
   circle: {
     alignItems: "center",
     justifyContent: "center",

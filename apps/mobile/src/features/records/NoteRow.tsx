@@ -13,6 +13,7 @@ import { formatDayAndTime } from "../../i18n/dates";
 import { GUTTER, MIN_TARGET_SIZE } from "../../styles/theme";
 import { FailedEditBanner } from "./FailedEditBanner";
 import { joinDetails } from "./formatFields";
+import { NoteBody } from "./NoteBody";
 import { deleteNote } from "./noteMutations";
 import { NoteSheet } from "./NoteSheet";
 import type { Subject } from "./subject";
@@ -68,9 +69,7 @@ export function NoteRow({ subject, note, now }: Props): ReactElement {
           </>
         )}
       </View>
-      <Text selectable style={styles.body}>
-        {note.body}
-      </Text>
+      <NoteBody text={note.body} />
       <FailedEditBanner recordId={note.id} onReview={openForm} />
       {isEditing && (
         <NoteSheet
@@ -91,6 +90,5 @@ const styles = StyleSheet.create({
     paddingLeft: GUTTER,
     paddingRight: 4
   },
-  byline: { flex: 1 },
-  body: { paddingHorizontal: GUTTER, paddingBottom: 14 }
+  byline: { flex: 1 }
 });

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Avatar } from "../../components/ui/Avatar";
-import { Badge } from "../../components/ui/Badge";
 import { Text } from "../../components/ui/Text";
-import { GUTTER } from "../../styles/theme";
+import { GUTTER, MAX_COMPACT_FONT_SCALE } from "../../styles/theme";
+import { TagList } from "./TagList";
 
 // A longer name in the large font would push the actions off a small screen.
 const MAX_LARGE_NAME_LENGTH = 40;
@@ -26,6 +26,7 @@ export function ProfileHeader({
         role="heading"
         variant="heading"
         selectable
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         style={[
           styles.name,
           name.length <= MAX_LARGE_NAME_LENGTH && styles.largeName
@@ -38,15 +39,7 @@ export function ProfileHeader({
           {subtitle}
         </Text>
       )}
-      {tags.length > 0 && (
-        <View style={styles.tags}>
-          {tags.map(tag => (
-            <View key={tag} style={styles.tag}>
-              <Badge tone="neutral" text={tag} />
-            </View>
-          ))}
-        </View>
-      )}
+      {tags.length > 0 && <TagList tags={tags} />}
     </View>
   );
 }
@@ -58,14 +51,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
     paddingTop: 18
   },
-  name: { marginTop: 8, textAlign: "center" },
-  largeName: { fontSize: 22 },
-  tag: { maxWidth: "100%" },
-  tags: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "center",
-    gap: 6,
-    marginTop: 6
-  }
+  name: { alignSelf: "stretch", marginTop: 8, textAlign: "center" },
+  largeName: { fontSize: 22 }
 });

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { LoadPlaceholder } from "../../components/LoadPlaceholder";
@@ -25,13 +25,17 @@ import { useSubjectProfile } from "./useSubjectProfile";
 const TABS = ["contacts", "notes", "followUps", "history"] as const;
 const TAB_STRIP_INDEX = 1;
 
+type Tab = (typeof TABS)[number];
+
 export function RecordScreen({
   route
 }: StackRouteProps<"Record">): ReactElement {
   const { subjectType, subjectId } = route.params;
   const { t } = useTranslation();
-  const [tab, setTab] = useState<(typeof TABS)[number]>("contacts");
+  const [tab, setTab] = useState<Tab>("contacts");
   const [isEditing, setIsEditing] = useState(false);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const headerHeightRef = useRef(0);
   const { isNameHidden, scrollProps } = useNameVisibility();
   const { source, subject, lead, company, contact, phoneSource } =
     useSubjectProfile(subjectType, subjectId);
@@ -39,6 +43,12 @@ export function RecordScreen({
   const title = t(`records.types.${subjectType}`);
   const openForm = (): void => setIsEditing(true);
   const closeForm = (): void => setIsEditing(false);
+
+  /** Also scrolls to the tabs: on a small screen, their content starts below its bottom edge. */
+  function selectTab(selectedTab: Tab): void {
+    setTab(selectedTab);
+    scrollViewRef.current?.scrollTo({ y: headerHeightRef.current });
+  }
 
   function renderActions(): ReactElement {
     if (contact) return <ContactActions contact={contact} />;
@@ -69,8 +79,16 @@ export function RecordScreen({
       {contact && (
         <FailedEditBanner recordId={contact.id} onReview={openForm} />
       )}
-      <ScrollView stickyHeaderIndices={[TAB_STRIP_INDEX]} {...scrollProps}>
-        <View>
+      <ScrollView
+        ref={scrollViewRef}
+        stickyHeaderIndices={[TAB_STRIP_INDEX]}
+        {...scrollProps}
+      >
+        <View
+          onLayout={({ nativeEvent }) => {
+            headerHeightRef.current = nativeEvent.layout.height;
+          }}
+        >
           <ProfileHeader
             name={subject.name}
             subtitle={lead && company?.name}
@@ -82,7 +100,7 @@ export function RecordScreen({
         <TabStrip
           tabs={TABS.map(key => ({ key, label: t(`records.tabs.${key}`) }))}
           selectedKey={tab}
-          onSelect={setTab}
+          onSelect={selectTab}
         />
         <View style={styles.tabContent}>
           {tab === "contacts" &&

@@ -71,6 +71,15 @@ it.each([
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
 });
 
+it("shows the whole of a long note on request", async () => {
+  const { body } = addNote({ body: "Pediu desconto.".repeat(40) });
+  await openNotes();
+
+  await pressText("Ler mais");
+
+  expect(screen.getByText(body).props.numberOfLines).toBeUndefined();
+});
+
 it("edits the user's own note", async () => {
   addNote();
   await openNotes();

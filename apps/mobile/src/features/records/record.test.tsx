@@ -1,4 +1,5 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { ScrollView } from "react-native";
 import { FakeServer } from "../../../dev/fakeServer/fakeServer";
 import { buildUser } from "../../../dev/fakeServer/routes/accounts";
 import { buildConversation } from "../../../dev/fakeServer/routes/conversations";
@@ -63,6 +64,29 @@ it("shows the stage, value and owner in each pipeline", async () => {
   expect(screen.getByRole("button", { name: "R$ 1.234,56" })).toHaveTextContent(
     /Davi Reis/
   );
+});
+
+it("shows the remaining tags on request", async () => {
+  server.records.updateRecord("lead", lead.id, {
+    tags: ["vip", "atacado", "cozinha", "feira", "indicação"]
+  });
+  await openLead();
+  expect(screen.queryByText("indicação")).toBeNull();
+
+  await pressText("+2");
+
+  expect(screen.getByText("indicação")).toBeOnTheScreen();
+});
+
+it("scrolls past the header when a tab is selected", async () => {
+  await openLead();
+  fireEvent(screen.getByRole("heading", { name: lead.name }), "layout", {
+    nativeEvent: { layout: { height: 480 } }
+  });
+
+  await pressText("Notas");
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 480 });
 });
 
 it("adds a card with one tap when there is only one pipeline", async () => {

@@ -87,6 +87,7 @@ export const records = defineStrings({
       delete: "Excluir nota",
       body: "Nota",
       placeholder: "Só a sua equipe vê as notas.",
+      readMore: "Ler mais",
       unsent: "Ainda não enviada",
       empty:
         "Nenhuma nota. Anote o que a equipe precisa saber sobre este cliente.",
@@ -111,6 +112,7 @@ export const records = defineStrings({
     details: "Dados",
     copy: "Copiar",
     copied: "Copiado",
+    showAllTags: "Mostrar todas as etiquetas",
     showMore: "Mostrar mais",
     partialList:
       "Pode haver mais. Por enquanto, só aparece o que está salvo neste aparelho.",
@@ -204,6 +206,7 @@ export const records = defineStrings({
       delete: "Delete note",
       body: "Note",
       placeholder: "Only your team sees notes.",
+      readMore: "Read more",
       unsent: "Not sent yet",
       empty:
         "No notes. Write down what the team should know about this customer.",
@@ -228,6 +231,7 @@ export const records = defineStrings({
     details: "Details",
     copy: "Copy",
     copied: "Copied",
+    showAllTags: "Show all tags",
     showMore: "Show more",
     partialList:
       "There may be more. For now, this shows only what is saved on this phone.",
