@@ -34,6 +34,7 @@ export class MediaUploader {
       return;
     const controller = new AbortController();
     this.controllers.set(mediaId, controller);
+    this.progress.setState({ [mediaId]: 0 });
     try {
       await this.transfers.uploadFile(upload, {
         signal: controller.signal,
