@@ -55,8 +55,6 @@ export interface FilePickers {
   pickFiles(): Promise<PickedFile[]>;
 }
 
-export class PermissionDeniedError extends Error {}
-
 export interface LocalFile {
   path: string;
   fileName: string;

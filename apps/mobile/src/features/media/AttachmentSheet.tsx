@@ -2,14 +2,14 @@ import type { Schemas } from "@trato/shared/api";
 import type { TFunction } from "i18next";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Linking, Platform, StyleSheet, View } from "react-native";
 import { Banner } from "../../components/ui/Banner";
 import { OptionRow } from "../../components/ui/OptionRow";
 import { Sheet } from "../../components/ui/Sheet";
 import { useToast } from "../../components/ui/ToastProvider";
 import { useServices } from "../../hooks/useServices";
 import { useHasPlanFeature, useWorkspace } from "../../hooks/useWorkspace";
-import { PermissionDeniedError, type PickedFile } from "../../platform/media";
+import type { PickedFile } from "../../platform/media";
 import { GUTTER } from "../../styles/theme";
 import { DocumentOptions } from "../documents/DocumentOptions";
 import {
@@ -46,6 +46,7 @@ export function AttachmentSheet({
   const [isChoosingDocument, setIsChoosingDocument] = useState(false);
   const [isPicking, setIsPicking] = useState(false);
   const [errorText, setErrorText] = useState("");
+  const [showsCameraHint, setShowsCameraHint] = useState(false);
   const photoOptions = { maxCount, maxDimension: MAX_PHOTO_DIMENSION };
 
   function finishSelection(results: (Attachment | AttachmentRefusal)[]): void {
@@ -60,6 +61,13 @@ export function AttachmentSheet({
     onClose();
   }
 
+  async function takePhoto(): Promise<PickedFile[]> {
+    const files = await pickers.takePhoto(photoOptions);
+    // Without the permission, iOS opens a black camera, and the picker reports only a cancellation.
+    setShowsCameraHint(Platform.OS === "ios" && files.length === 0);
+    return files;
+  }
+
   async function attachFiles(selection: Promise<PickedFile[]>): Promise<void> {
     setIsPicking(true);
     try {
@@ -72,14 +80,8 @@ export function AttachmentSheet({
           files.map(file => attachPickedFile(mediaStore, limits, file))
         )
       );
-    } catch (error) {
-      setErrorText(
-        t(
-          error instanceof PermissionDeniedError
-            ? "media.permissionDenied"
-            : "media.pickerFailed"
-        )
-      );
+    } catch {
+      setErrorText(t("media.pickerFailed"));
     } finally {
       setIsPicking(false);
     }
@@ -91,7 +93,7 @@ export function AttachmentSheet({
       onClose={onClose}
     >
       {errorText !== "" && (
-        <View style={styles.error}>
+        <View style={styles.banner}>
           <Banner icon="circle-alert" tone="danger" text={errorText} />
         </View>
       )}
@@ -103,12 +105,22 @@ export function AttachmentSheet({
         />
       ) : (
         <>
+          {showsCameraHint && (
+            <View style={styles.banner}>
+              <Banner
+                icon="camera-off"
+                tone="warning"
+                text={t("media.cameraHint")}
+                onPress={() => void Linking.openSettings()}
+              />
+            </View>
+          )}
           {limits.some(limit => limit.kind === "image") && (
             <OptionRow
               icon="camera"
               label={t("media.camera")}
               isDisabled={isPicking}
-              onPress={() => void attachFiles(pickers.takePhoto(photoOptions))}
+              onPress={() => void attachFiles(takePhoto())}
             />
           )}
           <OptionRow
@@ -151,4 +163,4 @@ function describeRefusal(t: TFunction, refusal: AttachmentRefusal): string {
   });
 }
 
-const styles = StyleSheet.create({ error: { paddingHorizontal: GUTTER } });
+const styles = StyleSheet.create({ banner: { paddingHorizontal: GUTTER } });

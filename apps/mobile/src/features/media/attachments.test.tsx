@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
+import { Linking, Platform } from "react-native";
 import { FakeServer } from "../../../dev/fakeServer/fakeServer";
 import {
   buildChannel,
@@ -16,7 +17,6 @@ import {
   listStoredPaths,
   suspendNextTransfer
 } from "../../../test/mediaAdapters";
-import { PermissionDeniedError } from "../../platform/media";
 
 const MEDIA_LIMITS = [
   {
@@ -152,17 +152,45 @@ describe("leaving the conversation with an attachment", () => {
   });
 });
 
-it("explains a denied photo permission", async () => {
+it("explains a failure of the picker", async () => {
   await openAttachmentSheet();
   device.platform.media.pickers.pickPhotos.mockRejectedValue(
-    new PermissionDeniedError()
+    new Error("no activity")
   );
 
   await pressText("Fotos e vídeos");
 
-  expect(
-    await screen.findByText(/não tem acesso às suas fotos/)
-  ).toBeOnTheScreen();
+  expect(await screen.findByText(/Não foi possível abrir/)).toBeOnTheScreen();
+});
+
+describe("after the camera closes without a photo", () => {
+  beforeEach(async () => {
+    await openAttachmentSheet();
+    device.platform.media.pickers.takePhoto.mockResolvedValue([]);
+    await pressText("Tirar foto");
+  });
+
+  if (Platform.OS === "ios") {
+    it("links to the camera permission in the system's settings", async () => {
+      await pressText(/A câmera ficou sem imagem/);
+
+      expect(Linking.openSettings).toHaveBeenCalled();
+    });
+  } else {
+    it("does not mention a permission", () => {
+      expect(screen.queryByText(/A câmera ficou sem imagem/)).toBeNull();
+    });
+  }
+});
+
+it("offers to cancel an upload that has sent no byte yet", async () => {
+  await openAttachmentSheet();
+  await pickFiles(PHOTO);
+  suspendNextTransfer(device, "uploadFile");
+
+  await pressLabel("Enviar");
+
+  expect(await screen.findByLabelText("Cancelar envio")).toBeOnTheScreen();
 });
 
 it("shows an unsent photo after a restart with no connection", async () => {

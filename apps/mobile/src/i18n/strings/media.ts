@@ -43,8 +43,8 @@ export const media = defineStrings({
     files: "Arquivos do aparelho",
     library: "Documentos da empresa",
     removeAttachment: "Remover {{fileName}}",
-    permissionDenied:
-      "O Trato não tem acesso às suas fotos ou à câmera. Libere o acesso nos ajustes do aparelho.",
+    cameraHint:
+      "A câmera ficou sem imagem? Toque para liberar o acesso nos Ajustes do iPhone.",
     tooManyFiles_one: "Escolha só um arquivo.",
     tooManyFiles_other: "Escolha até {{count}} arquivos por vez.",
     pickerFailed: "Não foi possível abrir o que você escolheu. Tente de novo.",
@@ -99,8 +99,8 @@ export const media = defineStrings({
     files: "Files on this device",
     library: "Company documents",
     removeAttachment: "Remove {{fileName}}",
-    permissionDenied:
-      "Trato can't access your photos or camera. Allow it in the device's settings.",
+    cameraHint:
+      "No picture from the camera? Tap to allow access in your iPhone's Settings.",
     tooManyFiles_one: "Choose only one file.",
     tooManyFiles_other: "Choose up to {{count}} files at a time.",
     pickerFailed: "Couldn't open what you chose. Try again.",

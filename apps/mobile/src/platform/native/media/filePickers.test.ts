@@ -1,7 +1,6 @@
 import { pick } from "@react-native-documents/picker";
 import { Platform } from "react-native";
 import { launchCamera, launchImageLibrary } from "react-native-image-picker";
-import { PermissionDeniedError } from "../../media";
 import { nativeFilePickers } from "./filePickers";
 
 jest.mock("react-native-image-picker", () => ({
@@ -72,10 +71,10 @@ it("returns no photos when the user cancels", async () => {
   expect(await pickPhotos({ didCancel: true })).toEqual([]);
 });
 
-it("rejects with PermissionDeniedError when access to photos is denied", async () => {
-  await expect(pickPhotos({ errorCode: "permission" })).rejects.toBeInstanceOf(
-    PermissionDeniedError
-  );
+it("rejects when the image picker fails", async () => {
+  await expect(
+    pickPhotos({ errorCode: "others", errorMessage: "no activity" })
+  ).rejects.toThrow("no activity");
 });
 
 it("fills in the metadata that a document provider omits", async () => {

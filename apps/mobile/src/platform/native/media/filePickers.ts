@@ -10,11 +10,7 @@ import {
   type Asset,
   type ImagePickerResponse
 } from "react-native-image-picker";
-import {
-  PermissionDeniedError,
-  type FilePickers,
-  type PickedFile
-} from "../../media";
+import type { FilePickers, PickedFile } from "../../media";
 
 // Below 1, so that the library re-encodes every photo.
 const JPEG_QUALITY = 0.8;
@@ -72,10 +68,6 @@ function convertResponse({
   errorCode,
   errorMessage
 }: ImagePickerResponse): PickedFile[] {
-  if (errorCode === "permission")
-    throw new PermissionDeniedError(
-      "camera or photo library access was denied"
-    );
   if (errorCode)
     throw new Error(`image picker failed with ${errorCode}: ${errorMessage}`);
   return assets.map(convertAsset);
