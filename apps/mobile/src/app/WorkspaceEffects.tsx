@@ -1,12 +1,11 @@
 import { useEffect } from "react";
+import { useReferenceList } from "../components/useReferenceList";
 import { useDuplicateResolution } from "../features/contacts/useDuplicateResolution";
 import { useForegroundReport } from "../features/notifications/useForegroundReport";
 import { useRevertedWriteToast } from "../features/outbox/useRevertedWriteToast";
 import { useRejectedCardToast } from "../features/pipeline/useRejectedCardToast";
 import { useIsForeground } from "../hooks/useIsForeground";
-import { useSyncedList } from "../hooks/useSyncedList";
 import { useWorkspace } from "../hooks/useWorkspace";
-import { buildRequest } from "../services/api/requests";
 
 /** Work that lasts as long as the session, whichever screen is open. */
 export function WorkspaceEffects(): null {
@@ -19,25 +18,13 @@ export function WorkspaceEffects(): null {
   return null;
 }
 
-/** Caches the short lists that many screens read with `useRecords`, so that they work offline. */
+/** Loads the reference lists at sign-in, so that the screens that read them work offline. */
 function useReferenceLists(): void {
-  useSyncedList({ recordType: "user" }, buildRequest("get", "/users", {}));
-  useSyncedList(
-    { recordType: "channel" },
-    buildRequest("get", "/channels", {})
-  );
-  useSyncedList(
-    { recordType: "template" },
-    buildRequest("get", "/templates", {})
-  );
-  useSyncedList(
-    { recordType: "quick_reply" },
-    buildRequest("get", "/quick-replies", {})
-  );
-  useSyncedList(
-    { recordType: "pipeline" },
-    buildRequest("get", "/pipelines", {})
-  );
+  useReferenceList("user");
+  useReferenceList("channel");
+  useReferenceList("template");
+  useReferenceList("quick_reply");
+  useReferenceList("pipeline");
 }
 
 function useForegroundReconnection(): void {

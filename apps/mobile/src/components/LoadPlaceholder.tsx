@@ -7,6 +7,7 @@ import { EmptyState } from "./ui/EmptyState";
 import { ErrorState } from "./ui/ErrorState";
 import type { IconName } from "./ui/Icon";
 import { Skeleton } from "./ui/Skeleton";
+import { useReferenceList, type ReferenceType } from "./useReferenceList";
 
 interface Props {
   source: Reloadable;
@@ -34,4 +35,12 @@ export function LoadPlaceholder({
       onRetry={() => void reload()}
     />
   );
+}
+
+/** The LoadPlaceholder of a reference list, whose request at sign-in can be pending or have failed. */
+export function ReferenceListPlaceholder({
+  recordType,
+  ...props
+}: Omit<Props, "source"> & { recordType: ReferenceType }): ReactElement {
+  return <LoadPlaceholder source={useReferenceList(recordType)} {...props} />;
 }

@@ -5,9 +5,10 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { LoadPlaceholder } from "../../components/LoadPlaceholder";
 import { StackScreen } from "../../components/StackScreen";
 import { FailedWritesBanner } from "../../components/SyncBanners";
+import { useReferenceList } from "../../components/useReferenceList";
 import { useCurrentTime } from "../../hooks/useCurrentTime";
 import { useRecord } from "../../hooks/useRecords";
-import { useSyncedList, type Reloadable } from "../../hooks/useSyncedList";
+import type { Reloadable } from "../../hooks/useSyncedList";
 import { useSyncedRecord } from "../../hooks/useSyncedRecord";
 import type { StackRouteProps } from "../../navigation/routes";
 import { buildRequest } from "../../services/api/requests";
@@ -56,10 +57,7 @@ function PlaceholderScreen({ source }: { source: Reloadable }): ReactElement {
 
 /** Channels are cached at sign-in, so this appears only if that request is pending or has failed. */
 function ChannelLoader(): ReactElement {
-  const source = useSyncedList(
-    { recordType: "channel" },
-    buildRequest("get", "/channels", {})
-  );
+  const source = useReferenceList("channel");
   return <PlaceholderScreen source={source} />;
 }
 

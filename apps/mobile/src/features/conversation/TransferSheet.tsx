@@ -2,8 +2,8 @@ import type { Records } from "@trato/shared/api";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { ReferenceListPlaceholder } from "../../components/LoadPlaceholder";
 import { StatusAvatar } from "../../components/StatusDot";
-import { EmptyState } from "../../components/ui/EmptyState";
 import { IconTile } from "../../components/ui/Group";
 import { OptionRow } from "../../components/ui/OptionRow";
 import { Sheet } from "../../components/ui/Sheet";
@@ -44,7 +44,11 @@ export function TransferSheet({
   return (
     <Sheet title={t("conversation.transfer.title")} onClose={onClose}>
       {colleagues.length === 0 && (
-        <EmptyState icon="users" text={t("conversation.transfer.empty")} />
+        <ReferenceListPlaceholder
+          recordType="user"
+          emptyIcon="users"
+          emptyText={t("conversation.transfer.empty")}
+        />
       )}
       {colleagues.length > 0 && user.role === "agent" && (
         <Text variant="detail" color="textSecondary" style={styles.notice}>

@@ -7,6 +7,7 @@ import { filterByQuery, normalizeSearchText } from "@trato/shared/search";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { ReferenceListPlaceholder } from "../../components/LoadPlaceholder";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { SearchField } from "../../components/ui/SearchField";
 import { Sheet } from "../../components/ui/Sheet";
@@ -52,7 +53,13 @@ function QuickReplyList({
   const matches = searchQuickReplies(quickReplies, query);
 
   if (quickReplies.length === 0)
-    return <EmptyState icon="zap" text={t("quickReplies.empty")} />;
+    return (
+      <ReferenceListPlaceholder
+        recordType="quick_reply"
+        emptyIcon="zap"
+        emptyText={t("quickReplies.empty")}
+      />
+    );
   return (
     <>
       <SearchField
@@ -72,7 +79,7 @@ function QuickReplyList({
           style={styles.row}
         >
           <View style={styles.heading}>
-            <Text variant="title" numberOfLines={1} style={styles.title}>
+            <Text variant="title" numberOfLines={2} style={styles.title}>
               {quickReply.title}
             </Text>
             <Text
@@ -117,7 +124,7 @@ function searchQuickReplies(
 
 const styles = StyleSheet.create({
   row: { gap: 2, paddingHorizontal: GUTTER, paddingVertical: 10 },
-  heading: { flexDirection: "row", alignItems: "center", gap: 8 },
+  heading: { flexDirection: "row", alignItems: "baseline", gap: 8 },
   title: { flex: 1 },
-  shortcut: { maxWidth: "45%" }
+  shortcut: { maxWidth: "40%" }
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { Badge } from "../../components/ui/Badge";
 import { Text } from "../../components/ui/Text";
 import { Touchable } from "../../components/ui/Touchable";
@@ -22,7 +22,12 @@ export function UnresolvedTokens({
       <Text role="alert" aria-live="polite" variant="notice" color="warning">
         {t("quickReplies.unresolved")}
       </Text>
-      <View style={styles.tokens}>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.tokens}
+      >
         {tokens.map(token => (
           <Touchable
             key={token}
@@ -33,13 +38,13 @@ export function UnresolvedTokens({
             <Badge tone="warning" icon="pencil" text={token} />
           </Touchable>
         ))}
-      </View>
+      </ScrollView>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   notice: { marginBottom: -10, paddingTop: 12, paddingHorizontal: 14 },
-  tokens: { flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
+  tokens: { gap: 6 },
   token: { justifyContent: "center" }
 });

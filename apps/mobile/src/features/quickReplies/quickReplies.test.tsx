@@ -30,6 +30,19 @@ async function insertQuickReply(title) {
   await pressText(title);
 }
 
+it("offers Retry when the quick replies fail to load", async () => {
+  scenario.server.http.injectFaults("get", "/quick-replies", [
+    { status: 500 },
+    { status: 500 }
+  ]);
+  await scenario.openThread();
+  await pressLabel("Respostas rápidas");
+
+  await pressText("Tentar de novo");
+
+  expect(await screen.findByText("Saudação")).toBeOnTheScreen();
+});
+
 it("ignores a slash that is not the first character", async () => {
   await scenario.openThread();
 

@@ -4,6 +4,7 @@ import { filterByQuery } from "@trato/shared/search";
 import { fillTemplate } from "@trato/shared/templateFilling";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { ReferenceListPlaceholder } from "../../components/LoadPlaceholder";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { OptionRow } from "../../components/ui/OptionRow";
 import { SearchField } from "../../components/ui/SearchField";
@@ -96,7 +97,13 @@ function TemplateList({
   }
 
   if (templates.length === 0)
-    return <EmptyState icon="layout-template" text={t("templates.empty")} />;
+    return (
+      <ReferenceListPlaceholder
+        recordType="template"
+        emptyIcon="layout-template"
+        emptyText={t("templates.empty")}
+      />
+    );
   return (
     <>
       {templates.length >= MIN_COUNT_FOR_SEARCH && (

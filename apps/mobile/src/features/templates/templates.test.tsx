@@ -57,6 +57,23 @@ it("lists only the approved templates of the conversation's channel", async () =
   );
 });
 
+it("explains that the channel has no approved template", async () => {
+  await openTemplateList();
+
+  expect(
+    await screen.findByText(/não tem modelos aprovados/)
+  ).toBeOnTheScreen();
+});
+
+it("loads the templates whose request failed at sign-in", async () => {
+  addTemplate();
+  scenario.server.http.injectFaults("get", "/templates", [{ status: 500 }]);
+
+  await openTemplateList();
+
+  expect(await screen.findByText("Retomar atendimento")).toBeOnTheScreen();
+});
+
 it("disables a template that cannot be filled, with the reason", async () => {
   addTemplate({ unsupported_reason: "location_header" });
 
