@@ -24,14 +24,15 @@ export function FailedWriteRow({
   return (
     <View style={styles.row}>
       {message && (
-        <Text variant="title">
+        <Text variant="title" numberOfLines={2}>
           {t(
             message.kind === "note" ? "outbox.noteAbout" : "outbox.messageTo",
             { name: entry.summary }
           )}
         </Text>
       )}
-      <Text selectable>
+      {/* The recovery action gives access to a message's whole text. */}
+      <Text selectable={!message} numberOfLines={message ? 4 : undefined}>
         {message ? (message.body ?? message.media_file_name) : entry.summary}
       </Text>
       <FailureActions

@@ -45,22 +45,26 @@ export function FailureActions({
       <Text variant="notice" color="danger">
         {describeError(t, errorCode)}
       </Text>
+      {recoveryAction && <Button isCompact {...recoveryAction} />}
       <View style={styles.buttons}>
-        {recoveryAction && <Button isCompact {...recoveryAction} />}
         {onRetry && (
+          <View style={styles.button}>
+            <Button
+              isCompact
+              variant="secondary"
+              label={t("common.retry")}
+              onPress={onRetry}
+            />
+          </View>
+        )}
+        <View style={styles.button}>
           <Button
             isCompact
-            variant="secondary"
-            label={t("common.retry")}
-            onPress={onRetry}
+            variant="neutral"
+            label={t("common.discard")}
+            onPress={confirmDiscard}
           />
-        )}
-        <Button
-          isCompact
-          variant="neutral"
-          label={t("common.discard")}
-          onPress={confirmDiscard}
-        />
+        </View>
       </View>
     </View>
   );
@@ -68,5 +72,6 @@ export function FailureActions({
 
 const styles = StyleSheet.create({
   container: { gap: 8 },
-  buttons: { flexDirection: "row", flexWrap: "wrap", gap: 8 }
+  buttons: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+  button: { flexGrow: 1 }
 });

@@ -10,7 +10,8 @@ export const outbox = defineStrings({
     noteAbout: "Nota interna sobre {{name}}",
     openConversation: "Abrir conversa",
     discardTitle: "Descartar este item?",
-    discardMessage: "Ele e o que depende dele serão apagados deste aparelho."
+    discardMessage:
+      "Ele será apagado sem ser enviado, junto com as alterações ligadas a ele."
   },
   en: {
     title: "Unsent",
@@ -22,6 +23,6 @@ export const outbox = defineStrings({
     openConversation: "Open conversation",
     discardTitle: "Discard this item?",
     discardMessage:
-      "It and anything that depends on it will be erased from this phone."
+      "It will be erased without being sent, along with any changes linked to it."
   }
 });
