@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { useConfirm } from "../../components/ui/ConfirmProvider";
 import { Group, SectionHeading } from "../../components/ui/Group";
-import { Text } from "../../components/ui/Text";
 import { useToast } from "../../components/ui/ToastProvider";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { formatFileSize } from "../media/fileDescriptions";
@@ -51,15 +50,8 @@ function StorageRow(): ReactElement {
   return (
     <SettingsRow
       icon="hard-drive"
-      title={t("settings.storage")}
+      title={t("settings.clearStorage")}
       detail={t("settings.storageUsed", { size })}
-      trailing={
-        byteCount > 0 && (
-          <Text variant="notice" color="accent">
-            {t("settings.clearStorage")}
-          </Text>
-        )
-      }
       onPress={confirmClearing}
     />
   );

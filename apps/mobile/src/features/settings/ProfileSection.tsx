@@ -26,7 +26,9 @@ export function ProfileSection(): ReactElement {
         <View style={styles.profile}>
           <Avatar name={user.name} size={56} />
           <View style={styles.texts}>
-            <Text variant="heading">{user.name}</Text>
+            <Text variant="heading" numberOfLines={2}>
+              {user.name}
+            </Text>
             <Text variant="caption" color="textSecondary" numberOfLines={1}>
               {user.email}
             </Text>
@@ -70,6 +72,7 @@ function NameSheet({ onClose }: { onClose: () => void }): ReactElement {
       <TextField
         control={control}
         name="name"
+        autoFocus
         label={t("settings.nameField")}
         autoCapitalize="words"
         autoComplete="name"

@@ -191,7 +191,7 @@ it("clears the downloaded files after a confirmation", async () => {
   await openSettings();
 
   await pressText("2 KB em arquivos baixados");
-  await pressText("Liberar espaço");
+  await pressText("Liberar");
 
   expect(screen.getByText("0 KB em arquivos baixados")).toBeOnTheScreen();
 });
@@ -207,8 +207,8 @@ it("signs out after a confirmation", async () => {
 
 it("removes the toast at sign-out", async () => {
   await openSettings();
-  await pressText("Armazenamento");
-  const toast = screen.getByText("Não há nada para limpar.");
+  await pressText("Liberar espaço");
+  const toast = screen.getByText("Não há arquivos baixados.");
 
   await act(() => device.session.signOut());
 
