@@ -54,7 +54,7 @@ export function ConversationMenu({
               onPress: assignToSelf
             },
             {
-              icon: "user-round-plus",
+              icon: "handshake",
               label: t("conversation.menu.createLead"),
               onPress: () => setOpenSheet("lead")
             },

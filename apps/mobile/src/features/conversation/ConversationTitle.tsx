@@ -9,6 +9,7 @@ import { Touchable } from "../../components/ui/Touchable";
 import { WindowBadge } from "../../components/WindowBadge";
 import { useRecord } from "../../hooks/useRecords";
 import { useCurrentUser } from "../../hooks/useWorkspace";
+import { MAX_COMPACT_FONT_SCALE } from "../../styles/theme";
 
 interface Props {
   conversation: Records["conversation"];
@@ -53,6 +54,7 @@ export function ConversationTitle({ conversation, now }: Props): ReactElement {
             variant="caption"
             color="textSecondary"
             numberOfLines={1}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             style={styles.texts}
           >
             {describeAssignee()}

@@ -35,7 +35,7 @@ export function DocumentOptions({
           key={document.id}
           leading={<FileIcon mime={document.mime} />}
           label={document.name}
-          description={`${document.folder} · ${describeFile(t, getDocumentMedia(document))}`}
+          description={`${describeFile(t, getDocumentMedia(document))} · ${document.folder}`}
           onPress={() => onSelect(document)}
         />
       ))}

@@ -5,14 +5,13 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Icon } from "../../components/ui/Icon";
 import { Text } from "../../components/ui/Text";
 import { getMessageMedia } from "../../services/media/mediaReference";
+import { getMaxContentWidth } from "../conversation/bubble/bubbleStyles";
 import { isViewableImage } from "./fileDescriptions";
 import { MessageFile } from "./MessageFile";
 import { MessageImage } from "./MessageImage";
 import { VoicePlayer } from "./VoicePlayer";
 
-const MAX_WIDTH = 252;
-// What is left of the window inside the widest bubble.
-const WINDOW_FRACTION = 0.64;
+const MAX_WIDTH = 293;
 
 interface Props {
   message: Records["message"];
@@ -31,7 +30,7 @@ export function MessageMedia({
   const { t } = useTranslation();
   const width = Math.min(
     MAX_WIDTH,
-    useWindowDimensions().width * WINDOW_FRACTION
+    getMaxContentWidth(useWindowDimensions().width)
   );
   const media = useMemo(() => getMessageMedia(message), [message]);
   const detailColor =

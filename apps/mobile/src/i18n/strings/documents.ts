@@ -5,7 +5,7 @@ export const documents = defineStrings({
     title: "Documentos",
     search: "Buscar por nome ou pasta",
     empty:
-      "Nenhum documento ainda. O gerente adiciona catálogos, tabelas e contratos pelo painel na web.",
+      "Nenhum documento ainda. O gerente adiciona catálogos, tabelas e contratos no painel do Trato.",
     noResults: "Nenhum documento encontrado. Tente outra palavra.",
     searchForMore: "Há mais documentos. Use a busca para encontrá-los.",
     availableOffline: "Disponível offline",
@@ -16,7 +16,7 @@ export const documents = defineStrings({
     title: "Documents",
     search: "Search by name or folder",
     empty:
-      "No documents yet. Your manager adds catalogs, price lists and contracts in the web console.",
+      "No documents yet. Your manager adds catalogs, price lists and contracts in the Trato console.",
     noResults: "No documents found. Try another word.",
     searchForMore: "There are more documents. Search to find them.",
     availableOffline: "Available offline",

@@ -28,7 +28,7 @@ export function DetailCard({
       <View style={styles.texts}>
         <View style={styles.row}>
           <Icon name={icon} size={16} />
-          <Text variant="detail" style={styles.label}>
+          <Text variant="detail" numberOfLines={3} style={styles.label}>
             {title}
           </Text>
         </View>
@@ -72,6 +72,7 @@ const useStyles = createThemedStyles(colors => ({
   label: { flexShrink: 1, fontWeight: "600" },
   link: {
     paddingHorizontal: 10,
+    paddingVertical: 8,
     borderTopWidth: 1,
     borderTopColor: colors.border
   }

@@ -10,7 +10,7 @@ import { TemplateButtons } from "../../templates/TemplateContent";
 import { buildAccessibilityProps } from "../rowActions";
 import { useThreadScope } from "../threadContext";
 import { useMessageActions } from "../useMessageActions";
-import { getDetailColor, useBubbleStyles } from "./bubbleStyles";
+import { getDetailColor, THREAD_GUTTER, useBubbleStyles } from "./bubbleStyles";
 import { DeliveryTicks } from "./DeliveryTicks";
 import { MessageContent } from "./MessageContent";
 import { MessageFailureCard } from "./MessageFailureCard";
@@ -107,7 +107,11 @@ export const MessageBubble = memo(function MessageBubble({
 });
 
 const useStyles = createThemedStyles(colors => ({
-  row: { alignItems: "flex-start", paddingHorizontal: 14, paddingVertical: 2 },
+  row: {
+    alignItems: "flex-start",
+    paddingHorizontal: THREAD_GUTTER,
+    paddingVertical: 2
+  },
   outgoingRow: { alignItems: "flex-end" },
   groupStart: { marginTop: 5 },
   highlighted: { backgroundColor: colors.successTint },

@@ -48,7 +48,7 @@ export function MessageLabels({ message, startsGroup }: Props): ReactElement[] {
   return labels.map(({ icon, text }) => (
     <View key={icon} style={styles.label}>
       <Icon name={icon} size={12} color={color} />
-      <Text variant="label" color={color} style={styles.text}>
+      <Text variant="label" color={color} numberOfLines={1} style={styles.text}>
         {text}
       </Text>
     </View>

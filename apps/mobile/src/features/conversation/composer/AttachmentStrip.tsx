@@ -36,7 +36,7 @@ export function AttachmentStrip({
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, marginTop: 8, marginHorizontal: 8 },
+  strip: { flexGrow: 0, marginTop: 10, marginHorizontal: 10 },
   content: { gap: 6 },
   item: { width: 210 }
 });

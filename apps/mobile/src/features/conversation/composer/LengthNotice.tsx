@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { Text } from "../../../components/ui/Text";
-import { useComposerStyles } from "./composerStyles";
 
 const VISIBLE_FROM_FRACTION = 0.9;
 
@@ -16,7 +16,6 @@ export function LengthNotice({
   maxLength
 }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const styles = useComposerStyles();
   if (length < maxLength * VISIBLE_FROM_FRACTION) return null;
   const counter = `${length}/${maxLength}`;
   const isTooLong = length > maxLength;
@@ -25,9 +24,13 @@ export function LengthNotice({
       role={isTooLong ? "alert" : undefined}
       variant="notice"
       color={isTooLong ? "danger" : "textSecondary"}
-      style={styles.accessory}
+      style={styles.notice}
     >
       {isTooLong ? t("conversation.tooLong", { counter }) : counter}
     </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { paddingTop: 10, paddingBottom: 4, paddingHorizontal: 14 }
+});

@@ -1,11 +1,10 @@
 import type { Schemas } from "@trato/shared/api";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { IconButton } from "../../../components/ui/IconButton";
 import { Text } from "../../../components/ui/Text";
 import { Quote } from "../Quote";
-import { useComposerStyles } from "./composerStyles";
 
 interface Props {
   quote: Schemas["QuotedMessage"];
@@ -20,10 +19,9 @@ export function ReplyPreview({
   ...quoteProps
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const styles = useComposerStyles();
   return (
-    <View style={styles.accessory}>
-      <View style={styles.fill}>
+    <View style={styles.preview}>
+      <View style={styles.quote}>
         <Quote {...quoteProps} />
         {!isVisibleToCustomer && (
           <Text variant="caption" color="textSecondary">
@@ -39,3 +37,13 @@ export function ReplyPreview({
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  preview: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingTop: 10,
+    paddingLeft: 10
+  },
+  quote: { flex: 1, gap: 4 }
+});

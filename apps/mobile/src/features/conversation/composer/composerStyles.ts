@@ -2,6 +2,9 @@ import { createThemedStyles } from "../../../styles/useTheme";
 
 export const useComposerStyles = createThemedStyles(colors => ({
   composer: {
+    // When the keyboard leaves too little height, the top is clipped and Send stays visible.
+    flexShrink: 1,
+    overflow: "hidden",
     flexDirection: "row",
     alignItems: "flex-end",
     gap: 6,
@@ -15,13 +18,5 @@ export const useComposerStyles = createThemedStyles(colors => ({
     maxHeight: 132,
     paddingHorizontal: 0,
     paddingVertical: 11
-  },
-  /** A row above the input, inside the pill. */
-  accessory: {
-    flexDirection: "row",
-    alignItems: "center",
-    paddingTop: 10,
-    paddingLeft: 14
-  },
-  fill: { flex: 1 }
+  }
 }));
