@@ -1,13 +1,15 @@
 """The widget's page and the endpoints that it calls from its iframe, on this server's origin."""
 
 import asyncio
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Callable
 from contextlib import asynccontextmanager
-from typing import Annotated
+from typing import Annotated, TypeVar
 
-from fastapi import APIRouter, Depends, FastAPI, Header, Path, Request, Response, WebSocket
+from fastapi import APIRouter, FastAPI, Header, Path, Request, Response, WebSocket
+from sqlalchemy.orm import Session
 
 from trato.core.dependencies import DatabaseSession
+from trato.core.transactions import run_transaction
 from trato.messages.schemas import MAX_BODY_LENGTH
 from trato.organizations.models import Organization
 from trato.web.pages import get_client_address, render_page
@@ -19,6 +21,8 @@ from trato.webchat.service import load_web_chat
 from trato.webchat.socket import serve_visitor_socket
 
 WidgetKey = Annotated[str, Path(pattern=r"^[0-9a-f]{24}$")]
+VisitorToken = Annotated[str, Header(alias="X-Visitor-Token")]
+BodyT = TypeVar("BodyT")
 
 
 @asynccontextmanager
@@ -29,17 +33,21 @@ async def _run_notifier(app: FastAPI) -> AsyncIterator[None]:
     listener.cancel()
 
 
-def _authenticate_visitor(
+async def _run_as_visitor(
     request: Request,
-    session: DatabaseSession,
-    widget_key: WidgetKey,
-    x_visitor_token: Annotated[str, Header()] = "",
-) -> visitors.Visitor:
-    address = get_client_address(request)
-    return visitors.authenticate_visitor(session, widget_key, x_visitor_token, address)
+    widget_key: str,
+    token: str,
+    apply_write: Callable[[Session, visitors.Visitor, BodyT], None],
+    body: BodyT,
+) -> None:
+    def call_as_visitor(session: Session) -> None:
+        address = get_client_address(request)
+        apply_write(
+            session, visitors.authenticate_visitor(session, widget_key, token, address), body
+        )
 
+    await run_transaction(request, call_as_visitor)
 
-CurrentVisitor = Annotated[visitors.Visitor, Depends(_authenticate_visitor)]
 
 router = APIRouter(prefix="/webchat/{widget_key}", include_in_schema=False, lifespan=_run_notifier)
 
@@ -62,17 +70,17 @@ def show_chat(request: Request, session: DatabaseSession, widget_key: WidgetKey)
 
 
 @router.post("/messages", status_code=204)
-def send_visitor_message(
-    session: DatabaseSession, visitor: CurrentVisitor, draft: VisitorMessageCreate
+async def send_visitor_message(
+    request: Request, widget_key: WidgetKey, draft: VisitorMessageCreate, token: VisitorToken = ""
 ) -> None:
-    visitors.send_visitor_message(session, visitor, draft)
+    await _run_as_visitor(request, widget_key, token, visitors.send_visitor_message, draft)
 
 
 @router.post("/receipts", status_code=204)
-def report_receipt(
-    session: DatabaseSession, visitor: CurrentVisitor, receipt: VisitorReceipt
+async def report_receipt(
+    request: Request, widget_key: WidgetKey, receipt: VisitorReceipt, token: VisitorToken = ""
 ) -> None:
-    visitors.apply_receipt(session, visitor, receipt)
+    await _run_as_visitor(request, widget_key, token, visitors.apply_receipt, receipt)
 
 
 @router.websocket("/socket")
