@@ -11,10 +11,9 @@ from sqlalchemy.orm import Session
 from dev.accounts import SEEDED_ACCOUNT_IDS, load_account_user
 from dev.sample_media import SAMPLE_FILES
 from trato.channels.models import Channel, ChannelType
-from trato.contacts.identities import CustomerProfile, resolve_contact
+from trato.contacts.identities import CustomerProfile
 from trato.contacts.models import IdentityKind
 from trato.conversations.models import Conversation, ConversationStatus
-from trato.conversations.service import lock_or_create_conversation
 from trato.conversations.summary import refresh_summary
 from trato.conversations.unread import reset_unread_count
 from trato.conversations.visibility import load_viewer_ids
@@ -23,7 +22,7 @@ from trato.core.runtime import get_session_runtime
 from trato.media.files import store_file
 from trato.messages.changes import apply_change
 from trato.messages.details import MessageDetails
-from trato.messages.inbound import store_inbound_message
+from trato.messages.inbound import lock_customer_conversation, store_inbound_message
 from trato.messages.models import (
     ChangeKind,
     Direction,
@@ -75,8 +74,7 @@ def add_thread(session: Session, thread: SeedThread) -> None:
     channel = session.scalars(select(Channel).filter_by(external_id=external_id)).one()
     ended_at = get_current_time().replace(microsecond=0) - timedelta(minutes=thread.age_minutes)
     customer = _build_customer(thread)
-    contact = resolve_contact(session, channel.org_id, customer)
-    conversation = lock_or_create_conversation(session, channel, contact.id, ended_at)
+    conversation = lock_customer_conversation(session, channel, customer, ended_at)
     if thread.assignee_account:
         conversation.assignee_id = load_account_user(session, thread.assignee_account).id
     provider_ids = [f"seed.{uuid4().hex}" for _ in thread.lines]

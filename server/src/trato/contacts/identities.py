@@ -10,7 +10,6 @@ from sqlalchemy.orm import Session
 
 from trato.contacts.events import publish_contact, publish_contact_record
 from trato.contacts.models import Contact, ContactIdentity, IdentityKind
-from trato.core.clock import get_current_time
 from trato.core.records import insert_record
 
 MAX_PROFILE_NAME_LENGTH = 120
@@ -58,25 +57,31 @@ class CustomerProfile:
         return (self.name or "").strip()[:MAX_PROFILE_NAME_LENGTH] or self.placeholder_name
 
 
-def resolve_contact(
-    session: Session, org_id: UUID, customer: CustomerProfile, seen_at: datetime | None = None
-) -> Contact:
-    """Find the contact by identity, then by phone number, or create it; store new identities.
+def match_contact(
+    session: Session, org_id: UUID, customer: CustomerProfile, seen_at: datetime
+) -> Contact | None:
+    """Find the contact by identity, then by phone number, and store its new identities.
 
-    New identities date from `seen_at`, so that those of a late message do not become current.
-    A concurrent creation violates a unique constraint, and the caller's retry finds the contact.
+    They date from `seen_at`, so that those of a late message do not become current.
     """
     contacts_by_kind = _find_contacts_by_identity(session, org_id, customer.identities)
     contact = next(iter(contacts_by_kind.values()), None)
     if contact is None:
         contact = _find_contact_by_phone(session, org_id, customer.phone)
-    if contact is None:
-        contact = Contact(org_id=org_id, name=customer.contact_name, phone=customer.phone)
-        insert_record(session, contact)
-        publish_contact_record(session, contact)
-    else:
+    if contact:
         complete_contact(session, contact, customer)
-    _add_identities(session, contact, customer, contacts_by_kind, seen_at or get_current_time())
+        _add_identities(session, contact, customer, contacts_by_kind, seen_at)
+    return contact
+
+
+def add_customer_contact(
+    session: Session, org_id: UUID, customer: CustomerProfile, seen_at: datetime
+) -> Contact:
+    """A concurrent creation violates a unique constraint, and the caller's retry matches it."""
+    contact = Contact(org_id=org_id, name=customer.contact_name, phone=customer.phone)
+    insert_record(session, contact)
+    publish_contact_record(session, contact)
+    _add_identities(session, contact, customer, {}, seen_at)
     return contact
 
 

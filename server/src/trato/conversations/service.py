@@ -8,6 +8,7 @@ from sqlalchemy.orm import Session
 
 from trato.auth.actor import Actor, ActorParameters
 from trato.channels.models import Channel
+from trato.contacts.models import Contact
 from trato.conversations.events import publish_conversation
 from trato.conversations.models import Conversation
 from trato.conversations.rows import load_conversation_rows, select_conversation_rows
@@ -20,6 +21,7 @@ from trato.conversations.unread import (
 )
 from trato.conversations.visibility import build_visibility_filter, load_viewer_ids
 from trato.core.errors import ConflictError, NotFoundError
+from trato.core.records import insert_record
 from trato.core.rows import ColumnSelect
 from trato.events.publishing import publish_removal
 from trato.notifications.service import notify_assignment
@@ -91,10 +93,28 @@ def lock_or_create_conversation(
 ) -> Conversation:
     if conversation := lock_contact_conversation(session, channel.id, contact_id):
         return conversation
-    key = {"channel_id": channel.id, "contact_id": contact_id}
-    fields = {"org_id": channel.org_id, "channel_type": channel.type, "last_message_at": created_at}
-    session.connection().execute(_INSERT_IF_MISSING, key | fields)
-    return session.scalars(_LOCK_BY_CONTACT, key).one()
+    fields = _get_new_fields(channel, contact_id, created_at)
+    session.connection().execute(_INSERT_IF_MISSING, fields)
+    return session.scalars(_LOCK_BY_CONTACT, fields).one()
+
+
+def add_first_conversation(
+    session: Session, channel: Channel, contact: Contact, created_at: datetime
+) -> Conversation:
+    """`contact` is not committed yet, so no other transaction can create its conversation."""
+    conversation = Conversation(**_get_new_fields(channel, contact.id, created_at), contact=contact)
+    insert_record(session, conversation)
+    return conversation
+
+
+def _get_new_fields(channel: Channel, contact_id: UUID, created_at: datetime) -> dict[str, object]:
+    return {
+        "org_id": channel.org_id,
+        "channel_id": channel.id,
+        "channel_type": channel.type,
+        "contact_id": contact_id,
+        "last_message_at": created_at,
+    }
 
 
 def lock_contact_conversation(

@@ -32,8 +32,7 @@ def set_conversation_status(
         conversation.resolved_sequence = last_sequence or 0
     elif conversation.status == ConversationStatus.CLOSED:
         conversation.resolved_sequence = 0
-    conversation.status = update.status
-    refresh_summary(session, conversation)
+    refresh_summary(session, conversation, update.status)
 
 
 def _has_unseen_message(conversation: Conversation, update: ConversationStatusUpdate) -> bool:

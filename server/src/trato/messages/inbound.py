@@ -7,10 +7,20 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from trato.channels.models import Channel
-from trato.contacts.identities import find_contact, replace_identities, resolve_contact
+from trato.contacts.identities import (
+    CustomerProfile,
+    add_customer_contact,
+    find_contact,
+    match_contact,
+    replace_identities,
+)
 from trato.conversations.models import Conversation, ConversationStatus
 from trato.conversations.profiles import enqueue_profile_fetch
-from trato.conversations.service import lock_contact_conversation, lock_or_create_conversation
+from trato.conversations.service import (
+    add_first_conversation,
+    lock_contact_conversation,
+    lock_or_create_conversation,
+)
 from trato.conversations.summary import refresh_summary
 from trato.conversations.unread import increment_unread_counts
 from trato.core.records import insert_record
@@ -43,15 +53,24 @@ def store_inbound_message(
         return
     # A timestamp in the future would extend the service window and pin the message last.
     created_at = min(inbound.sent_at or received_at, received_at)
-    contact = resolve_contact(session, channel.org_id, inbound.customer, created_at)
-    enqueue_profile_fetch(session, channel, contact, inbound.customer)
-    conversation = lock_or_create_conversation(session, channel, contact.id, created_at)
+    conversation = lock_customer_conversation(session, channel, inbound.customer, created_at)
+    enqueue_profile_fetch(session, channel, conversation.contact, inbound.customer)
     if not inbound.is_echo:
         message = _add_message(session, conversation, inbound, created_at, ConversationStatus.OPEN)
         increment_unread_counts(session, conversation.id)
         notify_inbound_message(session, message)
     elif not reconcile_echo(session, conversation, inbound):
         _add_message(session, conversation, inbound, created_at)
+
+
+def lock_customer_conversation(
+    session: Session, channel: Channel, customer: CustomerProfile, seen_at: datetime
+) -> Conversation:
+    """Lock the customer's conversation, after creating it and its contact if they are missing."""
+    if contact := match_contact(session, channel.org_id, customer, seen_at):
+        return lock_or_create_conversation(session, channel, contact.id, seen_at)
+    contact = add_customer_contact(session, channel.org_id, customer, seen_at)
+    return add_first_conversation(session, channel, contact, seen_at)
 
 
 def apply_identity_change(
