@@ -16,7 +16,7 @@ logger = structlog.get_logger()
 
 
 def send_read_receipt(runtime: Runtime, message_id: UUID) -> None:
-    with runtime.sessions() as session:
+    with runtime.sessions.begin() as session:
         message = session.get(Message, message_id)
         if message is None or message.provider_message_id is None:
             return

@@ -61,6 +61,7 @@ def _execute_prepared_statement(
     """Prepare a statement that has the execution option `prepare`, so that it is planned once.
 
     Set the option only where one plan suits all parameter values, as in a lookup by id.
+    A rollback discards the connection's prepared statements, so a frequent read commits instead.
     Return False to leave the statement to SQLAlchemy.
     """
     if not context.execution_options.get("prepare"):

@@ -85,7 +85,7 @@ class _OrganizationFeed:
             self.read_requested.set()
 
     def _read_pages(self, actors: list[Actor]) -> tuple[dict[UUID, EventPage], set[UUID]]:
-        with self._runtime.sessions() as session:
+        with self._runtime.sessions.begin() as session:
             user_ids = {actor.id for actor in actors}
             pages = read_event_pages(session, self._org_id, user_ids, self.sequence)
             session_ids = {actor.device_session_id for actor in actors}

@@ -49,7 +49,7 @@ async def serve_socket(socket: WebSocket, runtime: Runtime, hub: EventHub) -> No
 
 
 def _authenticate_member(runtime: Runtime, claims: AccessClaims) -> tuple[Actor, int]:
-    with runtime.sessions() as session:
+    with runtime.sessions.begin() as session:
         actor = load_actor(session, claims.sid)
         if not actor.is_active:
             raise UnauthorizedError(f"user {actor.id} has no active membership")
