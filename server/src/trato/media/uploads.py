@@ -3,7 +3,6 @@
 from typing import IO
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
 from sqlalchemy.exc import IntegrityError
 
 from trato.auth.actor import Actor
@@ -12,8 +11,6 @@ from trato.core.records import insert_record
 from trato.core.runtime import Runtime
 from trato.media.files import delete_objects, store_file
 from trato.media.models import Media
-
-_SELECT_MEDIA = select(Media).filter_by(id=bindparam("id")).execution_options(prepare=True)
 
 
 def store_upload(
@@ -25,8 +22,6 @@ def store_upload(
     mime: str | None,
 ) -> Media:
     """Store `source` and commit its row. No connection is held while the file is processed."""
-    if existing := _find_upload(runtime, actor, media_id):
-        return existing
     media = store_file(
         runtime.settings, actor.org_id, source, file_name=file_name, mime=mime, uploader_id=actor.id
     )
@@ -36,15 +31,15 @@ def store_upload(
             insert_record(session, media)
     except IntegrityError:
         delete_objects(runtime.settings, media)
-        if concurrent_upload := _find_upload(runtime, actor, media_id):
-            return concurrent_upload
+        if first_upload := _find_upload(runtime, actor, media_id):
+            return first_upload
         raise
     return media
 
 
 def _find_upload(runtime: Runtime, actor: Actor, media_id: UUID) -> Media | None:
     with runtime.sessions.begin() as session:
-        media = session.scalar(_SELECT_MEDIA, {"id": media_id})
+        media = session.get(Media, media_id)
     if media and media.uploader_id != actor.id:
         raise ConflictError("id_conflict", f"id {media_id} belongs to another record")
     return media
