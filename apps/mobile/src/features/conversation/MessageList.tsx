@@ -68,6 +68,13 @@ export function MessageList({
     else if (seenSequence === null) setSeenSequence(getLastSequence(messages));
   }
 
+  /** A list that mounts at one of its first messages has offset 0, and emits no scroll event. */
+  function trackInitialPosition(): void {
+    const endIndex = listRef.current?.computeVisibleIndices().endIndex;
+    if (anchorIndex >= 0 && endIndex !== messages.length - 1)
+      setSeenSequence(getLastSequence(messages));
+  }
+
   function scrollToLatest(): void {
     void listRef.current?.scrollToEnd({ animated: false });
   }
@@ -131,6 +138,7 @@ export function MessageList({
         ListHeaderComponent={<OlderMessagesStatus thread={thread} />}
         maintainVisibleContentPosition={CHAT_ANCHORING}
         onLayout={handleLayout}
+        onLoad={trackInitialPosition}
         onScroll={trackScroll}
         onScrollBeginDrag={anchor.ignoreUnreadMessages}
         onStartReached={targetId ? undefined : thread.showMore}

@@ -101,6 +101,20 @@ it.each([30, 60])(
   }
 );
 
+it("shows the jump button when a long thread opens at its first message", async () => {
+  const lastMessage = addMessages(30).at(-1);
+  scenario.updateConversation({
+    unread_count: 30,
+    last_message_at: lastMessage.created_at
+  });
+
+  await scenario.openThread();
+
+  expect(
+    await screen.findByLabelText("Ir para a última mensagem")
+  ).toBeOnTheScreen();
+});
+
 it("separates messages by day", async () => {
   scenario.addMessage({ created_at: subDays(new Date(), 1).toISOString() });
   addMessages(2);
