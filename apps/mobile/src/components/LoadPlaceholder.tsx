@@ -13,13 +13,16 @@ interface Props {
   source: Reloadable;
   emptyIcon: IconName;
   emptyText: string;
+  /** Replaces the skeleton where the content is not a list of rows. */
+  loadingIndicator?: ReactElement;
 }
 
 /** What a screen shows when it has no rows: its loading, offline, error or empty state. */
 export function LoadPlaceholder({
   source,
   emptyIcon,
-  emptyText
+  emptyText,
+  loadingIndicator
 }: Props): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
@@ -28,7 +31,7 @@ export function LoadPlaceholder({
     return <EmptyState icon={emptyIcon} text={emptyText} />;
   if (isOffline)
     return <EmptyState icon="cloud-off" text={t("common.offlineEmpty")} />;
-  if (errorCode === null) return <Skeleton />;
+  if (errorCode === null) return loadingIndicator ?? <Skeleton />;
   return (
     <ErrorState
       text={describeError(t, errorCode)}

@@ -1,14 +1,13 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import type { Records } from "@trato/shared/api";
 import { useCallback, useMemo, useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { LoadPlaceholder } from "../../components/LoadPlaceholder";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import type { StackRouteProps } from "../../navigation/routes";
 import { MessageList } from "./MessageList";
 import { MessageMenuSheet } from "./MessageMenuSheet";
 import { ThreadContext, type ThreadScope } from "./threadContext";
+import { ThreadPlaceholder } from "./ThreadPlaceholder";
 import type { ReplyRestriction } from "./useReplyRestriction";
 import { useTargetMessage } from "./useTargetMessage";
 import { useThread } from "./useThread";
@@ -29,7 +28,6 @@ export function Thread({
   now,
   onOpenTemplates
 }: Props): ReactElement {
-  const { t } = useTranslation();
   const { drafts } = useWorkspace();
   const navigation = useNavigation<RouteProps["navigation"]>();
   const targetId = useRoute<RouteProps["route"]>().params.messageId;
@@ -73,11 +71,7 @@ export function Thread({
   return (
     <View style={styles.thread}>
       {thread.items.length === 0 ? (
-        <LoadPlaceholder
-          source={thread}
-          emptyIcon="message-circle"
-          emptyText={t("conversation.empty")}
-        />
+        <ThreadPlaceholder thread={thread} />
       ) : (
         <ThreadContext value={scope}>
           <MessageList

@@ -5,6 +5,7 @@ import { clamp } from "react-native-reanimated";
 import { Icon } from "../../components/ui/Icon";
 import { Text } from "../../components/ui/Text";
 import { Touchable } from "../../components/ui/Touchable";
+import { MAX_COMPACT_FONT_SCALE } from "../../styles/theme";
 import { createThemedStyles } from "../../styles/useTheme";
 import { CancelTransferButton } from "./CancelTransferButton";
 import { describeDownloadFailure } from "./fileDescriptions";
@@ -61,6 +62,7 @@ export function MessageImage({
               <Text
                 variant="caption"
                 color="textSecondary"
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
                 style={styles.failure}
               >
                 {describeDownloadFailure(t, thumbnail.state.errorCode)}
