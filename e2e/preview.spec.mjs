@@ -81,6 +81,16 @@ test("scrolls the board to the stage whose chip is clicked", async ({
   ).toBeInViewport();
 });
 
+test("scrolls the selected inbox filter into view", async ({ page }) => {
+  await openTab(page, "Conversas");
+  const chip = page.getByRole("button", { name: "Sem resposta", exact: true });
+
+  // Unlike click(), this does not scroll.
+  await chip.dispatchEvent("click");
+
+  await expect(chip).toBeInViewport({ ratio: 1 });
+});
+
 test("sends a reply", async ({ page }) => {
   await openTab(page, "Conversas");
   await page.getByRole("button", { name: /^WhatsApp Ana Souza/ }).click();
