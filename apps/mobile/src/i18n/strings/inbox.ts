@@ -75,10 +75,10 @@ export const inbox = defineStrings({
     changeStatus: { open: "Reopen", pending: "Pending", closed: "Resolve" },
     draft: "Draft:",
     wait: {
-      minutes: "for {{count}} min",
-      hours: "for {{count}} h",
-      days_one: "for {{count}} day",
-      days_other: "for {{count}} days"
+      minutes: "{{count}} min ago",
+      hours: "{{count}} h ago",
+      days_one: "{{count}} day ago",
+      days_other: "{{count}} days ago"
     },
     channel: "Channel",
     allChannels: "All channels",
