@@ -5,11 +5,18 @@ import {
   type ReactNode
 } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View
+} from "react-native";
 import { Dialog, Portal } from "react-native-paper";
 import { useRequiredContext } from "../../hooks/useRequiredContext";
 import { Button } from "./Button";
 import { Text } from "./Text";
+
+const MAX_HEIGHT_FRACTION = 0.85;
 
 interface Confirmation {
   title: string;
@@ -35,6 +42,8 @@ export function ConfirmProvider({
 }): ReactElement {
   const { t } = useTranslation();
   const [confirmation, setConfirmation] = useState<Confirmation | null>(null);
+  // On iOS, a percentage would refer to the dialog's own shadow layer instead of the window.
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
   const closeDialog = (): void => setConfirmation(null);
 
   return (
@@ -42,7 +51,7 @@ export function ConfirmProvider({
       {children}
       {confirmation && (
         <Portal>
-          <Dialog visible onDismiss={closeDialog} style={styles.dialog}>
+          <Dialog visible onDismiss={closeDialog} style={{ maxHeight }}>
             <View
               role="alertdialog"
               aria-label={confirmation.title}
@@ -80,7 +89,6 @@ export function ConfirmProvider({
 }
 
 const styles = StyleSheet.create({
-  dialog: { maxHeight: "90%" },
   content: { flexShrink: 1, gap: 8, paddingHorizontal: 24, paddingBottom: 24 },
   texts: { marginBottom: 12 },
   message: { marginTop: 8 }
