@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { GUTTER } from "../../styles/theme";
+import { GUTTER, MAX_COMPACT_FONT_SCALE } from "../../styles/theme";
 import { createThemedStyles } from "../../styles/useTheme";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
@@ -30,6 +30,7 @@ export function SearchField({ label, ...inputProps }: Props): ReactElement {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         maxLength={MAX_QUERY_LENGTH}
         style={[styles.input, isEmpty && styles.emptyInput]}
         {...inputProps}

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { LoadPlaceholder } from "../../components/LoadPlaceholder";
 import { Avatar } from "../../components/ui/Avatar";
+import { EmptyState } from "../../components/ui/EmptyState";
 import { GroupRow } from "../../components/ui/Group";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { CompanyFormSheet } from "../companies/CompanyFormSheet";
@@ -146,6 +147,9 @@ export function AddCardSheet({
         type="company"
         onPress={() => setTypeToCreate("company")}
       />
+      {!isSearchableQuery(text) && (
+        <EmptyState icon="search" text={t("pipeline.addHint")} />
+      )}
     </SearchSheet>
   );
 }

@@ -90,5 +90,5 @@ const styles = StyleSheet.create({
     paddingLeft: GUTTER,
     paddingRight: 4
   },
-  byline: { flex: 1 }
+  byline: { flex: 1, marginVertical: 8 }
 });

@@ -1,6 +1,11 @@
 import { useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View
+} from "react-native";
 import { LoadPlaceholder } from "../../components/LoadPlaceholder";
 import { StackScreen } from "../../components/StackScreen";
 import { IconButton } from "../../components/ui/IconButton";
@@ -24,6 +29,8 @@ import { useSubjectProfile } from "./useSubjectProfile";
 
 const TABS = ["contacts", "notes", "followUps", "history"] as const;
 const TAB_STRIP_INDEX = 1;
+// A header that takes more of the window's height leaves a tab's content out of view.
+const MAX_HEADER_FRACTION = 0.6;
 
 type Tab = (typeof TABS)[number];
 
@@ -36,6 +43,7 @@ export function RecordScreen({
   const [isEditing, setIsEditing] = useState(false);
   const scrollViewRef = useRef<ScrollView>(null);
   const headerHeightRef = useRef(0);
+  const windowHeight = useWindowDimensions().height;
   const { isNameHidden, scrollProps } = useNameVisibility();
   const { source, subject, lead, company, contact, phoneSource } =
     useSubjectProfile(subjectType, subjectId);
@@ -44,10 +52,10 @@ export function RecordScreen({
   const openForm = (): void => setIsEditing(true);
   const closeForm = (): void => setIsEditing(false);
 
-  /** Also scrolls to the tabs: on a small screen, their content starts below its bottom edge. */
   function selectTab(selectedTab: Tab): void {
     setTab(selectedTab);
-    scrollViewRef.current?.scrollTo({ y: headerHeightRef.current });
+    if (headerHeightRef.current > windowHeight * MAX_HEADER_FRACTION)
+      scrollViewRef.current?.scrollTo({ y: headerHeightRef.current });
   }
 
   function renderActions(): ReactElement {

@@ -78,15 +78,15 @@ it("shows the remaining tags on request", async () => {
   expect(screen.getByText("indicação")).toBeOnTheScreen();
 });
 
-it("scrolls past the header when a tab is selected", async () => {
+it("scrolls past a tall header when a tab is selected", async () => {
   await openLead();
   fireEvent(screen.getByRole("heading", { name: lead.name }), "layout", {
-    nativeEvent: { layout: { height: 480 } }
+    nativeEvent: { layout: { height: 900 } }
   });
 
   await pressText("Notas");
 
-  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 480 });
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 900 });
 });
 
 it("adds a card with one tap when there is only one pipeline", async () => {

@@ -37,6 +37,8 @@ export const pipeline = defineStrings({
     lostReasons: ["Preço", "Sem resposta", "Concorrente", "Desistiu"],
     addTitle: "Adicionar ao funil",
     addSearch: "Buscar contato ou empresa",
+    addHint:
+      "O cliente já tem cadastro? Busque por nome, telefone, e-mail ou CNPJ.",
     noMatches: "Nenhum contato ou empresa com esses dados.",
     added: "Cartão adicionado em {{stage}}",
     newLead: "Novo lead",
@@ -90,6 +92,7 @@ export const pipeline = defineStrings({
     lostReasons: ["Price", "No reply", "Competitor", "Gave up"],
     addTitle: "Add to pipeline",
     addSearch: "Search contacts and companies",
+    addHint: "Already a customer? Search by name, phone, e-mail or CNPJ.",
     noMatches: "No contact or company matches.",
     added: "Card added to {{stage}}",
     newLead: "New lead",
