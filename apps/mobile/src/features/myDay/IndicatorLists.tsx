@@ -12,6 +12,7 @@ import { buildRequest } from "../../services/api/requests";
 import { FollowUpDivider, FollowUpRow } from "../followUps/FollowUpRow";
 import { ConversationRow } from "../inbox/ConversationRow";
 import { CARD_ORDER } from "../pipeline/boardRequests";
+import { LoadFailureNotice } from "../records/LoadFailureNotice";
 import type { Indicator } from "./useIndicators";
 import { useOpenFollowUps } from "./useOpenFollowUps";
 import {
@@ -135,6 +136,9 @@ function IndicatorList<Item extends { id: string }>({
           emptyIcon="inbox"
           emptyText={t(`myDay.emptyIndicators.${indicator}`)}
         />
+      }
+      ListFooterComponent={
+        list.items.length > 0 ? <LoadFailureNotice source={list} /> : null
       }
       // Anchoring would hide a record that arrives at the top.
       maintainVisibleContentPosition={{ disabled: true }}

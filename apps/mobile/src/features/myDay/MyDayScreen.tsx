@@ -16,6 +16,7 @@ import { usePullToRefresh } from "../../hooks/usePullToRefresh";
 import { useCurrentUser } from "../../hooks/useWorkspace";
 import { FollowUpDivider, FollowUpRow } from "../followUps/FollowUpRow";
 import { useBoardPrefetch } from "../pipeline/useBoardPrefetch";
+import { LoadFailureNotice } from "../records/LoadFailureNotice";
 import { useSubjectPrefetch } from "../records/useSubjectPrefetch";
 import { IndicatorGrid } from "./IndicatorGrid";
 import { useIndicators } from "./useIndicators";
@@ -44,6 +45,12 @@ export function MyDayScreen(): ReactElement {
     dueBefore: endOfDay(addDays(now, UPCOMING_DAY_COUNT))
   });
   const indicators = useIndicators(scope, now, overdue.items.length);
+  const rows = buildRows(overdue.items, upcoming.items);
+  const followUpSource = {
+    isLoading: overdue.isLoading || upcoming.isLoading,
+    errorCode: overdue.errorCode ?? upcoming.errorCode,
+    reload: reloadScreen
+  };
   const refreshProps = usePullToRefresh(reloadScreen);
   useSubjectPrefetch(overdue.items);
   useSubjectPrefetch(upcoming.items);
@@ -101,7 +108,7 @@ export function MyDayScreen(): ReactElement {
         </ChipRow>
       )}
       <FlashList
-        data={buildRows(overdue.items, upcoming.items)}
+        data={rows}
         keyExtractor={row => (typeof row === "object" ? row.id : row)}
         getItemType={row => typeof row}
         renderItem={renderRow}
@@ -111,14 +118,13 @@ export function MyDayScreen(): ReactElement {
         }
         ListEmptyComponent={
           <LoadPlaceholder
-            source={{
-              isLoading: overdue.isLoading || upcoming.isLoading,
-              errorCode: overdue.errorCode ?? upcoming.errorCode,
-              reload: reloadScreen
-            }}
+            source={followUpSource}
             emptyIcon="calendar-check"
             emptyText={t("myDay.empty")}
           />
+        }
+        ListFooterComponent={
+          rows.length > 0 ? <LoadFailureNotice source={followUpSource} /> : null
         }
         // Anchoring would scroll the indicators away when a row is added at the top.
         maintainVisibleContentPosition={{ disabled: true }}

@@ -134,6 +134,17 @@ it("shows the cached indicators after an offline restart", async () => {
   expect(screen.getByLabelText("7, Conversas não lidas")).toBeOnTheScreen();
 });
 
+it("says that the team's follow-ups may be incomplete offline", async () => {
+  server.records.updateRecord("user", server.userId, { role: "manager" });
+  addFollowUp("Ligar", 2);
+  const device = await renderSignedInApp(server);
+  await device.setNetworkMode("airplane");
+
+  await pressText("Equipe");
+
+  expect(screen.getByText(/^Pode haver mais/)).toBeOnTheScreen();
+});
+
 it("lowers the overdue count when a follow-up is completed offline", async () => {
   setIndicators({ overdue_follow_ups: 60 });
   addFollowUp("Ligar", -2);

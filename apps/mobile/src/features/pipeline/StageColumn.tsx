@@ -10,6 +10,7 @@ import { usePullToRefresh } from "../../hooks/usePullToRefresh";
 import { useSyncedList } from "../../hooks/useSyncedList";
 import { useTheme } from "../../styles/useTheme";
 import { joinDetails } from "../records/formatFields";
+import { LoadFailureNotice } from "../records/LoadFailureNotice";
 import { useSubjectPrefetch } from "../records/useSubjectPrefetch";
 import {
   buildStageCardsRequest,
@@ -53,6 +54,11 @@ export function StageColumn({
     buildStageCardsRequest(stage.id)
   );
   useSubjectPrefetch(cards.items);
+  // The cached count can show that no card is missing, without waiting for the stage's page.
+  const source =
+    total?.card_count === cards.items.length
+      ? { ...cards, isLoading: false, errorCode: null }
+      : cards;
   const refreshProps = usePullToRefresh(() =>
     Promise.all([cards.reload(), onRefresh()])
   );
@@ -97,15 +103,13 @@ export function StageColumn({
         )}
         ListEmptyComponent={
           <LoadPlaceholder
-            // A cached count of zero shows that the stage is empty, without waiting for its page.
-            source={
-              total?.card_count === 0
-                ? { ...cards, isLoading: false, errorCode: null }
-                : cards
-            }
+            source={source}
             emptyIcon="square-kanban"
             emptyText={emptyText}
           />
+        }
+        ListFooterComponent={
+          cards.items.length > 0 ? <LoadFailureNotice source={source} /> : null
         }
         // Anchoring would hide a card that arrives at the top.
         maintainVisibleContentPosition={{ disabled: true }}
