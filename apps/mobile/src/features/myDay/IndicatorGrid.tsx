@@ -7,6 +7,7 @@ import { Icon, type IconName } from "../../components/ui/Icon";
 import { Text } from "../../components/ui/Text";
 import { Touchable } from "../../components/ui/Touchable";
 import { useIsOffline } from "../../hooks/useWorkspace";
+import type { Language } from "../../i18n/defineStrings";
 import { GUTTER, type ColorName } from "../../styles/theme";
 import { createThemedStyles } from "../../styles/useTheme";
 import type { Indicator, Indicators } from "./useIndicators";
@@ -30,8 +31,8 @@ const TILES: Tile[] = [
   { indicator: "overdue_follow_ups", icon: "alarm-clock", color: "danger" },
   { indicator: "won_this_month", icon: "trophy", color: "success" }
 ];
-// Fits the longest word of an indicator's name at a font scale of 1.
-const MIN_TILE_WIDTH = 88;
+// Each fits the longest word of an indicator's name at a font scale of 1.
+const MIN_TILE_WIDTHS: Record<Language, number> = { "pt-BR": 88, en: 106 };
 const MAX_SHORT_COUNT = 999;
 // Fits a five-digit count beside the icon.
 const LONG_COUNT_TILE_WIDTH = 136;
@@ -53,7 +54,7 @@ export function IndicatorGrid({ indicators, scope }: Props): ReactElement {
   // With the gutters, a quarter of the window gives three tiles a row. Large text gives fewer.
   const flexBasis = Math.max(
     hasLongCount ? LONG_COUNT_TILE_WIDTH : width / 4,
-    MIN_TILE_WIDTH * fontScale
+    MIN_TILE_WIDTHS[i18n.language as Language] * fontScale
   );
 
   function renderTile({ indicator, icon, color }: Tile): ReactElement {

@@ -1,5 +1,5 @@
 import type { Records } from "@trato/shared/api";
-import { formatCompactBrlAmount } from "@trato/shared/money";
+import { formatBrlAmount, formatCompactBrlAmount } from "@trato/shared/money";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -52,7 +52,8 @@ export function PipelineSelector({
           style={styles.total}
         >
           {t("pipeline.openTotal", {
-            value: formatCompactBrlAmount(openValueCents)
+            value: formatBrlAmount(openValueCents),
+            compactValue: formatCompactBrlAmount(openValueCents)
           })}
         </Text>
       )}

@@ -12,7 +12,7 @@ export const pipeline = defineStrings({
     cardCount_zero: "Nenhum cartão",
     cardCount_one: "{{count}} cartão",
     cardCount_other: "{{count, number}} cartões",
-    openTotal: "{{value}} em aberto",
+    openTotal: "{{compactValue}} em aberto",
     daysInStage_zero: "Hoje",
     daysInStage_one: "{{count}} dia",
     daysInStage_other: "{{count}} dias",
@@ -68,6 +68,7 @@ export const pipeline = defineStrings({
     cardCount_zero: "No cards",
     cardCount_one: "{{count}} card",
     cardCount_other: "{{count, number}} cards",
+    // In English, the "mil" of compactValue would read as million.
     openTotal: "{{value}} open",
     daysInStage_zero: "Today",
     daysInStage_one: "{{count}} day",
