@@ -58,8 +58,14 @@ function AnswerContent({ exchange, onAsk }: Props): ReactElement {
     );
   }
   if (!answer) return <ProgressLabel text={t("assistant.answering")} />;
-  if (answer.is_redacted)
-    return <Text color="textSecondary">{t("assistant.redacted")}</Text>;
+  if (answer.is_redacted) {
+    return (
+      <>
+        <Text color="textSecondary">{t("assistant.redacted")}</Text>
+        <SuggestedQuestions questions={[text]} onAsk={onAsk} />
+      </>
+    );
+  }
   return (
     <>
       <AnswerText text={answer.text} />

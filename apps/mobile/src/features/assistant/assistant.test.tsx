@@ -2,7 +2,12 @@ import { screen } from "@testing-library/react-native";
 import { saveAssistantMessage } from "../../../dev/fakeServer/routes/assistant";
 import { ConversationScenario } from "../../../test/conversationScenario";
 import { renderSignedInApp } from "../../../test/fakeServerDevice";
-import { fillField, pressLabel, pressText } from "../../../test/interactions";
+import {
+  fillField,
+  pressElement,
+  pressLabel,
+  pressText
+} from "../../../test/interactions";
 
 const ANSWER = "Negócios parados há mais de 14 dias: 0";
 const UNAVAILABLE = "O assistente está indisponível, tente de novo.";
@@ -114,6 +119,15 @@ describe("chat", () => {
     await openAssistant();
 
     expect(await screen.findByText(/você não pode mais ver/)).toBeOnTheScreen();
+  });
+
+  it("asks the question of a redacted answer again with one tap", async () => {
+    saveExchange({ text: "", is_redacted: true });
+    await openAssistant();
+
+    await pressElement(screen.getByRole("button", { name: "quem espera?" }));
+
+    expect(listChatBodies()).toMatchObject([{ text: "quem espera?" }]);
   });
 
   it("shows the upgrade notice when the server answers 403", async () => {

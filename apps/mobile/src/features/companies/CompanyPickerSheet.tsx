@@ -10,6 +10,7 @@ import { buildRequest } from "../../services/api/requests";
 import { CreateRecordRow } from "../records/CreateRecordRow";
 import { formatFields } from "../records/formatFields";
 import { SearchSheet } from "../search/SearchSheet";
+import { SearchStatus } from "../search/SearchStatus";
 import { useRecordSearch } from "../search/useRecordSearch";
 import { CompanyFormSheet } from "./CompanyFormSheet";
 
@@ -79,11 +80,14 @@ export function CompanyPickerSheet({
           onPress={() => onSelect(company.id)}
         />
       ))}
-      {companies.length === 0 && (
+      {isSearching && (
+        <SearchStatus searches={[search]} hasResults={companies.length > 0} />
+      )}
+      {!isSearching && companies.length === 0 && (
         <LoadPlaceholder
-          source={isSearching ? search : suggestions}
+          source={suggestions}
           emptyIcon="building-2"
-          emptyText={t("records.company.notFound")}
+          emptyText={t("records.company.empty")}
         />
       )}
     </SearchSheet>

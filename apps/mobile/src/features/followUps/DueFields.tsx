@@ -130,6 +130,6 @@ function ChipScroller({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  options: { marginHorizontal: -GUTTER, marginBottom: -8 },
+  options: { marginHorizontal: -GUTTER, marginBottom: -4 },
   optionsContent: { gap: 8, paddingHorizontal: GUTTER }
 });

@@ -2,7 +2,6 @@ import type { Records } from "@trato/shared/api";
 import { isSearchableQuery } from "@trato/shared/search";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { LoadPlaceholder } from "../../components/LoadPlaceholder";
 import { Avatar } from "../../components/ui/Avatar";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { GroupRow } from "../../components/ui/Group";
@@ -15,6 +14,7 @@ import { findOrCreateContactLead } from "../records/leadMutations";
 import { getSubject, type Subject } from "../records/subject";
 import { useProfileToast } from "../records/useProfileToast";
 import { SearchSheet } from "../search/SearchSheet";
+import { SearchStatus } from "../search/SearchStatus";
 import { useRecordSearch } from "../search/useRecordSearch";
 import { CreateLeadSheet } from "./CreateLeadSheet";
 import { useAddCard } from "./useAddCard";
@@ -134,14 +134,12 @@ export function AddCardSheet({
       {leads.map(lead =>
         renderMatch("lead", lead, () => addSubject("lead", lead))
       )}
-      {isSearchableQuery(text) &&
-        contacts.length + companies.length + leads.length === 0 && (
-          <LoadPlaceholder
-            source={search}
-            emptyIcon="search-x"
-            emptyText={t("pipeline.noMatches")}
-          />
-        )}
+      {isSearchableQuery(text) && (
+        <SearchStatus
+          searches={[search]}
+          hasResults={contacts.length + companies.length + leads.length > 0}
+        />
+      )}
       <CreateRecordRow type="lead" onPress={() => setTypeToCreate("lead")} />
       <CreateRecordRow
         type="company"

@@ -39,6 +39,16 @@ async function openForm(actionName) {
   await fillField("Nome", "Padaria Nova");
 }
 
+it("says that an offline search covers only the device", async () => {
+  await openBoard();
+  await device.setNetworkMode("airplane");
+  await pressLabel("Adicionar ao funil");
+
+  await fillField("Buscar contato ou empresa", "padaria");
+
+  expect(screen.getByText(/^Nada encontrado neste aparelho/)).toBeOnTheScreen();
+});
+
 it("creates a lead for a contact that has none", async () => {
   const contact = server.records.saveRecord("contact", buildContact());
   await openBoard();

@@ -246,7 +246,7 @@ it("snaps to the server's stage with a toast on a conflict", async () => {
 
   expect(
     screen.getByText(
-      "Outra pessoa alterou o cartão antes: Ana Souza está em Negociação."
+      "Outra pessoa alterou o cartão antes: “Ana Souza” está em “Negociação”."
     )
   ).toBeOnTheScreen();
   expect(getColumn("Negociação").getByText("Ana Souza")).toBeOnTheScreen();

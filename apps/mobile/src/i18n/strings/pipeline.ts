@@ -26,8 +26,8 @@ export const pipeline = defineStrings({
     moveLabel: "Mover {{name}}",
     moved: "Cartão movido para {{stage}}",
     conflict:
-      "Outra pessoa alterou o cartão antes: {{name}} está em {{stage}}.",
-    closingMessage: "{{name}} vai para a etapa {{stage}}.",
+      "Outra pessoa alterou o cartão antes: “{{name}}” está em “{{stage}}”.",
+    closingMessage: "“{{name}}” vai para a etapa “{{stage}}”.",
     wonTitle: "Negócio ganho?",
     wonConfirm: "Marcar como ganho",
     lostTitle: "Negócio perdido?",
@@ -39,11 +39,10 @@ export const pipeline = defineStrings({
     addSearch: "Buscar contato ou empresa",
     addHint:
       "O cliente já tem cadastro? Busque por nome, telefone, e-mail ou CNPJ.",
-    noMatches: "Nenhum contato ou empresa com esses dados.",
     added: "Cartão adicionado em {{stage}}",
     newLead: "Novo lead",
     leadCreated: "Lead criado",
-    contactHasLead: "Este contato já tem o lead {{name}}. Toque para abrir.",
+    contactHasLead: "Este contato já tem o lead “{{name}}”. Toque para abrir.",
     stage: "Etapa",
     value: "Valor",
     noValue: "Sem valor",
@@ -54,7 +53,7 @@ export const pipeline = defineStrings({
     remove: "Remover do funil",
     removeTitle: "Remover do funil?",
     removeMessage:
-      "{{name}} sai deste funil. O cadastro, as notas e os follow-ups continuam salvos.",
+      "“{{name}}” sai deste funil. O cadastro, as notas e os follow-ups continuam salvos.",
     removeConfirm: "Remover"
   },
   en: {
@@ -82,8 +81,9 @@ export const pipeline = defineStrings({
     move: "Move",
     moveLabel: "Move {{name}}",
     moved: "Card moved to {{stage}}",
-    conflict: "Someone else changed the card first: {{name}} is in {{stage}}.",
-    closingMessage: "{{name}} will move to {{stage}}.",
+    conflict:
+      "Someone else changed the card first: “{{name}}” is in “{{stage}}”.",
+    closingMessage: "“{{name}}” will move to “{{stage}}”.",
     wonTitle: "Deal won?",
     wonConfirm: "Mark as won",
     lostTitle: "Deal lost?",
@@ -94,11 +94,11 @@ export const pipeline = defineStrings({
     addTitle: "Add to pipeline",
     addSearch: "Search contacts and companies",
     addHint: "Already a customer? Search by name, phone, e-mail or CNPJ.",
-    noMatches: "No contact or company matches.",
     added: "Card added to {{stage}}",
     newLead: "New lead",
     leadCreated: "Lead created",
-    contactHasLead: "This contact already has the lead {{name}}. Tap to open.",
+    contactHasLead:
+      "This contact already has the lead “{{name}}”. Tap to open.",
     stage: "Stage",
     value: "Value",
     noValue: "No value",
@@ -109,7 +109,7 @@ export const pipeline = defineStrings({
     remove: "Remove from pipeline",
     removeTitle: "Remove from pipeline?",
     removeMessage:
-      "{{name}} leaves this pipeline. Its record, notes and follow-ups are kept.",
+      "“{{name}}” leaves this pipeline. Its record, notes and follow-ups are kept.",
     removeConfirm: "Remove"
   }
 });

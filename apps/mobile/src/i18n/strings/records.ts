@@ -33,7 +33,7 @@ export const records = defineStrings({
       search: "Buscar empresa",
       none: "Sem empresa",
       notCached: "Empresa atual",
-      notFound: "Nenhuma empresa encontrada."
+      empty: "Nenhuma empresa cadastrada ainda."
     },
     lead: {
       plural: "Leads",
@@ -152,7 +152,7 @@ export const records = defineStrings({
       search: "Search companies",
       none: "No company",
       notCached: "Current company",
-      notFound: "No companies found."
+      empty: "No companies yet."
     },
     lead: {
       plural: "Leads",
