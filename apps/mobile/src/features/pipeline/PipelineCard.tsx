@@ -55,6 +55,8 @@ export const PipelineCard = memo(function PipelineCard({
           <Text
             variant="detail"
             color={card.value_cents > 0 ? "text" : "textTertiary"}
+            numberOfLines={1}
+            adjustsFontSizeToFit
           >
             {formatCardValue(t, card)}
           </Text>

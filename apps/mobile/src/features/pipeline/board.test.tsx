@@ -90,6 +90,15 @@ it("says that a card has no value instead of showing zero", async () => {
   expect(getColumn("Novo").getByText("Sem valor")).toBeOnTheScreen();
 });
 
+it("shrinks a card's value instead of wrapping between its digits", async () => {
+  await renderBoard();
+
+  expect(screen.getByText("R$ 1.234,56").props).toMatchObject({
+    numberOfLines: 1,
+    adjustsFontSizeToFit: true
+  });
+});
+
 it("scrolls to the stage whose chip is tapped", async () => {
   await renderBoard();
 
