@@ -49,7 +49,6 @@ export function PipelineSelector({
           variant="caption"
           color="textSecondary"
           maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-          style={styles.total}
         >
           {t("pipeline.openTotal", {
             value: formatBrlAmount(openValueCents),
@@ -82,6 +81,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER
   },
   button: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: 4 },
-  name: { flexShrink: 1 },
-  total: { flexShrink: 0 }
+  name: { flexShrink: 1 }
 });
