@@ -133,3 +133,14 @@ test("asks before a sheet discards what was typed", async ({ page }) => {
     page.getByRole("alertdialog", { name: "Sair sem salvar?" })
   ).toBeInViewport({ ratio: 1 });
 });
+
+test("focuses the first invalid field of a sheet's form", async ({ page }) => {
+  await openTab(page, "Funil");
+  await page.getByLabel("Adicionar ao funil").click();
+  await page.getByText("Nova empresa").click();
+  await page.getByLabel("CNPJ").fill("123");
+
+  await page.getByRole("button", { name: "Salvar" }).click();
+
+  await expect(page.getByLabel("Nome", { exact: true })).toBeFocused();
+});

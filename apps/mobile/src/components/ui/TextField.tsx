@@ -35,14 +35,19 @@ export function TextField<Values extends FieldValues, Output>({
   ...inputProps
 }: Props<Values, Output>): ReactElement {
   const fieldStyles = useFieldStyles();
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState
+  } = useController({ control, name });
   return (
     <FieldFrame label={label} errorMessage={fieldState.error?.message}>
       <TextInput
+        // A failed submit focuses the first invalid field, which scrolls it into view.
+        ref={ref}
         aria-label={label}
-        value={field.value}
-        onChangeText={field.onChange}
-        onBlur={field.onBlur}
+        value={value}
+        onChangeText={onChange}
+        onBlur={onBlur}
         {...(isWrapped && WRAPPED_INPUT_PROPS)}
         {...inputProps}
         style={[

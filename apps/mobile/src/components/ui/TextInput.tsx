@@ -1,5 +1,10 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
-import { useContext, type ReactElement, type Ref } from "react";
+import {
+  useContext,
+  type ComponentProps,
+  type ReactElement,
+  type Ref
+} from "react";
 import {
   Platform,
   TextInput as NativeTextInput,
@@ -10,7 +15,6 @@ import { createThemedStyles, useTheme } from "../../styles/useTheme";
 import { IsInSheetContext } from "./Sheet";
 
 interface Props extends TextInputProps {
-  /** Set only outside a sheet. */
   ref?: Ref<NativeTextInput>;
 }
 
@@ -26,7 +30,11 @@ export function TextInput({ ref, style, ...inputProps }: Props): ReactElement {
     style: [useStyles().input, style]
   };
   return useContext(IsInSheetContext) ? (
-    <BottomSheetTextInput {...themedProps} />
+    <BottomSheetTextInput
+      // Its type is gesture-handler's wrapper, which forwards the native input.
+      ref={ref as ComponentProps<typeof BottomSheetTextInput>["ref"]}
+      {...themedProps}
+    />
   ) : (
     <NativeTextInput ref={ref} {...themedProps} />
   );
