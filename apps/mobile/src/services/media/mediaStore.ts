@@ -167,7 +167,7 @@ export class MediaStore {
     if (!url) throw new Error(`media ${media.id} has no ${variant} URL`);
     const directory = this.buildDirectory(media.id, variant);
     const temporaryPath = `${directory}/.partial`;
-    const path = `${directory}/${isOriginal ? sanitizeFileName(media.fileName) : "thumbnail.webp"}`;
+    const path = `${directory}/${isOriginal ? sanitizeFileName(media.fileName) : "thumbnail.jpg"}`;
     const onProgress = (byteCount: number): void =>
       this.fileStates.setState({
         [buildKey(media.id, variant)]: {
