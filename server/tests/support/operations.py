@@ -22,7 +22,10 @@ _VALUES_BY_TYPE = {
 }
 # What a valid request needs beyond its schema, by operation id.
 _EXTRA_FIELDS = {"send_message": ["media_id"]}
-_ID_NAMES = {"start_conversation": {"contact_id": "contact_without_conversation_id"}}
+_ID_NAMES = {
+    "start_conversation": {"contact_id": "contact_without_conversation_id"},
+    "get_subject_profiles": {"ids": "lead_id"},
+}
 
 
 @dataclass(frozen=True)

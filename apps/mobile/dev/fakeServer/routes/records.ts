@@ -149,6 +149,23 @@ export function addRecordRoutes({ http, records, userId }: FakeServer): void {
     records.updateRecord("lead", path.lead_id, incrementVersion(body))
   );
 
+  http.setRoute("get", "/subjects", ({ query: { ids } }) => {
+    const leads = records
+      .listRecords("lead")
+      .filter(({ id }) => ids.includes(id));
+    const allIds = [
+      ...ids,
+      ...leads.flatMap(lead => [lead.contact_id, lead.company_id])
+    ];
+    const isRequested = ({ id }: { id: string }): boolean =>
+      allIds.includes(id);
+    return {
+      leads,
+      companies: records.listRecords("company").filter(isRequested),
+      contacts: records.listRecords("contact").filter(isRequested)
+    };
+  });
+
   http.setRoute("get", "/notes", ({ query }) =>
     buildFilteredPage(records.listRecords("note").reverse(), query)
   );

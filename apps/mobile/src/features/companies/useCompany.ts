@@ -3,7 +3,7 @@ import {
   useSyncedRecord,
   type SyncedRecord
 } from "../../hooks/useSyncedRecord";
-import { buildCompanyRequest } from "../records/profileRequests";
+import { buildRequest } from "../../services/api/requests";
 
 export function useCompany(
   companyId: string | null | undefined
@@ -11,6 +11,8 @@ export function useCompany(
   return useSyncedRecord(
     "company",
     companyId,
-    buildCompanyRequest(companyId ?? "")
+    buildRequest("get", "/companies/{company_id}", {
+      path: { company_id: companyId ?? "" }
+    })
   );
 }

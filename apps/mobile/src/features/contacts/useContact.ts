@@ -8,7 +8,6 @@ import {
 } from "../../hooks/useSyncedRecord";
 import { useWorkspace } from "../../hooks/useWorkspace";
 import { buildRequest } from "../../services/api/requests";
-import { buildContactRequest } from "../records/profileRequests";
 import { buildConversationsQuery } from "./contactQueries";
 
 /** Until the contact itself is cached, returns the copy that one of its conversations embeds. */
@@ -31,7 +30,9 @@ export function useContact(
   const source = useSyncedRecord(
     "contact",
     contactId,
-    buildContactRequest(contactId ?? "")
+    buildRequest("get", "/contacts/{contact_id}", {
+      path: { contact_id: contactId ?? "" }
+    })
   );
   return { ...source, record: useCachedContact(contactId) };
 }

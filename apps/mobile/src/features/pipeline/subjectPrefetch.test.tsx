@@ -70,5 +70,5 @@ it("requests a subject only once", async () => {
 
   await openBoard();
 
-  expect(server.http.listRequests("get", "/leads/{lead_id}")).toHaveLength(1);
+  expect(server.http.listRequests("get", "/subjects")).toHaveLength(1);
 });

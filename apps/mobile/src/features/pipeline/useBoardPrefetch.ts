@@ -20,7 +20,7 @@ export function useBoardPrefetch(): void {
   );
 }
 
-/** Fetches the totals, the first page of each stage, and their subjects, the user's own first. */
+/** Fetches the totals, the first page of each stage, and their subjects. */
 async function fetchBoard(
   workspace: Workspace,
   pipeline: Records["pipeline"]
@@ -39,10 +39,8 @@ async function fetchBoard(
       )
     )
   ]);
-  const cards = pages.flatMap(page => page.items);
-  const userId = workspace.getUser().id;
-  await cacheSubjects(workspace, [
-    ...cards.filter(card => card.owner_id === userId),
-    ...cards.filter(card => card.owner_id !== userId)
-  ]);
+  await cacheSubjects(
+    workspace,
+    pages.flatMap(page => page.items)
+  );
 }

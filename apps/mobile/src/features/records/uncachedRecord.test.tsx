@@ -8,9 +8,6 @@ import {
 import { renderSignedInApp } from "../../../test/fakeServerDevice";
 import { fillField, pressText } from "../../../test/interactions";
 
-const LEAD_PATH = "/leads/{lead_id}";
-const CONTACT_PATH = "/contacts/{contact_id}";
-
 let server, lead;
 
 beforeEach(() => {
@@ -30,9 +27,9 @@ beforeEach(() => {
   );
 });
 
-/** Opens the lead from My Day, offline, after the prefetch of `failedPath` failed. */
-async function openLeadOffline(failedPath = LEAD_PATH) {
-  server.http.injectFaults("get", failedPath, [{ status: 500 }]);
+/** Opens the lead from My Day, offline, after its prefetch failed. */
+async function openLeadOffline() {
+  server.http.injectFaults("get", "/subjects", [{ status: 500 }]);
   const device = await renderSignedInApp(server);
   await device.setNetworkMode("airplane");
   await pressText("Enviar proposta");
@@ -46,16 +43,13 @@ async function addNote(body) {
   await pressText("Salvar");
 }
 
-it.each([LEAD_PATH, CONTACT_PATH])(
-  "says that the phone number is not on the device without %s",
-  async failedPath => {
-    await openLeadOffline(failedPath);
+it("says that the phone number is not on the device", async () => {
+  await openLeadOffline();
 
-    expect(
-      screen.getByText(/^O telefone e o e-mail ainda não/)
-    ).toBeOnTheScreen();
-  }
-);
+  expect(
+    screen.getByText(/^O telefone e o e-mail ainda não/)
+  ).toBeOnTheScreen();
+});
 
 it("enables Call after reconnecting", async () => {
   const device = await openLeadOffline();

@@ -4,9 +4,9 @@ import {
   useSyncedRecord,
   type SyncedRecord
 } from "../../hooks/useSyncedRecord";
+import { buildRequest } from "../../services/api/requests";
 import { useCompany } from "../companies/useCompany";
 import { useContact } from "../contacts/useContact";
-import { buildLeadRequest } from "./profileRequests";
 import { buildSubjectFilter, type Subject } from "./subject";
 
 interface SubjectProfile {
@@ -30,7 +30,7 @@ export function useSubjectProfile(
   const leadSource = useSyncedRecord(
     "lead",
     isLead ? id : null,
-    buildLeadRequest(id)
+    buildRequest("get", "/leads/{lead_id}", { path: { lead_id: id } })
   );
   const lead = leadSource.record;
   const companySource = useCompany(isLead ? lead?.company_id : id);

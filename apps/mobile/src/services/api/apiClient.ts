@@ -20,6 +20,8 @@ export class ApiClient {
         method: request.method,
         url: request.url,
         params: request.query,
+        // Repeats the name of an array parameter, without brackets.
+        paramsSerializer: { indexes: null },
         data: request.body,
         ...config,
         headers: { ...config.headers, Authorization: `Bearer ${accessToken}` }

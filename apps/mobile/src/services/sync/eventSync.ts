@@ -22,7 +22,6 @@ export type RecordGroups = { [Type in RecordType]?: Records[Type][] };
 export class EventSync {
   /** Counts the times that the cache was emptied. Screens load their records again after each. */
   readonly resetCount = createStore<number>(() => 0);
-  private lastPrefetch: Promise<unknown> = Promise.resolve();
 
   /** `getAccessScope` returns a value that changes when the user may see different records. */
   constructor(
@@ -43,24 +42,6 @@ export class EventSync {
       this.cache.storeSnapshots(buildSnapshots(selectRecords(data), sequence));
     }
     return data;
-  }
-
-  /**
-   * Returns the cached record, which events keep current, or else fetches it with `request`. Calls
-   * run one at a time, which leaves a slow connection to the screen's own requests.
-   */
-  prefetchRecord<Type extends RecordType>(
-    recordType: Type,
-    id: string,
-    request: ApiRequest<Records[Type]>
-  ): Promise<Records[Type]> {
-    const prefetch = this.lastPrefetch.then(
-      () =>
-        this.cache.getRecord(recordType, id) ??
-        this.fetchRecords(request, record => ({ [recordType]: [record] }))
-    );
-    this.lastPrefetch = prefetch.catch(() => undefined);
-    return prefetch;
   }
 
   /** Applies a page from the socket, after the events that are missing before it. */
