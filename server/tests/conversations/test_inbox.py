@@ -22,6 +22,10 @@ def test_manager_sees_every_conversation_newest_first(manager, ids):
     assert manager.list_ids("/conversations") == [ids.unassigned, ids.own, ids.colleagues]
 
 
+def test_listed_conversation_equals_the_one_fetched_by_id(agent, ids):
+    assert agent.list_items("/conversations", filter="mine") == [agent.get_conversation(ids.own)]
+
+
 def test_agent_sees_own_and_unassigned_conversations(agent, ids):
     assert agent.list_ids("/conversations") == [ids.unassigned, ids.own]
 

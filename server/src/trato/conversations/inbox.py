@@ -8,10 +8,10 @@ from sqlalchemy.orm import Session
 from trato.auth.actor import Actor, ActorParameters
 from trato.conversations.models import Conversation, ConversationStatus, UnreadCounter
 from trato.conversations.rows import load_conversation_rows, select_conversation_rows
-from trato.conversations.schemas import ConversationOut, InboxFilter, InboxQuery
+from trato.conversations.schemas import InboxFilter, InboxQuery
 from trato.conversations.visibility import build_unread_filter
 from trato.core.pagination import Keyset, Page
-from trato.core.rows import ColumnSelect
+from trato.core.rows import ColumnSelect, RowDict
 from trato.users.models import Role
 
 NEWEST_FIRST = Keyset((Conversation.last_message_at, Conversation.id), is_descending=True)
@@ -21,7 +21,7 @@ _NEWEST_UNREAD_FIRST = Keyset(
 _LONGEST_WAIT_FIRST = Keyset((Conversation.unanswered_since, Conversation.id))
 
 
-def list_conversations(session: Session, actor: Actor, query: InboxQuery) -> Page[ConversationOut]:
+def list_conversations(session: Session, actor: Actor, query: InboxQuery) -> Page[RowDict]:
     keyset = _get_keyset(query.filter)
     statement = _select_page(
         actor.role,

@@ -14,18 +14,18 @@ from trato.conversations.schemas import (
     InboxQuery,
     ReadMarker,
 )
-from trato.core.pagination import Page
+from trato.core.pagination import Page, RowPageResponse
 from trato.idempotency.keys import IdempotencyKeyHeader, claim_idempotency_key
 
 router = APIRouter(prefix="/conversations", tags=["conversations"])
 
 
-@router.get("")
+@router.get("", response_model=Page[ConversationOut])
 @run_as_member
 def list_conversations(
     session: Session, actor: Actor, query: Annotated[InboxQuery, Query()]
-) -> Page[ConversationOut]:
-    return inbox.list_conversations(session, actor, query)
+) -> RowPageResponse:
+    return RowPageResponse(inbox.list_conversations(session, actor, query))
 
 
 @router.get("/{conversation_id}")

@@ -11,7 +11,7 @@ from trato.contacts.schemas import ContactOut
 from trato.conversations.models import Conversation, UnreadCounter
 from trato.conversations.schemas import ConversationOut
 from trato.conversations.visibility import build_visibility_filter
-from trato.core.rows import ColumnSelect, fetch_rows, list_schema_columns, validate_rows
+from trato.core.rows import ColumnSelect, RowDict, fetch_rows, list_schema_columns
 from trato.users.models import Role
 
 _CONVERSATION_COLUMNS = list_schema_columns(Conversation, ConversationOut)
@@ -44,11 +44,12 @@ def select_conversation_rows(role: Role) -> ColumnSelect:
 
 def load_conversation_rows(
     session: Session, statement: ColumnSelect, parameters: dict[str, Any]
-) -> list[ConversationOut]:
+) -> list[RowDict]:
+    """Return the fields of a ConversationOut for each row."""
     conversations = []
     contact_index = len(_CONVERSATION_KEYS)
     for row in fetch_rows(session, statement, parameters).all():
         fields = dict(zip(_CONVERSATION_KEYS, row[:contact_index], strict=True))
         fields["contact"] = dict(zip(_CONTACT_KEYS, row[contact_index:], strict=True))
         conversations.append(fields)
-    return validate_rows(ConversationOut, conversations)
+    return conversations

@@ -63,7 +63,7 @@ def find_conversation(
 ) -> ConversationOut | None:
     parameters = actor.get_parameters() | {"id": conversation_id}
     items = load_conversation_rows(session, _select_visible_row(actor.role), parameters)
-    return items[0] if items else None
+    return ConversationOut.model_validate(items[0]) if items else None
 
 
 def get_conversation(session: Session, actor: Actor, conversation_id: UUID) -> ConversationOut:

@@ -7,12 +7,15 @@ from datetime import datetime
 from typing import Annotated, Any, Generic, TypeVar
 from uuid import UUID
 
+import orjson
+from fastapi.responses import JSONResponse
 from pydantic import BaseModel, Field, TypeAdapter
 from pydantic_core import to_json
 from sqlalchemy import Integer, Label, Select, bindparam, tuple_
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from trato.core.errors import InvalidFieldError
+from trato.core.rows import RowDict
 from trato.core.schemas import BigInt, InputTime, OutputSchema
 
 MAX_PAGE_SIZE = 200
@@ -45,9 +48,16 @@ class Page(OutputSchema, Generic[ItemT]):
     next_cursor: str | None = None
 
 
+class RowPageResponse(JSONResponse):
+    """Writes a page of rows as Pydantic would, in a sixth of the time, without validating them."""
+
+    def render(self, content: Page[RowDict]) -> bytes:
+        return orjson.dumps(dict(content), option=orjson.OPT_UTC_Z)
+
+
 @dataclass(frozen=True)
 class Keyset:
-    """A unique sort order. Each item of a page has an attribute named after each column."""
+    """A unique sort order. Each item of a page has a field named after each column."""
 
     columns: tuple[InstrumentedAttribute[Any] | Label[Any], ...]
     is_descending: bool = False
@@ -88,8 +98,8 @@ class Keyset:
             next_cursor=self._encode_cursor(page_items[-1]) if has_next_page else None,
         )
 
-    def _encode_cursor(self, item: object) -> str:
-        values = [getattr(item, column.name) for column in self.columns]
+    def _encode_cursor(self, item: Any) -> str:
+        values = [dict(item)[column.name] for column in self.columns]
         return base64.urlsafe_b64encode(to_json(values)).decode()
 
     def _decode_cursor(self, cursor: str) -> dict[str, Any]:

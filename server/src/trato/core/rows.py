@@ -11,6 +11,7 @@ from sqlalchemy.orm import InstrumentedAttribute, Session
 from trato.core.orm import Base
 
 ColumnSelect = Select[*tuple[Any, ...]]
+RowDict = dict[str, Any]
 SchemaT = TypeVar("SchemaT", bound=BaseModel)
 
 
@@ -31,7 +32,7 @@ def fetch_rows(
 
 def fetch_dicts(
     session: Session, statement: ColumnSelect, parameters: Mapping[str, Any] | None = None
-) -> list[dict[str, Any]]:
+) -> list[RowDict]:
     # Pydantic reads a dict faster than a Row or a RowMapping.
     result = fetch_rows(session, statement, parameters)
     keys = list(result.keys())

@@ -6,7 +6,7 @@ from sqlalchemy.orm import Session
 from trato.auth.actor import Actor
 from trato.auth.endpoints import run_as_member
 from trato.conversations.schemas import ConversationOut
-from trato.core.pagination import Page
+from trato.core.pagination import Page, RowPageResponse
 from trato.indicators import service
 from trato.indicators.schemas import IndicatorConversationQuery, IndicatorScope, IndicatorsOut
 
@@ -22,10 +22,10 @@ def get_indicators(
     return service.get_indicators(session, actor, scope)
 
 
-@router.get("/conversations")
+@router.get("/conversations", response_model=Page[ConversationOut])
 @run_as_member
 def list_indicator_conversations(
     session: Session, actor: Actor, query: Annotated[IndicatorConversationQuery, Query()]
-) -> Page[ConversationOut]:
+) -> RowPageResponse:
     """The conversations that an indicator counts, newest first."""
-    return service.list_indicator_conversations(session, actor, query)
+    return RowPageResponse(service.list_indicator_conversations(session, actor, query))

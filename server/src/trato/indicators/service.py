@@ -23,11 +23,10 @@ from trato.conversations.rows import (
     load_conversation_rows,
     select_conversation_rows,
 )
-from trato.conversations.schemas import ConversationOut
 from trato.conversations.visibility import build_unread_filter, build_visibility_filter
 from trato.core.clock import get_current_time
 from trato.core.pagination import Page
-from trato.core.rows import ColumnSelect, fetch_rows
+from trato.core.rows import ColumnSelect, RowDict, fetch_rows
 from trato.follow_ups.models import FollowUp
 from trato.follow_ups.overdue import build_overdue_filter
 from trato.indicators.schemas import (
@@ -51,7 +50,7 @@ def get_indicators(session: Session, actor: Actor, scope: IndicatorScope) -> Ind
 
 def list_indicator_conversations(
     session: Session, actor: Actor, query: IndicatorConversationQuery
-) -> Page[ConversationOut]:
+) -> Page[RowDict]:
     _require_scope_access(actor, query.scope)
     statement = select_conversation_rows(actor.role).where(_build_open_filter(query.scope))
     if query.indicator == ConversationIndicator.UNANSWERED:
