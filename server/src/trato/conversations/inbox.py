@@ -15,7 +15,7 @@ from trato.core.rows import ColumnSelect, RowDict
 from trato.users.models import Role
 
 NEWEST_FIRST = Keyset((Conversation.last_message_at, Conversation.id), is_descending=True)
-_NEWEST_UNREAD_FIRST = Keyset(
+NEWEST_UNREAD_FIRST = Keyset(
     (UnreadCounter.last_message_at, UnreadCounter.conversation_id.label("id")), is_descending=True
 )
 _LONGEST_WAIT_FIRST = Keyset((Conversation.unanswered_since, Conversation.id))
@@ -40,7 +40,7 @@ def list_conversations(session: Session, actor: Actor, query: InboxQuery) -> Pag
 def _get_keyset(inbox_filter: InboxFilter) -> Keyset:
     match inbox_filter:
         case InboxFilter.UNREAD:
-            return _NEWEST_UNREAD_FIRST
+            return NEWEST_UNREAD_FIRST
         case InboxFilter.UNANSWERED:
             return _LONGEST_WAIT_FIRST
         case _:

@@ -17,7 +17,7 @@ from sqlalchemy.orm import Session
 from trato.auth.actor import Actor, ActorParameters
 from trato.cards.models import Card
 from trato.cards.won import build_won_filter, get_month_start
-from trato.conversations.inbox import NEWEST_FIRST
+from trato.conversations.inbox import NEWEST_FIRST, NEWEST_UNREAD_FIRST
 from trato.conversations.models import Conversation, ConversationStatus, UnreadCounter
 from trato.conversations.rows import (
     load_conversation_rows,
@@ -52,17 +52,21 @@ def list_indicator_conversations(
     session: Session, actor: Actor, query: IndicatorConversationQuery
 ) -> Page[RowDict]:
     _require_scope_access(actor, query.scope)
-    statement = select_conversation_rows(actor.role).where(_build_open_filter(query.scope))
-    if query.indicator == ConversationIndicator.UNANSWERED:
-        statement = statement.where(_IS_UNANSWERED)
+    statement = select_conversation_rows(actor.role)
     if query.indicator == ConversationIndicator.UNREAD:
-        unread_ids = select(UnreadCounter.conversation_id).where(
-            _build_open_unread_filter(actor.role, query.scope)
-        )
-        statement = statement.where(Conversation.id.in_(unread_ids))
-    page_statement = NEWEST_FIRST.restrict_to_page(statement, query)
+        keyset = NEWEST_UNREAD_FIRST
+        statement = statement.join(
+            UnreadCounter, UnreadCounter.conversation_id == Conversation.id
+        ).where(_build_open_unread_filter(actor.role, query.scope))
+    else:
+        keyset = NEWEST_FIRST
+        statement = statement.where(_build_open_filter(query.scope))
+    if query.indicator == ConversationIndicator.UNANSWERED:
+        # IS TRUE matches no index, so PostgreSQL reads in list order instead of sorting.
+        statement = statement.where(_IS_UNANSWERED.is_(True))
+    page_statement = keyset.restrict_to_page(statement, query)
     items = load_conversation_rows(session, page_statement, _get_parameters(actor))
-    return NEWEST_FIRST.build_page(items, query)
+    return keyset.build_page(items, query)
 
 
 def _require_scope_access(actor: Actor, scope: IndicatorScope) -> None:
@@ -81,9 +85,6 @@ def _get_parameters(actor: Actor) -> dict[str, Any]:
 
 @cache
 def _select_counts(role: Role, scope: IndicatorScope) -> ColumnSelect:
-    open_count = select(func.count()).where(
-        build_visibility_filter(ActorParameters(role)), _build_open_filter(scope)
-    )
     unread_count = select(func.count()).where(_build_open_unread_filter(role, scope))
     overdue_count = select(func.count()).where(
         FollowUp.org_id == ActorParameters.org_id,
@@ -95,12 +96,12 @@ def _select_counts(role: Role, scope: IndicatorScope) -> ColumnSelect:
         _build_scope_filter(scope, Card.owner_id),
     )
     return select(
-        open_count.label(ConversationIndicator.OPEN),
+        func.count().label(ConversationIndicator.OPEN),
         unread_count.label(ConversationIndicator.UNREAD),
-        open_count.where(_IS_UNANSWERED).label(ConversationIndicator.UNANSWERED),
+        func.count().filter(_IS_UNANSWERED).label(ConversationIndicator.UNANSWERED),
         overdue_count.label("overdue_follow_ups"),
         won_count.label("won_this_month"),
-    )
+    ).where(build_visibility_filter(ActorParameters(role)), _build_open_filter(scope))
 
 
 def _build_open_filter(

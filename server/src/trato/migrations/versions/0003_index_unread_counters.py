@@ -13,6 +13,9 @@ _IS_CLOSED = "status = 'closed'"
 def upgrade() -> None:
     _copy_conversation_columns()
     _create_copy_trigger()
+    # A count reads the table's pages that changed since the last vacuum, instead of only an index.
+    for table_name in ["conversations", "unread_counters"]:
+        op.execute(f"ALTER TABLE {table_name} SET (autovacuum_vacuum_scale_factor = 0.002)")
     op.create_index(
         "ix_conversations_indicators",
         "conversations",
