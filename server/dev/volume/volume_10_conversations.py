@@ -22,7 +22,9 @@ from trato.providers.messenger.customers import IDENTITY_KINDS
 Row = dict[str, Any]
 
 # One channel is rare, as is the pending status, so that a filter without an index is slow.
-CHANNEL_WEIGHTS = {ChannelType.WHATSAPP: 12, ChannelType.MESSENGER: 0.02}
+# It has the same number of conversations at each size, so that its pages are comparable.
+RARE_CHANNEL_CONVERSATION_COUNT = 150
+CHANNEL_WEIGHTS = {ChannelType.WHATSAPP: 12, ChannelType.MESSENGER: 0}
 PENDING_FRACTION = 0.025
 PRODUCTS = ["cozinha", "guarda-roupa", "painel", "mesa", "armário", "estante", "closet", "balcão"]
 SENTENCES = [
@@ -48,18 +50,22 @@ def add_rows(session: Session, org_id: UUID, conversation_count: int, random: Ra
     ]
     channels = session.scalars(select(Channel).where(Channel.org_id == org_id)).all()
     channel_weights = [CHANNEL_WEIGHTS.get(item.type, 1) for item in channels]
+    contact_channels = random.choices(channels, channel_weights, k=conversation_count)
+    rare_channel = next(item for item in channels if item.type == ChannelType.MESSENGER)
+    for index in random.sample(range(conversation_count), RARE_CHANNEL_CONVERSATION_COUNT):
+        contact_channels[index] = rare_channel
     user_ids = [
         load_account_user(session, name).id for name in ["manager", "agent", "second-agent"]
     ]
     conversations = [
         _generate_conversation(
             contact,
-            random.choices(channels, channel_weights)[0],
+            channel,
             random.choice([None, *user_ids]),
             random.choice(bodies),
             random,
         )
-        for contact in contacts
+        for contact, channel in zip(contacts, contact_channels, strict=True)
     ]
     copy_rows(session, Contact, contacts)
     copy_rows(session, ContactIdentity, _generate_identities(conversations))
