@@ -2,14 +2,17 @@
 
 from functools import cache
 
-from sqlalchemy import ColumnElement, bindparam, true
+from sqlalchemy import bindparam
 from sqlalchemy.orm import Session
 
 from trato.auth.actor import Actor, ActorParameters
 from trato.conversations.models import Conversation, ConversationStatus, UnreadCounter
-from trato.conversations.rows import load_conversation_rows, select_conversation_rows
+from trato.conversations.rows import (
+    load_conversation_rows,
+    select_conversation_rows,
+    select_unread_conversation_rows,
+)
 from trato.conversations.schemas import InboxFilter, InboxQuery
-from trato.conversations.visibility import build_unread_filter
 from trato.core.pagination import Keyset, Page
 from trato.core.rows import ColumnSelect, RowDict
 from trato.users.models import Role
@@ -56,11 +59,9 @@ def _select_page(
     has_channel: bool,
     has_cursor: bool,
 ) -> ColumnSelect:
-    statement = select_conversation_rows(role).where(_build_inbox_filter(role, inbox_filter))
-    status_column = Conversation.status
-    if inbox_filter == InboxFilter.UNREAD:
-        statement = statement.join(UnreadCounter, UnreadCounter.conversation_id == Conversation.id)
-        status_column = UnreadCounter.status
+    statement = _select_filtered_rows(role, inbox_filter)
+    is_unread = inbox_filter == InboxFilter.UNREAD
+    status_column = UnreadCounter.status if is_unread else Conversation.status
     if status:
         statement = statement.where(status_column == status)
     else:
@@ -70,15 +71,16 @@ def _select_page(
     return _get_keyset(inbox_filter).add_page_clauses(statement, has_cursor=has_cursor)
 
 
-def _build_inbox_filter(role: Role, inbox_filter: InboxFilter) -> ColumnElement[bool]:
+def _select_filtered_rows(role: Role, inbox_filter: InboxFilter) -> ColumnSelect:
+    statement = select_conversation_rows(role)
     match inbox_filter:
         case InboxFilter.ALL:
-            return true()
+            return statement
         case InboxFilter.MINE:
-            return Conversation.assignee_id == ActorParameters.id
+            return statement.where(Conversation.assignee_id == ActorParameters.id)
         case InboxFilter.UNASSIGNED:
-            return Conversation.assignee_id.is_(None)
+            return statement.where(Conversation.assignee_id.is_(None))
         case InboxFilter.UNREAD:
-            return build_unread_filter(ActorParameters(role))
+            return select_unread_conversation_rows(role)
         case InboxFilter.UNANSWERED:
-            return Conversation.unanswered_since.is_not(None)
+            return statement.where(Conversation.unanswered_since.is_not(None))

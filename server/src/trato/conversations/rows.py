@@ -10,7 +10,7 @@ from trato.contacts.models import Contact
 from trato.contacts.schemas import ContactOut
 from trato.conversations.models import Conversation, UnreadCounter
 from trato.conversations.schemas import ConversationOut
-from trato.conversations.visibility import build_visibility_filter
+from trato.conversations.visibility import build_unread_filter, build_visibility_filter
 from trato.core.rows import ColumnSelect, RowDict, fetch_rows, list_schema_columns
 from trato.users.models import Role
 
@@ -39,6 +39,15 @@ def select_conversation_rows(role: Role) -> ColumnSelect:
         select(func.coalesce(_UNREAD_COUNT, 0), *_CONVERSATION_COLUMNS, _CONTACT)
         .join_from(Conversation, _CONTACT, true())
         .where(build_visibility_filter(ActorParameters(role)))
+    )
+
+
+def select_unread_conversation_rows(role: Role) -> ColumnSelect:
+    """Select those of `select_conversation_rows` that are unread, joined to their counters."""
+    return (
+        select_conversation_rows(role)
+        .join(UnreadCounter, UnreadCounter.conversation_id == Conversation.id)
+        .where(build_unread_filter(ActorParameters(role)))
     )
 
 

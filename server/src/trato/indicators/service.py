@@ -22,6 +22,7 @@ from trato.conversations.models import Conversation, ConversationStatus, UnreadC
 from trato.conversations.rows import (
     load_conversation_rows,
     select_conversation_rows,
+    select_unread_conversation_rows,
 )
 from trato.conversations.visibility import build_unread_filter, build_visibility_filter
 from trato.core.clock import get_current_time
@@ -52,15 +53,14 @@ def list_indicator_conversations(
     session: Session, actor: Actor, query: IndicatorConversationQuery
 ) -> Page[RowDict]:
     _require_scope_access(actor, query.scope)
-    statement = select_conversation_rows(actor.role)
     if query.indicator == ConversationIndicator.UNREAD:
         keyset = NEWEST_UNREAD_FIRST
-        statement = statement.join(
-            UnreadCounter, UnreadCounter.conversation_id == Conversation.id
-        ).where(_build_open_unread_filter(actor.role, query.scope))
+        statement = select_unread_conversation_rows(actor.role).where(
+            _build_open_filter(query.scope, UnreadCounter)
+        )
     else:
         keyset = NEWEST_FIRST
-        statement = statement.where(_build_open_filter(query.scope))
+        statement = select_conversation_rows(actor.role).where(_build_open_filter(query.scope))
     if query.indicator == ConversationIndicator.UNANSWERED:
         # IS TRUE matches no index, so PostgreSQL reads in list order instead of sorting.
         statement = statement.where(_IS_UNANSWERED.is_(True))
@@ -85,7 +85,9 @@ def _get_parameters(actor: Actor) -> dict[str, Any]:
 
 @cache
 def _select_counts(role: Role, scope: IndicatorScope) -> ColumnSelect:
-    unread_count = select(func.count()).where(_build_open_unread_filter(role, scope))
+    unread_count = select(func.count()).where(
+        build_unread_filter(ActorParameters(role)), _build_open_filter(scope, UnreadCounter)
+    )
     overdue_count = select(func.count()).where(
         FollowUp.org_id == ActorParameters.org_id,
         _build_scope_filter(scope, FollowUp.owner_id),
@@ -109,12 +111,6 @@ def _build_open_filter(
 ) -> ColumnElement[bool]:
     return and_(
         _build_scope_filter(scope, model.assignee_id), model.status != ConversationStatus.CLOSED
-    )
-
-
-def _build_open_unread_filter(role: Role, scope: IndicatorScope) -> ColumnElement[bool]:
-    return and_(
-        build_unread_filter(ActorParameters(role)), _build_open_filter(scope, UnreadCounter)
     )
 
 
