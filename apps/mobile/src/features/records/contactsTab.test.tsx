@@ -6,6 +6,7 @@ import {
   buildLead
 } from "../../../dev/fakeServer/routes/records";
 import { renderSignedInApp } from "../../../test/fakeServerDevice";
+import { getLeadContact, openLead } from "../../../test/fakeServerLead";
 import { fillField, pressText } from "../../../test/interactions";
 import { openRecord } from "../../../test/recordInteractions";
 
@@ -16,20 +17,6 @@ beforeEach(() => {
   lead = server.records.saveRecord("lead", buildLead());
 });
 
-async function openLead(fields = {}) {
-  server.records.updateRecord("lead", lead.id, fields);
-  const device = await renderSignedInApp(server);
-  await openRecord(lead.name);
-  return device;
-}
-
-function getLeadContact() {
-  return server.records.getRecord(
-    "contact",
-    server.records.getRecord("lead", lead.id).contact_id
-  );
-}
-
 it("lists the lead's own contact once, before its company's", async () => {
   const company_id = server.records.saveRecord("company", buildCompany()).id;
   server.records.saveRecord("contact", buildContact({ company_id }));
@@ -38,7 +25,7 @@ it("lists the lead's own contact once, before its company's", async () => {
     buildContact({ company_id, name: "Zeca Souza", phone: null })
   );
 
-  await openLead({ company_id, contact_id: ownContact.id });
+  await openLead(server, lead, { company_id, contact_id: ownContact.id });
 
   expect(
     screen.getAllByText(/Souza$/).map(text => text.props.children)
@@ -46,19 +33,19 @@ it("lists the lead's own contact once, before its company's", async () => {
 });
 
 it("makes the first added contact the lead's own", async () => {
-  await openLead();
+  await openLead(server, lead);
 
   await pressText("Adicionar contato");
   await fillField("Nome", "Bia Melo");
   await pressText("Salvar");
 
-  expect(getLeadContact().name).toBe("Bia Melo");
+  expect(getLeadContact(server, lead).name).toBe("Bia Melo");
 });
 
 it("links the lead to a company without opening its form", async () => {
   const company = server.records.saveRecord("company", buildCompany());
   const contact = server.records.saveRecord("contact", buildContact());
-  await openLead({ contact_id: contact.id });
+  await openLead(server, lead, { contact_id: contact.id });
 
   await pressText("Vincular a uma empresa");
   await pressText(company.name);
@@ -68,13 +55,13 @@ it("links the lead to a company without opening its form", async () => {
 
 it("links the existing contact with the typed number", async () => {
   const contact = server.records.saveRecord("contact", buildContact());
-  await openLead();
+  await openLead(server, lead);
 
   await pressText("Adicionar contato");
   await fillField("Telefone", "11987654321");
   await pressText("Ana Souza");
 
-  expect(getLeadContact().id).toBe(contact.id);
+  expect(getLeadContact(server, lead).id).toBe(contact.id);
 });
 
 it("adds a contact to a company", async () => {

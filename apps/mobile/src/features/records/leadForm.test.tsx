@@ -6,8 +6,8 @@ import {
   buildLead
 } from "../../../dev/fakeServer/routes/records";
 import { renderSignedInApp } from "../../../test/fakeServerDevice";
+import { getLeadContact, openLead } from "../../../test/fakeServerLead";
 import { fillField, pressLabel, pressText } from "../../../test/interactions";
-import { openRecord } from "../../../test/recordInteractions";
 
 let server, lead;
 
@@ -16,22 +16,8 @@ beforeEach(() => {
   lead = server.records.saveRecord("lead", buildLead());
 });
 
-async function openLead(fields = {}) {
-  server.records.updateRecord("lead", lead.id, fields);
-  const device = await renderSignedInApp(server);
-  await openRecord(lead.name);
-  return device;
-}
-
-function getLeadContact() {
-  return server.records.getRecord(
-    "contact",
-    server.records.getRecord("lead", lead.id).contact_id
-  );
-}
-
 it("saves the e-mail to its contact", async () => {
-  await openLead({
+  await openLead(server, lead, {
     contact_id: server.records.saveRecord("contact", buildContact()).id
   });
   await pressLabel("Editar lead");
@@ -39,14 +25,14 @@ it("saves the e-mail to its contact", async () => {
   await fillField("E-mail", "ana@loja.example");
   await pressText("Salvar");
 
-  expect(getLeadContact()).toMatchObject({
+  expect(getLeadContact(server, lead)).toMatchObject({
     name: "Ana Souza",
     email: "ana@loja.example"
   });
 });
 
 it("creates a contact offline for its first phone number", async () => {
-  const device = await openLead();
+  const device = await openLead(server, lead);
   await device.setNetworkMode("airplane");
   await pressLabel("Editar lead");
 
@@ -54,7 +40,9 @@ it("creates a contact offline for its first phone number", async () => {
   await pressText("Salvar");
   await device.setNetworkMode("online");
 
-  await waitFor(() => expect(getLeadContact().phone).toBe("+5521988887777"));
+  await waitFor(() =>
+    expect(getLeadContact(server, lead).phone).toBe("+5521988887777")
+  );
 });
 
 it("shows a new name offline on its follow-ups", async () => {

@@ -14,6 +14,7 @@ import {
   buildLead
 } from "../../../dev/fakeServer/routes/records";
 import { renderSignedInApp } from "../../../test/fakeServerDevice";
+import { openLead } from "../../../test/fakeServerLead";
 import {
   openConversation,
   pressLabel,
@@ -27,11 +28,6 @@ beforeEach(() => {
   server = new FakeServer();
   lead = server.records.saveRecord("lead", buildLead());
 });
-
-async function openLead() {
-  await renderSignedInApp(server);
-  await openRecord(lead.name);
-}
 
 it("shows the stage, value and owner in each pipeline", async () => {
   const owner = server.records.saveRecord(
@@ -53,7 +49,7 @@ it("shows the stage, value and owner in each pipeline", async () => {
     );
   });
 
-  await openLead();
+  await openLead(server, lead);
 
   expect(screen.getByRole("button", { name: "Novo" })).toHaveTextContent(
     /Vendas/
@@ -70,7 +66,7 @@ it("shows the remaining tags on request", async () => {
   server.records.updateRecord("lead", lead.id, {
     tags: ["vip", "atacado", "cozinha", "feira", "indicação"]
   });
-  await openLead();
+  await openLead(server, lead);
   expect(screen.queryByText("indicação")).toBeNull();
 
   await pressText("+2");
@@ -79,7 +75,7 @@ it("shows the remaining tags on request", async () => {
 });
 
 it("scrolls past a tall header when a tab is selected", async () => {
-  await openLead();
+  await openLead(server, lead);
   fireEvent(screen.getByRole("heading", { name: lead.name }), "layout", {
     nativeEvent: { layout: { height: 900 } }
   });
@@ -91,7 +87,7 @@ it("scrolls past a tall header when a tab is selected", async () => {
 
 it("adds a card with one tap when there is only one pipeline", async () => {
   const { stages } = server.records.saveRecord("pipeline", buildPipeline());
-  await openLead();
+  await openLead(server, lead);
 
   await pressText("Adicionar a um funil");
 
